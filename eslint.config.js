@@ -1,0 +1,1 @@
+export { default } from "./packages/eslint-config/index.js";
