@@ -1,0 +1,31 @@
+import { base64urlnopad } from "@scure/base";
+import { Packr } from "msgpackr";
+
+export { concatBytes, equalBytes, utf8ToBytes } from "@noble/ciphers/utils.js";
+
+// Plain MessagePack only: references would let a small input unfold into a huge value.
+const packr = new Packr({
+    copyBuffers: true,
+    mapsAsObjects: true,
+    skipValues: [undefined],
+    structuredClone: false,
+    useRecords: false,
+    variableMapSize: true,
+});
+
+/** Reads unpadded base64url, and throws on anything else. */
+export function fromBase64(text: string): Uint8Array {
+    return base64urlnopad.decode(text);
+}
+
+export function pack(value: unknown): Uint8Array {
+    return packr.pack(value);
+}
+
+export function toBase64(bytes: Uint8Array): string {
+    return base64urlnopad.encode(bytes);
+}
+
+export function unpack(bytes: Uint8Array): unknown {
+    return packr.unpack(bytes);
+}

@@ -1,0 +1,17 @@
+export * from "./accounts/approval.ts";
+export * from "./accounts/recovery-code.ts";
+export * from "./accounts/safety-number.ts";
+export * from "./bytes.ts";
+export * from "./context.ts";
+export * from "./errors.ts";
+export * from "./keys.ts";
+export * from "./padding.ts";
+export * from "./primitives/noble.ts";
+export type * from "./primitives/node-api.ts";
+export * from "./primitives/node.ts";
+export * from "./primitives/primitives.ts";
+export * from "./sealing.ts";
+export { MAX_SKIPPED_KEYS } from "./sessions/ratchet.ts";
+export * from "./sessions/sessions.ts";
+export type { Handshake } from "./sessions/wire.ts";
+export * from "./sessions/x3dh.ts";
