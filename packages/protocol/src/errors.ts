@@ -1,0 +1,77 @@
+import { z } from "zod";
+
+/** Every way the server refuses, with its HTTP status. The app has a string for each code. */
+export const ERROR_STATUS = {
+    approval_ended: 410,
+    bad_request: 400,
+    bad_signature: 400,
+    code_expired: 400,
+    code_not_sent: 502,
+    code_wrong: 400,
+    device_required: 403,
+    devices_changed: 409,
+    forbidden: 403,
+    handle_taken: 409,
+    internal: 500,
+    not_found: 404,
+    rate_limited: 429,
+    sign_in_method_off: 400,
+    too_large: 413,
+    too_many_attempts: 429,
+    too_many_blocked: 409,
+    too_many_devices: 409,
+    unauthorized: 401,
+    unsupported_image: 415,
+    unsupported_version: 400,
+} as const;
+
+export type ErrorCode = keyof typeof ERROR_STATUS;
+
+export const errorDetailSchema = z.object({
+    // A code from a newer server still has to read as a refusal.
+    code: z.enum(Object.keys(ERROR_STATUS) as ErrorCode[]).catch("bad_request"),
+    message: z.string(),
+    retryAfterMs: z.number().optional(),
+});
+
+export type ErrorDetail = z.infer<typeof errorDetailSchema>;
+
+export const errorBodySchema = z.object({ error: errorDetailSchema });
+
+/** A refusal with a code: thrown by the server's handlers, and again by the client that gets it. */
+export class ProtocolError extends Error {
+    readonly code: ErrorCode;
+    override name = "ProtocolError";
+    readonly retryAfterMs: number | undefined;
+
+    constructor(code: ErrorCode, message: string, retryAfterMs?: number) {
+        super(message);
+        this.code = code;
+        this.retryAfterMs = retryAfterMs;
+    }
+
+    static from({ code, message, retryAfterMs }: ErrorDetail): ProtocolError {
+        return new ProtocolError(code, message, retryAfterMs);
+    }
+
+    toDetail(): ErrorDetail {
+        const { code, message, retryAfterMs } = this;
+        return { code, message, retryAfterMs };
+    }
+}
+
+/** Parses input from outside, or throws `bad_request` naming the first field at fault. */
+export function parseInput<Schema extends z.ZodType>(
+    schema: Schema,
+    input: unknown,
+): z.output<Schema> {
+    const result = schema.safeParse(input);
+    if (result.success) return result.data;
+    const [issue] = result.error.issues;
+    const field = issue?.path.join(".") ?? "";
+    const cause = issue?.message ?? "Invalid input";
+    throw new ProtocolError(
+        "bad_request",
+        field ? `${field}: ${cause}` : cause,
+    );
+}

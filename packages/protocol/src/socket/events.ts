@@ -1,0 +1,55 @@
+import { z } from "zod";
+
+import {
+    chatClientEvents,
+    chatServerEvents,
+    hintSchema,
+} from "../chats/events.ts";
+import { errorDetailSchema } from "../errors.ts";
+
+export const SOCKET_PATH = "/socket";
+
+/** Close codes. After any but `unauthorized` and `replaced`, the client just reconnects. */
+export const SOCKET_CLOSE = {
+    badFrame: 4400,
+    replaced: 4409,
+    tooSlow: 4408,
+    unauthorized: 4401,
+} as const;
+
+export const clientEventSchema = z.discriminatedUnion("type", [
+    /** The first event, since phones cannot put a token on the upgrade request. */
+    z.object({
+        accessToken: z.string().max(2000),
+        /** The last mailbox seq stored. A locked app sends none, and then gets only alerts. */
+        resumeAfter: z.int().optional(),
+        type: z.literal("hello"),
+    }),
+    z.object({ type: z.literal("ping") }),
+    ...chatClientEvents,
+]);
+
+export type ClientEvent = z.infer<typeof clientEventSchema>;
+
+export const serverEventSchema = z.discriminatedUnion("type", [
+    /** Answers the event that carried this `ref`. A refusal of an event with none has none. */
+    z.object({
+        error: errorDetailSchema.optional(),
+        ref: z.int().optional(),
+        result: z.unknown().optional(),
+        type: z.literal("reply"),
+    }),
+    /** For a locked app: something arrived, in a channel or from the person with this id. */
+    z.object({
+        conversationId: z.string(),
+        hint: hintSchema,
+        type: z.literal("alert"),
+    }),
+    /** Your profile, blocks, devices or approvals changed: fetch them again. */
+    z.object({ type: z.literal("account.changed") }),
+    /** Sent after `hello`, and when fewer than half of the one-time prekeys remain. */
+    z.object({ remaining: z.int(), type: z.literal("prekeys.count") }),
+    ...chatServerEvents,
+]);
+
+export type ServerEvent = z.infer<typeof serverEventSchema>;
