@@ -1,0 +1,56 @@
+const { version } = require("./package.json");
+const { BLOCKED_ON_ANDROID, REASONS } = require("./plugins/permissions");
+
+const APP_ID = process.env.EMS_APP_ID ?? "com.example.ems";
+const PAGE_COLOR = "#09090b";
+
+/** @type {import("expo/config").ExpoConfig} */
+module.exports = {
+    android: {
+        adaptiveIcon: {
+            backgroundImage: "./assets/icon-background.png",
+            foregroundImage: "./assets/mark.png",
+            monochromeImage: "./assets/mark.png",
+        },
+        allowBackup: false,
+        blockedPermissions: BLOCKED_ON_ANDROID,
+        package: APP_ID,
+    },
+    backgroundColor: PAGE_COLOR,
+    icon: "./assets/icon.png",
+    ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+    name: "EMS Messenger",
+    plugins: [
+        [
+            "expo-audio",
+            {
+                enableBackgroundPlayback: false,
+                microphonePermission: REASONS.microphone,
+            },
+        ],
+        ["expo-camera", { cameraPermission: REASONS.camera }],
+        ["expo-image-picker", { photosPermission: REASONS.photos }],
+        ["expo-local-authentication", { faceIDPermission: REASONS.faceId }],
+        "expo-localization",
+        ["expo-secure-store", { configureAndroidBackup: false }],
+        [
+            "expo-splash-screen",
+            {
+                backgroundColor: PAGE_COLOR,
+                image: "./assets/mark.png",
+                imageWidth: 200,
+            },
+        ],
+        "./plugins/with-no-backup",
+        "./plugins/with-notifee-repository",
+    ],
+    scheme: "ems",
+    slug: "ems-messenger",
+    userInterfaceStyle: "dark",
+    version,
+    web: {
+        favicon: "./assets/icon.png",
+        output: "single",
+        themeColor: PAGE_COLOR,
+    },
+};

@@ -1,0 +1,14 @@
+module.exports = {
+    clearMocks: true,
+    preset: "jest-expo",
+    resolver: "react-native-reanimated/jest/resolver",
+    roots: ["<rootDir>/test"],
+    setupFiles: ["<rootDir>/test/support/setup.js"],
+    testMatch: ["**/*.test.{ts,tsx}"],
+    testTimeout: 120_000,
+    // Beyond React Native's own packages, these ship only as ES modules.
+    transformIgnorePatterns: [
+        "/node_modules/(?!\\.pnpm|@?react-native|@?expo|@react-navigation|standard-navigation|@noble|@scure|@shopify|kysely|make-plural|msgpackr)",
+        "/node_modules/@react-native/babel-preset/",
+    ],
+};

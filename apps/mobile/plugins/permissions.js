@@ -1,0 +1,18 @@
+/** What the system tells people when the app asks. */
+const REASONS = {
+    camera: "The camera takes photos and videos for your chats, scans QR codes and shows you in video calls.",
+    faceId: "Face ID unlocks your chats when the app lock is on.",
+    microphone:
+        "The microphone records voice notes and carries your voice in calls.",
+    photos: "Only the photos and videos that you pick are shared.",
+};
+
+/** Libraries and Expo's template ask for these, and the app has no use for them. */
+const BLOCKED_ON_ANDROID = [
+    "READ_EXTERNAL_STORAGE",
+    "READ_MEDIA_IMAGES",
+    "SYSTEM_ALERT_WINDOW",
+    "WRITE_EXTERNAL_STORAGE",
+].map((name) => `android.permission.${name}`);
+
+module.exports = { BLOCKED_ON_ANDROID, REASONS };
