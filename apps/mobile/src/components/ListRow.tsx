@@ -1,0 +1,107 @@
+import type { ReactElement, ReactNode } from "react";
+
+import { StyleSheet, View } from "react-native";
+
+import { palette, space } from "../theme";
+import { Icon, type IconName } from "./Icon";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+interface Props {
+    /** Read in place of the row's text, where that leaves something out. */
+    accessibleName?: string | undefined;
+    /** A control of its own at the end of the card, such as a compact button. */
+    action?: ReactNode;
+    highlighted?: boolean | undefined;
+    leading?: ReactNode;
+    onMenu?: (() => void) | undefined;
+    onPress?: (() => void) | undefined;
+    subtitle?: string | undefined;
+    title: string;
+    titleIcon?: IconName | undefined;
+    /** Whatever only shows something at the end of the row: a time, a badge, a tick. */
+    trailing?: ReactNode;
+}
+
+export function ListRow({
+    accessibleName,
+    action,
+    highlighted = false,
+    leading,
+    onMenu,
+    onPress,
+    subtitle,
+    title,
+    titleIcon,
+    trailing,
+}: Props): ReactElement {
+    const content = (
+        <>
+            {leading}
+            <View style={styles.text}>
+                <View style={styles.titleLine}>
+                    {titleIcon && (
+                        <Icon name={titleIcon} size={14} tone="secondary" />
+                    )}
+                    <Text numberOfLines={1} style={styles.title} variant="name">
+                        {title}
+                    </Text>
+                </View>
+                {subtitle ? (
+                    <Text numberOfLines={1} variant="preview">
+                        {subtitle}
+                    </Text>
+                ) : null}
+            </View>
+            {trailing}
+        </>
+    );
+    return (
+        <View style={[styles.card, highlighted && styles.highlighted]}>
+            {onPress ? (
+                <Touchable
+                    aria-label={accessibleName}
+                    onMenu={onMenu}
+                    onPress={onPress}
+                    style={styles.main}
+                >
+                    {content}
+                </Touchable>
+            ) : (
+                <View style={styles.main}>{content}</View>
+            )}
+            {action ? <View style={styles.action}>{action}</View> : null}
+        </View>
+    );
+}
+
+/** The space between the rows of a virtual list. */
+export function RowGap(): ReactElement {
+    return <View style={styles.gap} />;
+}
+
+const styles = StyleSheet.create({
+    action: { alignItems: "center", flexDirection: "row", paddingRight: 6 },
+    card: {
+        backgroundColor: palette.card,
+        borderColor: palette.cardEdge,
+        borderWidth: 1,
+        flexDirection: "row",
+    },
+    gap: { height: space.sm },
+    highlighted: {
+        backgroundColor: palette.accentWash,
+        borderColor: palette.accentEdge,
+    },
+    main: {
+        alignItems: "center",
+        flex: 1,
+        flexDirection: "row",
+        gap: space.md,
+        minHeight: 62,
+        padding: 10,
+    },
+    text: { flex: 1, gap: 1 },
+    title: { flexShrink: 1 },
+    titleLine: { alignItems: "center", flexDirection: "row", gap: 6 },
+});

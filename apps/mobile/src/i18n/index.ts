@@ -1,0 +1,10 @@
+export { getT, setLanguage, useFormat, useLanguage, useT } from "./current";
+export { type Format, startOfDay } from "./format";
+export { type Language, LANGUAGES } from "./languages";
+export {
+    errorCode,
+    errorText,
+    invalidText,
+    type StringKey,
+    type Translate,
+} from "./translate";
