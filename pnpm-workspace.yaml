@@ -14,6 +14,10 @@ minimumReleaseAge: 10080
 onlyBuiltDependencies:
     - node
 
+# On the web, a query of several rows returned corrupt BLOBs.
+patchedDependencies:
+    expo-sqlite: patches/expo-sqlite.patch
+
 catalog:
     "@axe-core/playwright": ^4.13.0
     "@babel/core": ^7.28.0
