@@ -6,9 +6,13 @@ export interface ExportableKey {
 
 /**
  * The part of `node:crypto` that the adapter calls, which react-native-quick-crypto also offers.
- * `Key` and `Buffer` are the library's own classes.
+ * `Key`, `Buffer` and `SecretKey` are the library's own classes.
  */
-export interface NodeCryptoApi<Key extends ExportableKey, Buffer> {
+export interface NodeCryptoApi<
+    Key extends ExportableKey,
+    Buffer,
+    SecretKey = Key,
+> {
     argon2(
         algorithm: "argon2id",
         parameters: {
@@ -29,9 +33,9 @@ export interface NodeCryptoApi<Key extends ExportableKey, Buffer> {
     ): AeadStream & { setAuthTag(tag: Uint8Array): unknown };
     createHash(algorithm: "sha256"): Digest;
     createHmac(algorithm: "sha256", key: Uint8Array): Digest;
-    createPrivateKey(input: RawKey<"raw-private", Buffer>): Key;
-    createPublicKey(input: Key | RawKey<"raw-public", Buffer>): Key;
-    diffieHellman(keys: { privateKey: Key; publicKey: Key }): Uint8Array;
+    createPrivateKey(input: RawKey<"raw-private", Buffer>): SecretKey;
+    createPublicKey(input: SecretKey | RawKey<"raw-public", Buffer>): Key;
+    diffieHellman(keys: { privateKey: SecretKey; publicKey: Key }): Uint8Array;
     hkdfSync(
         digest: "sha256",
         secret: Uint8Array,
@@ -40,7 +44,7 @@ export interface NodeCryptoApi<Key extends ExportableKey, Buffer> {
         length: number,
     ): ArrayBuffer | Uint8Array;
     randomBytes(length: number): Uint8Array;
-    sign(algorithm: null, message: Uint8Array, key: Key): Uint8Array;
+    sign(algorithm: null, message: Uint8Array, key: SecretKey): Uint8Array;
     verify(
         algorithm: null,
         message: Uint8Array,
@@ -49,7 +53,7 @@ export interface NodeCryptoApi<Key extends ExportableKey, Buffer> {
     ): boolean;
 }
 
-interface AeadStream {
+export interface AeadStream {
     final(): Uint8Array;
     setAAD(data: Uint8Array, options: { plaintextLength: number }): unknown;
     update(data: Uint8Array): Uint8Array;

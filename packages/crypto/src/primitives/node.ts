@@ -1,7 +1,12 @@
 import { ED25519_TORSION_SUBGROUP } from "@noble/curves/ed25519.js";
 import { bytesToHex } from "@noble/hashes/utils.js";
 
-import type { Curve, ExportableKey, NodeCryptoApi } from "./node-api.ts";
+import type {
+    AeadStream,
+    Curve,
+    ExportableKey,
+    NodeCryptoApi,
+} from "./node-api.ts";
 import type { Primitives } from "./primitives.ts";
 
 import { concatBytes } from "../bytes.ts";
@@ -14,17 +19,21 @@ const TAGGED = { authTagLength: TAG_BYTES };
 const NON_CANONICAL_Y = /^(e[d-f]|f.)(ff){30}7f$/;
 
 /** Native crypto: pass `node:crypto` in Node, and react-native-quick-crypto on a phone. */
-export function createNodePrimitives<Key extends ExportableKey, Buffer>(
-    api: NodeCryptoApi<Key, NoInfer<Buffer>>,
+export function createNodePrimitives<
+    Key extends ExportableKey,
+    Buffer,
+    SecretKey = Key,
+>(
+    api: NodeCryptoApi<Key, NoInfer<Buffer>, SecretKey>,
     toBuffer: (bytes: Uint8Array) => Buffer,
 ): Primitives {
     // Importing a secret key costs as much as using it. Entries die with the bytes they belong to.
     const imported = {
-        ed25519: new WeakMap<Uint8Array, Key>(),
-        x25519: new WeakMap<Uint8Array, Key>(),
+        ed25519: new WeakMap<Uint8Array, SecretKey>(),
+        x25519: new WeakMap<Uint8Array, SecretKey>(),
     };
 
-    function importSecret(curve: Curve, key: Uint8Array): Key {
+    function importSecret(curve: Curve, key: Uint8Array): SecretKey {
         const keyObject =
             imported[curve].get(key) ??
             api.createPrivateKey({
@@ -69,21 +78,12 @@ export function createNodePrimitives<Key extends ExportableKey, Buffer>(
                 const body = ciphertext.subarray(0, -TAG_BYTES);
                 const cipher = api.createDecipheriv(CHACHA, key, nonce, TAGGED);
                 cipher.setAuthTag(ciphertext.subarray(-TAG_BYTES));
-                cipher.setAAD(associatedData, { plaintextLength: body.length });
-                const plaintext = cipher.update(body);
-                cipher.final();
-                return plaintext;
+                return runCipher(cipher, associatedData, body);
             }),
         chachaEncrypt({ associatedData, key, nonce }, plaintext) {
             const cipher = api.createCipheriv(CHACHA, key, nonce, TAGGED);
-            cipher.setAAD(associatedData, {
-                plaintextLength: plaintext.length,
-            });
-            return concatBytes(
-                cipher.update(plaintext),
-                cipher.final(),
-                cipher.getAuthTag(),
-            );
+            const body = runCipher(cipher, associatedData, plaintext);
+            return concatBytes(body, cipher.getAuthTag());
         },
         ed25519PublicKey: (secretKey) => publicKeyOf("ed25519", secretKey),
         ed25519Sign: (secretKey, message) =>
@@ -125,4 +125,21 @@ function isWeakSigningKey(publicKey: Uint8Array): boolean {
     );
     const y = bytesToHex(withoutSign);
     return NON_CANONICAL_Y.test(y) || ED25519_TORSION_SUBGROUP.includes(y);
+}
+
+/**
+ * An empty buffer can reach OpenSSL as a null pointer on a phone, which some versions read as
+ * "finish now", so empty parts are left out.
+ */
+function runCipher(
+    cipher: AeadStream,
+    associatedData: Uint8Array,
+    input: Uint8Array,
+): Uint8Array {
+    if (associatedData.length > 0) {
+        cipher.setAAD(associatedData, { plaintextLength: input.length });
+    }
+    const output = input.length > 0 ? cipher.update(input) : new Uint8Array(0);
+    cipher.final();
+    return output;
 }
