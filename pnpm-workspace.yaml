@@ -118,6 +118,7 @@ catalog:
     react-native-worklets: 0.13.3
     smtp-server: ^3.20.0
     test-renderer: 1.3.0
+    typescript: npm:@typescript/typescript6@^6.0.2
     typescript-eslint: ^8.75.0
     ws: ^8.22.0
     zod: ^4.6.0

@@ -16,6 +16,10 @@ export const storageClaim: typeof onPhones = {
     },
 };
 
+function forever(): Promise<never> {
+    return new Promise(() => undefined);
+}
+
 /** Keeps the lock for the life of the page. */
 function hold(
     options: LockOptions,
@@ -42,8 +46,4 @@ function hold(
             })
             .catch(reject);
     });
-}
-
-function forever(): Promise<never> {
-    return new Promise(() => undefined);
 }

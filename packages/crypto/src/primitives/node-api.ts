@@ -1,3 +1,9 @@
+export interface AeadStream {
+    final(): Uint8Array;
+    setAAD(data: Uint8Array, options: { plaintextLength: number }): unknown;
+    update(data: Uint8Array): Uint8Array;
+}
+
 export type Curve = "ed25519" | "x25519";
 
 export interface ExportableKey {
@@ -34,7 +40,7 @@ export interface NodeCryptoApi<
     createHash(algorithm: "sha256"): Digest;
     createHmac(algorithm: "sha256", key: Uint8Array): Digest;
     createPrivateKey(input: RawKey<"raw-private", Buffer>): SecretKey;
-    createPublicKey(input: SecretKey | RawKey<"raw-public", Buffer>): Key;
+    createPublicKey(input: RawKey<"raw-public", Buffer> | SecretKey): Key;
     diffieHellman(keys: { privateKey: SecretKey; publicKey: Key }): Uint8Array;
     hkdfSync(
         digest: "sha256",
@@ -51,12 +57,6 @@ export interface NodeCryptoApi<
         key: Key,
         signature: Uint8Array,
     ): boolean;
-}
-
-export interface AeadStream {
-    final(): Uint8Array;
-    setAAD(data: Uint8Array, options: { plaintextLength: number }): unknown;
-    update(data: Uint8Array): Uint8Array;
 }
 
 type ChachaArguments = [
