@@ -95,6 +95,7 @@ catalog:
     jose: ^6.2.0
     kysely: ^0.29.5
     libphonenumber-js: ^1.13.0
+    linkify-it: ^6.0.0
     lru-cache: ^11.5.0
     make-plural: ^8.1.0
     msgpackr: ^2.1.0
