@@ -1,0 +1,95 @@
+import type {
+    NavigatorScreenParams,
+    StaticScreenProps,
+} from "@react-navigation/native";
+import type { FunctionComponent, ReactElement } from "react";
+
+import {
+    type BottomTabBarProps,
+    createBottomTabNavigator,
+} from "@react-navigation/bottom-tabs";
+import { StyleSheet, View } from "react-native";
+
+import { Column, Icon, Text, Touchable } from "../components";
+import { useT } from "../i18n";
+import { palette, size } from "../theme";
+import { type TabRoutes, TABS } from "./tabs";
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+
+export const TabsScreen: FunctionComponent<
+    StaticScreenProps<NavigatorScreenParams<TabRoutes> | undefined>
+> = () => (
+    <Tabs.Navigator
+        screenOptions={{ headerShown: false }}
+        tabBar={(props) => <TabBar {...props} />}
+    >
+        {TABS.map(({ name, screen }) => (
+            <Tabs.Screen component={screen} key={name} name={name} />
+        ))}
+    </Tabs.Navigator>
+);
+
+function TabBar({
+    insets,
+    navigation,
+    state,
+}: BottomTabBarProps): ReactElement {
+    const t = useT();
+    return (
+        <Column
+            role="navigation"
+            style={[styles.bar, { paddingBottom: insets.bottom }]}
+        >
+            <View role="tablist" style={styles.tabs}>
+                {TABS.map(({ activeIcon, icon, label, name }, index) => {
+                    const active = index === state.index;
+                    const tone = active ? "accent" : "secondary";
+                    return (
+                        <Touchable
+                            aria-selected={active}
+                            key={name}
+                            onPress={() => {
+                                navigation.navigate(name);
+                            }}
+                            role="tab"
+                            style={styles.tab}
+                        >
+                            <Icon
+                                name={active ? activeIcon : icon}
+                                size={22}
+                                tone={tone}
+                            />
+                            <Text
+                                maxFontSizeMultiplier={1.2}
+                                numberOfLines={1}
+                                style={styles.label}
+                                tone={tone}
+                                variant="detail"
+                            >
+                                {t(label)}
+                            </Text>
+                        </Touchable>
+                    );
+                })}
+            </View>
+        </Column>
+    );
+}
+
+const styles = StyleSheet.create({
+    bar: {
+        backgroundColor: palette.panel,
+        borderTopColor: palette.hairline,
+        borderTopWidth: 1,
+    },
+    label: { fontSize: 11 },
+    tab: {
+        alignItems: "center",
+        flex: 1,
+        gap: 2,
+        justifyContent: "center",
+        minHeight: size.header,
+    },
+    tabs: { flexDirection: "row" },
+});

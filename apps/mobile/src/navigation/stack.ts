@@ -1,0 +1,19 @@
+import type { StaticParamList } from "@react-navigation/native";
+
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+
+import { TabsScreen } from "./TabsScreen";
+
+/**
+ * Each feature lists its screens in its own `routes.ts` and adds one line here. A route's params
+ * are those in its screen's `StaticScreenProps`.
+ */
+export const stack = createNativeStackNavigator({
+    initialRouteName: "Tabs",
+    screenOptions: { headerShown: false },
+    screens: {
+        Tabs: TabsScreen,
+    },
+});
+
+export type StackRoutes = StaticParamList<typeof stack>;

@@ -1,0 +1,73 @@
+import type { ComponentType, ReactElement } from "react";
+
+import type { IconName } from "../components";
+import type { StringKey } from "../i18n";
+
+import { EmptyState, Screen } from "../components";
+import { useT } from "../i18n";
+
+interface Tab {
+    activeIcon: IconName;
+    icon: IconName;
+    label: StringKey;
+    name: keyof TabRoutes;
+    screen: ComponentType;
+}
+
+export const TABS: Tab[] = [
+    {
+        activeIcon: "chatbubbles",
+        icon: "chatbubbles-outline",
+        label: "tabs.chats",
+        name: "Chats",
+        screen: unfilled("tabs.chats", "chatbubbles-outline"),
+    },
+    {
+        activeIcon: "people",
+        icon: "people-outline",
+        label: "tabs.contacts",
+        name: "Contacts",
+        screen: unfilled("tabs.contacts", "people-outline"),
+    },
+    {
+        activeIcon: "compass",
+        icon: "compass-outline",
+        label: "tabs.discover",
+        name: "Discover",
+        screen: unfilled("tabs.discover", "compass-outline"),
+    },
+    {
+        activeIcon: "wallet",
+        icon: "wallet-outline",
+        label: "tabs.wallet",
+        name: "Wallet",
+        screen: unfilled("tabs.wallet", "wallet-outline"),
+    },
+    {
+        activeIcon: "person-circle",
+        icon: "person-circle-outline",
+        label: "tabs.me",
+        name: "Me",
+        screen: unfilled("tabs.me", "person-circle-outline"),
+    },
+];
+
+export type TabRoutes = Record<
+    "Chats" | "Contacts" | "Discover" | "Me" | "Wallet",
+    undefined
+>;
+
+function unfilled(title: StringKey, icon: IconName): ComponentType {
+    return function Unfilled(): ReactElement {
+        const t = useT();
+        return (
+            <Screen title={t(title)}>
+                <EmptyState
+                    body={t("tabs.unavailable.body")}
+                    icon={icon}
+                    title={t("tabs.unavailable.title")}
+                />
+            </Screen>
+        );
+    };
+}

@@ -1,0 +1,40 @@
+import type { ReactElement } from "react";
+
+import { StyleSheet, View } from "react-native";
+
+import { Text, Touchable } from "../../../components";
+import { palette, space } from "../../../theme";
+
+interface Props {
+    /** Given while the quoted message can be jumped to. */
+    onPress?: (() => void) | undefined;
+    text: string;
+}
+
+/** One line of the message that a reply answers. */
+export function Quote({ onPress, text }: Props): ReactElement {
+    const line = (
+        <Text numberOfLines={1} style={styles.line} variant="detail">
+            {text}
+        </Text>
+    );
+    if (!onPress) return <View style={styles.quote}>{line}</View>;
+    return (
+        <Touchable hitSlop={space.md} onPress={onPress} style={styles.quote}>
+            {line}
+        </Touchable>
+    );
+}
+
+const styles = StyleSheet.create({
+    line: {
+        borderLeftColor: palette.accent,
+        borderLeftWidth: 2,
+        paddingLeft: space.sm,
+    },
+    quote: {
+        alignSelf: "flex-start",
+        maxWidth: "100%",
+        paddingVertical: space.xs,
+    },
+});

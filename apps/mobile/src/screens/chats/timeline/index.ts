@@ -1,0 +1,12 @@
+export { BottomBar } from "./BottomBar";
+export { Composer, type ComposerHandle } from "./Composer";
+export { ComposerContext } from "./ComposerContext";
+export { SendFailure, Ticks } from "./Delivery";
+export { Link, LinkedText } from "./LinkedText";
+export { MessageMenu } from "./MessageMenu";
+export { MessageRow } from "./MessageRow";
+export { Notice } from "./Notice";
+export { Quote } from "./Quote";
+export { ReactionPills, type ReactionTotal } from "./ReactionPills";
+export type { Entry } from "./rows";
+export { Timeline, type TimelineHandle } from "./Timeline";
