@@ -18,7 +18,11 @@ module.exports = {
     },
     backgroundColor: PAGE_COLOR,
     icon: "./assets/icon.png",
-    ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+    ios: {
+        bundleIdentifier: APP_ID,
+        infoPlist: { NSLocalNetworkUsageDescription: REASONS.localNetwork },
+        supportsTablet: true,
+    },
     name: "EMS Messenger",
     plugins: [
         [

@@ -2,6 +2,7 @@
 const REASONS = {
     camera: "The camera takes photos and videos for your chats, scans QR codes and shows you in video calls.",
     faceId: "Face ID unlocks your chats when the app lock is on.",
+    localNetwork: "Your messenger server may be on your own network.",
     microphone:
         "The microphone records voice notes and carries your voice in calls.",
     photos: "Only the photos and videos that you pick are shared.",

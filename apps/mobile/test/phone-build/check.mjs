@@ -1,0 +1,120 @@
+// Everything of a phone build that needs neither Apple's nor Google's SDK. Run by `node --test`.
+import assert from "node:assert/strict";
+import {
+    cpSync,
+    globSync,
+    mkdtempSync,
+    readFileSync,
+    rmSync,
+    symlinkSync,
+} from "node:fs";
+import { tmpdir } from "node:os";
+import path from "node:path";
+import { after, before, describe, test } from "node:test";
+
+import { REASONS } from "../../plugins/permissions.js";
+import { APP_ROOT, runExpo } from "../../scripts/expo.mjs";
+
+const ANDROID_PERMISSIONS = {
+    CAMERA: "photos, QR codes and video calls",
+    INTERNET: "the server",
+    MODIFY_AUDIO_SETTINGS: "the speaker in calls",
+    RECORD_AUDIO: "voice notes and calls",
+    USE_BIOMETRIC: "the app lock",
+    USE_FINGERPRINT: "the app lock before Android 9",
+    VIBRATE: "haptics",
+};
+
+const scratch = mkdtempSync(path.join(tmpdir(), "ems-phone-build-"));
+after(() => rmSync(scratch, { recursive: true }));
+
+function read(pattern) {
+    const [file] = globSync(pattern, { cwd: scratch });
+    return readFileSync(path.join(scratch, file), "utf8");
+}
+
+describe("the generated projects", () => {
+    // In a copy, since prebuild rewrites package.json and any projects that are already there.
+    before(() => {
+        for (const name of [
+            "app.config.js",
+            "assets",
+            "package.json",
+            "plugins",
+        ]) {
+            cpSync(path.join(APP_ROOT, name), path.join(scratch, name), {
+                recursive: true,
+            });
+        }
+        symlinkSync(
+            path.join(APP_ROOT, "node_modules"),
+            path.join(scratch, "node_modules"),
+            "junction",
+        );
+        runExpo(["prebuild", "--no-install"], scratch);
+    });
+
+    test("Android asks only for permissions that have a use", () => {
+        const asked = read("android/app/src/main/AndroidManifest.xml")
+            .matchAll(
+                /<uses-permission android:name="android\.permission\.(\w+)"(?![^>]*"remove")/g,
+            )
+            .map(([, name]) => name);
+
+        assert.deepEqual([...asked].sort(), Object.keys(ANDROID_PERMISSIONS));
+    });
+
+    test("iOS gives our own reason for each permission", () => {
+        const reasons = read("ios/*/Info.plist")
+            .matchAll(/<key>NS(\w+)UsageDescription<\/key>\s*<string>([^<]*)/g)
+            .map(([, , reason]) => reason);
+
+        assert.deepEqual([...reasons].sort(), Object.values(REASONS).sort());
+    });
+
+    test("nothing is backed up or moved to another phone", () => {
+        const manifest = read("android/app/src/main/AndroidManifest.xml");
+
+        assert.match(manifest, /android:allowBackup="false"/);
+        assert.match(manifest, /android:dataExtractionRules="@xml\/no_backup"/);
+        assert.match(
+            read("android/app/src/main/res/xml/no_backup.xml"),
+            /<device-transfer>\s*<exclude domain="root"/,
+        );
+        assert.match(
+            read("ios/*/AppDelegate.swift"),
+            /isExcludedFromBackup = true/,
+        );
+    });
+
+    test("Gradle can find Notifee's core library", () => {
+        assert.match(
+            read("android/build.gradle"),
+            /includeGroup "app\.notifee"/,
+        );
+    });
+});
+
+test("the app compiles to Hermes bytecode for iOS and Android", () => {
+    // Expo writes an export only inside the project.
+    const output = path.join(APP_ROOT, ".expo/phone-bundles");
+    try {
+        runExpo([
+            "export",
+            "-p",
+            "ios",
+            "-p",
+            "android",
+            "--output-dir",
+            output,
+        ]);
+
+        assert.equal(
+            globSync("_expo/static/js/{android,ios}/*.hbc", { cwd: output })
+                .length,
+            2,
+        );
+    } finally {
+        rmSync(output, { force: true, recursive: true });
+    }
+});
