@@ -1,0 +1,100 @@
+import type { SendEnvelopes } from "@ems/protocol";
+
+import { LIMITS, parseInput, ProtocolError, timeSchema } from "@ems/protocol";
+
+import type { Feature } from "../feature.ts";
+import type { Services } from "../services.ts";
+import type { Connection, EventHandler } from "../socket/connection.ts";
+import type { Delivery } from "./delivery.ts";
+
+import { SWEEP_BATCH, sweepInBatches } from "../database/database.ts";
+import { hasBlocked } from "../profiles/blocks.ts";
+import { accountTopic } from "../socket/signals.ts";
+import { startDelivery } from "./delivery.ts";
+import { resumeMailbox } from "./mailbox.ts";
+import { sendEnvelopes } from "./sending.ts";
+
+export function createChats(services: Services): Feature {
+    const { bus, database, now } = services;
+    const deliveries = new Map<Connection, Delivery>();
+
+    const envelopes: EventHandler<SendEnvelopes> = {
+        handle: (send, connection) => sendEnvelopes(services, connection, send),
+        pipelined: true,
+    };
+
+    return {
+        socket: {
+            catchUp: async (connection) => deliveries.get(connection)?.pump(),
+            close(connection) {
+                deliveries.get(connection)?.stop();
+                deliveries.delete(connection);
+            },
+            handlers: {
+                "burn.started": envelopes,
+                "call.signal": envelopes,
+                "mailbox.ack": {
+                    handle({ seq }, connection) {
+                        const delivery = deliveries.get(connection);
+                        if (!delivery)
+                            throw new ProtocolError(
+                                "bad_request",
+                                "A locked app acks nothing",
+                            );
+                        return delivery.ack(seq);
+                    },
+                    pipelined: true,
+                },
+                "message.ack": envelopes,
+                "message.delete": envelopes,
+                "message.send": envelopes,
+                typing: {
+                    async handle({ to }, { userId: from }) {
+                        if (
+                            to === from ||
+                            (await hasBlocked(database.read, to, from))
+                        )
+                            return;
+                        bus.publish(accountTopic(to), {
+                            event: { from, type: "typing" },
+                            kind: "event",
+                        });
+                    },
+                },
+            },
+            async open(connection, { resumeAfter }) {
+                if (resumeAfter === undefined) return;
+                const seq = parseInput(timeSchema, resumeAfter);
+                await database.write((sql) =>
+                    resumeMailbox(sql, { deviceId: connection.deviceId, seq }),
+                );
+                deliveries.set(
+                    connection,
+                    startDelivery(services, connection, seq),
+                );
+            },
+        },
+        sweep: () =>
+            sweepInBatches(database, (sql) =>
+                sql
+                    .deleteFrom("mailbox")
+                    .where((row) =>
+                        row(
+                            row.refTuple("deviceId", "seq"),
+                            "in",
+                            row
+                                .selectFrom("mailbox")
+                                .select(["deviceId", "seq"])
+                                .where(
+                                    "sentAt",
+                                    "<=",
+                                    now() - LIMITS.relayRetentionMs,
+                                )
+                                .limit(SWEEP_BATCH)
+                                .$asTuple("deviceId", "seq"),
+                        ),
+                    )
+                    .executeTakeFirstOrThrow(),
+            ),
+    };
+}

@@ -1,0 +1,32 @@
+import type { Migration } from "kysely/migration";
+
+import { Migrator } from "kysely/migration";
+
+import type { AuthTables } from "../auth/tables.ts";
+import type { ChatTables } from "../chats/tables.ts";
+import type { DeviceTables } from "../devices/tables.ts";
+import type { ProfileTables } from "../profiles/tables.ts";
+import type { Sql } from "./database.ts";
+
+import { createAuthTables } from "../auth/tables.ts";
+import { createChatTables } from "../chats/tables.ts";
+import { createDeviceTables } from "../devices/tables.ts";
+import { createProfileTables } from "../profiles/tables.ts";
+
+export type Tables = AuthTables & ChatTables & DeviceTables & ProfileTables;
+
+/** Run in the order of their names. One that has been released never changes. */
+const MIGRATIONS: Record<string, Migration> = {
+    "001-profiles": { up: createProfileTables },
+    "002-devices": { up: createDeviceTables },
+    "003-auth": { up: createAuthTables },
+    "004-chats": { up: createChatTables },
+};
+
+export async function migrate(sql: Sql): Promise<void> {
+    const { error } = await new Migrator({
+        db: sql,
+        provider: { getMigrations: () => Promise.resolve(MIGRATIONS) },
+    }).migrateToLatest();
+    if (error instanceof Error) throw error;
+}

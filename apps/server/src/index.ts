@@ -1,0 +1,74 @@
+import type { AddressInfo } from "node:net";
+
+import type { Feature } from "./feature.ts";
+import type { ServerOptions } from "./services.ts";
+import type { Settings } from "./settings.ts";
+
+import { createAuth } from "./auth/index.ts";
+import { createTokens } from "./auth/tokens.ts";
+import { createChats } from "./chats/index.ts";
+import { createDevices } from "./devices/index.ts";
+import { createApp } from "./http/app.ts";
+import { createProfiles } from "./profiles/index.ts";
+import { openServices } from "./services.ts";
+import { createRelay } from "./socket/relay.ts";
+import { startSweeper } from "./sweeper.ts";
+
+export type { ServerOptions } from "./services.ts";
+export type { Environment, Settings } from "./settings.ts";
+export { readSettings } from "./settings.ts";
+
+export interface Server {
+    /** Stops listening, finishes the writes under way and closes the database. */
+    close: () => Promise<void>;
+    /** One round of socket checks, as runs every 15 seconds. */
+    heartbeat: () => Promise<void>;
+    port: number;
+    /** One round of clean-up, as runs at the start and every 10 minutes. */
+    sweep: () => Promise<void>;
+    url: string;
+}
+
+const REACHED_AS_LOCALHOST = ["127.0.0.1", "0.0.0.0", "::1", "::"];
+
+export async function startServer(
+    settings: Settings,
+    options: ServerOptions = {},
+): Promise<Server> {
+    const services = await openServices(settings, options);
+    const tokens = await createTokens(services);
+    const features: Feature[] = [
+        createAuth(services, tokens),
+        createProfiles(services),
+        createDevices(services),
+        createChats(services),
+    ];
+    const app = await createApp(services, tokens, features);
+    const relay = createRelay(services, tokens, features, app.server);
+    const sweeper = startSweeper(services, features);
+
+    async function close(): Promise<void> {
+        await Promise.all([relay.close(), app.close(), sweeper.stop()]);
+        await services.database.close();
+    }
+
+    const { EMS_HOST: host, PORT } = settings;
+    await app.listen({ host, port: PORT }).catch(async (error: unknown) => {
+        await close();
+        throw error;
+    });
+    const { port } = app.server.address() as AddressInfo;
+    return {
+        close,
+        heartbeat: relay.heartbeat,
+        port,
+        sweep: sweeper.sweep,
+        url: `http://${hostInUrl(host)}:${port}`,
+    };
+}
+
+/** Browsers offer biometrics to `localhost`, but never to an IP address. */
+function hostInUrl(host: string): string {
+    if (REACHED_AS_LOCALHOST.includes(host)) return "localhost";
+    return host.includes(":") ? `[${host}]` : host;
+}

@@ -1,0 +1,53 @@
+import { ProtocolError } from "@ems/protocol";
+import { LRUCache } from "lru-cache";
+
+const KEYS_PER_RATE = 200_000;
+
+export interface Limiter {
+    /** Spends from the key's allowance, or spends nothing and throws `rate_limited`. */
+    take: (rate: Rate, key: string, cost?: number) => Promise<void>;
+}
+
+/** Up to `count` at once, coming back evenly over `perMs`. */
+export interface Rate {
+    count: number;
+    perMs: number;
+    /** What is counted, in the plural. It names the rate, and shows in the refusal. */
+    what: string;
+}
+
+/** Token buckets in this process's memory. */
+export function createLocalLimiter(now: () => number): Limiter {
+    const rates = new Map<
+        string,
+        LRUCache<string, { at: number; spent: number }>
+    >();
+    return {
+        take({ count, perMs, what }, key, cost = 1) {
+            // Bounded by size, since a cache with `max` allocates all of it at the start.
+            const buckets =
+                rates.get(what) ??
+                new LRUCache({
+                    maxSize: KEYS_PER_RATE,
+                    sizeCalculation: () => 1,
+                });
+            rates.set(what, buckets);
+            const at = now();
+            const last = buckets.get(key) ?? { at, spent: 0 };
+            const regained = (Math.max(0, at - last.at) * count) / perMs;
+            const spent = Math.max(0, last.spent - regained) + cost;
+            if (spent > count) {
+                const waitMs = Math.ceil(((spent - count) * perMs) / count);
+                return Promise.reject(
+                    new ProtocolError(
+                        "rate_limited",
+                        `Too many ${what}`,
+                        waitMs,
+                    ),
+                );
+            }
+            buckets.set(key, { at, spent });
+            return Promise.resolve();
+        },
+    };
+}

@@ -1,0 +1,94 @@
+import type { OwnAccount, Profile, ProfileChange } from "@ems/protocol";
+
+import { profileRoutes } from "@ems/protocol";
+
+import type { Login } from "../auth/logins.ts";
+import type { Sql } from "../database/database.ts";
+import type { Feature } from "../feature.ts";
+import type { Services } from "../services.ts";
+
+import { requireDevice } from "../auth/logins.ts";
+import { findDeviceList } from "../devices/lists.ts";
+import { endpoint } from "../http/endpoint.ts";
+import { RATES } from "../limits/rates.ts";
+import { announceAccountChange } from "../socket/signals.ts";
+import { createAvatars, setAvatar } from "./avatars.ts";
+import { blockEndpoints } from "./blocks.ts";
+import { findHandleOwner, setHandle } from "./handles.ts";
+import { lockUser, noSuchPerson, ownAccount, selectProfiles } from "./users.ts";
+
+export function createProfiles(services: Services): Feature {
+    const { bus, database, limiter } = services;
+    const avatars = createAvatars(services);
+
+    const profileOf = (userId: string): Promise<Profile> =>
+        selectProfiles(database.read)
+            .where("id", "=", userId)
+            .executeTakeFirstOrThrow(noSuchPerson);
+
+    async function lookUp(
+        handle: string,
+        { userId }: Login,
+    ): Promise<string | undefined> {
+        await limiter.take(RATES.handleLookups, userId);
+        return findHandleOwner(database.read, handle);
+    }
+
+    return {
+        ...avatars,
+        endpoints: [
+            ...avatars.endpoints,
+            ...blockEndpoints(services),
+            endpoint(profileRoutes.me, (_, { userId }) =>
+                ownAccount(database.read, userId),
+            ),
+            endpoint(profileRoutes.profile, ({ userId }) => profileOf(userId)),
+
+            endpoint(profileRoutes.changeProfile, async (change, login) => {
+                const account = await database.write((sql) =>
+                    changeProfile(sql, login, change),
+                );
+                announceAccountChange(bus, login.userId);
+                return account;
+            }),
+
+            endpoint(profileRoutes.checkHandle, async ({ handle }, login) => {
+                const ownerId = await lookUp(handle, login);
+                return {
+                    available:
+                        ownerId === undefined || ownerId === login.userId,
+                };
+            }),
+
+            endpoint(profileRoutes.findByHandle, async ({ handle }, login) => {
+                const ownerId = await lookUp(handle, login);
+                if (ownerId === undefined) throw noSuchPerson();
+                return profileOf(ownerId);
+            }),
+        ],
+    };
+}
+
+async function changeProfile(
+    sql: Sql,
+    login: Login,
+    { avatarId, displayName, handle, locale, readReceipts }: ProfileChange,
+): Promise<OwnAccount> {
+    const { userId } = login;
+    await lockUser(sql, userId);
+    // Someone who only got hold of a sign-in code must not be able to give the handle away.
+    if (await findDeviceList(sql, userId)) requireDevice(login);
+    if (handle !== undefined) await setHandle(sql, userId, handle);
+    if (avatarId !== undefined) await setAvatar(sql, userId, avatarId);
+    const current = await ownAccount(sql, userId);
+    await sql
+        .updateTable("users")
+        .set({
+            displayName: displayName ?? current.displayName,
+            locale: locale ?? current.locale,
+            readReceipts: Number(readReceipts ?? current.readReceipts),
+        })
+        .where("id", "=", userId)
+        .execute();
+    return ownAccount(sql, userId);
+}

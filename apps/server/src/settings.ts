@@ -1,0 +1,62 @@
+import { fileURLToPath } from "node:url";
+import { z } from "zod";
+
+const WEB_BUILD = fileURLToPath(new URL("../../mobile/dist", import.meta.url));
+
+const count = z.coerce.number().int().positive();
+
+const settingsSchema = z
+    .object({
+        EMS_CODES_PER_IP_HOUR: count.default(60),
+        EMS_DATA_DIR: z.string().default("./data"),
+        EMS_HOST: z.string().default("127.0.0.1"),
+        EMS_LOG_LEVEL: z
+            .enum(["debug", "info", "warn", "error", "silent"])
+            .default("info"),
+        EMS_MAIL_FROM: z.string().optional(),
+        EMS_REQUESTS_PER_IP_MINUTE: count.default(6000),
+        EMS_SECRET: z.string().min(32).optional(),
+        EMS_SMS_TOKEN: z.string().optional(),
+        EMS_SMS_URL: z.url({ protocol: /^https?$/ }).optional(),
+        EMS_SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
+        EMS_TRUSTED_PROXIES: z
+            .string()
+            .transform((list) => list.split(/\s*,\s*/))
+            .pipe(
+                z.array(
+                    z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], {
+                        error: "Not an IP address or range",
+                    }),
+                ),
+            )
+            .optional(),
+        EMS_WEB_DIR: z.string().default(WEB_BUILD),
+        PORT: z.coerce.number().int().min(0).max(65535).default(8080),
+    })
+    .refine(
+        ({ EMS_MAIL_FROM, EMS_SMTP_URL }) => !EMS_SMTP_URL || EMS_MAIL_FROM,
+        {
+            error: "Needed with EMS_SMTP_URL",
+            path: ["EMS_MAIL_FROM"],
+        },
+    );
+
+export type Environment = Record<string, string | undefined>;
+
+export type Settings = z.infer<typeof settingsSchema> & {
+    /** Turns the stand-ins on. It is a flag and no variable, so that it is never inherited. */
+    demo: boolean;
+};
+
+/** An empty variable counts as unset. Throws an error that names every variable at fault. */
+export function readSettings(environment: Environment, demo = false): Settings {
+    const given = Object.entries(environment)
+        .map(([name, value]) => [name, value?.trim()] as const)
+        .filter(([, value]) => value);
+    const result = settingsSchema.safeParse(Object.fromEntries(given));
+    if (result.success) return { ...result.data, demo };
+    const faults = result.error.issues.map(
+        ({ message, path }) => `${String(path[0])}: ${message}`,
+    );
+    throw new Error(faults.join("\n"));
+}

@@ -1,0 +1,27 @@
+import { mkdtemp, readdir, readFile, rm } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+
+export function makeDataFolder(): Promise<string> {
+    return mkdtemp(join(tmpdir(), "ems-server-"));
+}
+
+/** Every file in the folder, end to end. */
+export async function readDataFolder(folder: string): Promise<Buffer> {
+    const entries = await readdir(folder, {
+        recursive: true,
+        withFileTypes: true,
+    });
+    const files = entries.filter((entry) => entry.isFile());
+    return Buffer.concat(
+        await Promise.all(
+            files.map(({ name, parentPath }) =>
+                readFile(join(parentPath, name)),
+            ),
+        ),
+    );
+}
+
+export function removeDataFolder(folder: string): Promise<void> {
+    return rm(folder, { force: true, recursive: true });
+}

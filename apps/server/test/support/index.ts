@@ -1,0 +1,5 @@
+export * from "./accounts.ts";
+export * from "./api.ts";
+export * from "./in-process.ts";
+export * from "./socket.ts";
+export * from "./spawned.ts";
