@@ -1,4 +1,5 @@
 export { Avatar, type AvatarProps } from "./Avatar";
+export { AvatarPicker } from "./AvatarPicker";
 export { Backdrop } from "./Backdrop";
 export { Badge, Tag } from "./Badge";
 export { Banner, OfflineBanner } from "./Banner";

@@ -1,3 +1,4 @@
+import avatar from "./avatar.json";
 import common from "./common.json";
 import errors from "./errors.json";
 import invalid from "./invalid.json";
@@ -6,6 +7,7 @@ import timeline from "./timeline.json";
 import units from "./units.json";
 
 export const en = {
+    avatar,
     common,
     errors,
     invalid,
