@@ -1,4 +1,21 @@
 export * from "./auth/routes.ts";
+export * from "./channels/events.ts";
+export { requireKeyring } from "./channels/keyring.ts";
+export * from "./channels/limits.ts";
+export * from "./channels/records.ts";
+export * from "./channels/routes.ts";
+export * from "./channels/seat-log.ts";
+export * from "./charters/cards.ts";
+export * from "./charters/charter.ts";
+export * from "./charters/documents.ts";
+export * from "./charters/entries.ts";
+export * from "./charters/fold.ts";
+export * from "./charters/invites.ts";
+export * from "./charters/limits.ts";
+export * from "./charters/membership.ts";
+export * from "./charters/permissions.ts";
+export * from "./charters/routes.ts";
+export { demand } from "./charters/rules.ts";
 export * from "./chats/events.ts";
 export * from "./devices/approval-routes.ts";
 export * from "./devices/device-list.ts";
@@ -19,6 +36,7 @@ export {
     equalBytes,
     fromBase64,
     randomId,
+    splitWraps,
     toBase64,
     verifyPreKey,
 } from "@ems/crypto";

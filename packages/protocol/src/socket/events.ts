@@ -1,6 +1,11 @@
 import { z } from "zod";
 
 import {
+    channelClientEvents,
+    channelServerEvents,
+} from "../channels/events.ts";
+import { charterServerEvents } from "../charters/events.ts";
+import {
     chatClientEvents,
     chatServerEvents,
     hintSchema,
@@ -27,6 +32,7 @@ export const clientEventSchema = z.discriminatedUnion("type", [
     }),
     z.object({ type: z.literal("ping") }),
     ...chatClientEvents,
+    ...channelClientEvents,
 ]);
 
 export type ClientEvent = z.infer<typeof clientEventSchema>;
@@ -50,6 +56,8 @@ export const serverEventSchema = z.discriminatedUnion("type", [
     /** Sent after `hello`, and when fewer than half of the one-time prekeys remain. */
     z.object({ remaining: z.int(), type: z.literal("prekeys.count") }),
     ...chatServerEvents,
+    ...charterServerEvents,
+    ...channelServerEvents,
 ]);
 
 export type ServerEvent = z.infer<typeof serverEventSchema>;
