@@ -55,7 +55,10 @@ export async function startServer(
     const { EMS_HOST: host, PORT } = settings;
     await app.listen({ host, port: PORT }).catch(async (error: unknown) => {
         await close();
-        throw error;
+        const isTaken = (error as NodeJS.ErrnoException).code === "EADDRINUSE";
+        throw isTaken
+            ? new Error(`Port ${PORT} is in use. Set PORT to another.`)
+            : error;
     });
     const { port } = app.server.address() as AddressInfo;
     return {

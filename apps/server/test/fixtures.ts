@@ -1,7 +1,8 @@
 import { randomId } from "@ems/protocol";
+import { execFile } from "node:child_process";
 import { afterAll, beforeAll, onTestFinished } from "vitest";
 
-import { startTestServer, testCrypto } from "./support/index.ts";
+import { CLI_PATH, startTestServer, testCrypto } from "./support/index.ts";
 
 /** A send of these texts, with a copy for every device of both accounts but the sender's own. */
 export function envelopesOf(from, to, texts, hint = "notify") {
@@ -35,6 +36,19 @@ export async function ownServer(options = {}) {
     const server = await startTestServer({ now: () => time, ...options });
     onTestFinished(server.close);
     return { ...server, advance: (ms) => (time += ms), now: () => time };
+}
+
+export function runCli(args, env) {
+    return new Promise((resolve) => {
+        execFile(
+            process.execPath,
+            [CLI_PATH, ...args],
+            { env },
+            (error, stdout, stderr) => {
+                resolve({ code: error?.code ?? 0, output: stdout + stderr });
+            },
+        );
+    });
 }
 
 /** Resolves once the server has dealt with everything that it had for these sockets. */
