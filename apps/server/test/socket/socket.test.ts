@@ -137,7 +137,7 @@ describe("bad input", () => {
             fc.jsonValue(),
             fc.record({ envelopes: fc.jsonValue(), to: fc.jsonValue(), type }),
         );
-        const events = fc.sample(junk, { numRuns: 400, seed: 1 });
+        const events = await fc.sample(junk, { numRuns: 400, seed: 1 });
         socket.send(...events);
         await settle(socket);
         expect(errorsOf(socket)).toEqual(events.map(() => "bad_request"));
