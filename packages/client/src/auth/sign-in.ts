@@ -1,0 +1,43 @@
+import type { RouteOutput, SignInAddress } from "@ems/protocol";
+
+import { authRoutes, parseInput } from "@ems/protocol";
+
+import type { DeviceServices } from "../core.ts";
+
+import { serverAddressSchema } from "./server-address.ts";
+
+export type CodeDelivery = RouteOutput<typeof authRoutes.requestCode>;
+
+export interface SignIn {
+    chooseServer(typedAddress: string): Promise<void>;
+    /** How the chosen server can send codes. It also shows that the server is there. */
+    methods(): Promise<RouteOutput<typeof authRoutes.signInMethods>>;
+    requestCode(address: SignInAddress, locale?: string): Promise<CodeDelivery>;
+    /** The chats and keys stay, for the next sign-in. */
+    signOut(): Promise<void>;
+    /** Then follow `account.state`. */
+    verifyCode(address: SignInAddress, code: string): Promise<void>;
+}
+
+export function createSignIn({ http, logins }: DeviceServices): SignIn {
+    return {
+        chooseServer: async (typedAddress) =>
+            logins.chooseServer(parseInput(serverAddressSchema, typedAddress)),
+        methods: () => http.call(authRoutes.signInMethods, {}),
+        requestCode: (address, locale) =>
+            http.call(authRoutes.requestCode, { ...address, locale }),
+        async signOut() {
+            // Signing out works offline too: the tokens are then forgotten here, and expire there.
+            await http.call(authRoutes.signOut, {}).catch(() => undefined);
+            await logins.replace(undefined);
+        },
+        async verifyCode(address, code) {
+            const { serverUrl } = logins.state.getState();
+            const tokens = await http.call(authRoutes.verifyCode, {
+                ...address,
+                code,
+            });
+            await logins.replace({ ...tokens, serverUrl });
+        },
+    };
+}

@@ -1,0 +1,98 @@
+import { LIMITS, MINUTE_MS } from "@ems/protocol";
+import { chunk } from "es-toolkit";
+
+import type { Core } from "../core.ts";
+import type { Origin, Pairwise } from "../sessions/pairwise.ts";
+import type { Transaction } from "../storage/storage.ts";
+
+import { sentContentSchema } from "../timeline/content.ts";
+import { findMessage } from "../timeline/messages.ts";
+import { chatMessage, IDS_PER_PAYLOAD, resendRequest } from "./payloads.ts";
+
+// Two devices that can never read each other would otherwise trade new sessions for ever.
+const RESET_INTERVAL_MS = MINUTE_MS;
+
+interface Breakage {
+    messages: { chatId: string; id: string }[];
+    userId: string;
+}
+
+/** When envelopes do not open, starts a new session and has their sender send the messages again. */
+export function repairBrokenSessions(
+    { clock, identity }: Core,
+    pairwise: Pairwise,
+): void {
+    const breakages = new WeakMap<Transaction, Map<string, Breakage>>();
+    const lastReset = new Map<string, number>();
+
+    pairwise.onUnreadable(async (tx, reason, { envelope, peerId }) => {
+        if (reason !== "undecryptable") return;
+        const { from, fromDevice, hint, id } = envelope;
+        const known = await findMessage(tx, peerId, id);
+        // A copy of something that was already read is the relay repeating itself.
+        if (known && known.content.kind !== "undecryptable") return;
+        const byDevice = breakages.get(tx) ?? new Map<string, Breakage>();
+        const breakage = byDevice.get(fromDevice) ?? {
+            messages: [],
+            userId: from,
+        };
+        if (hint === "notify") breakage.messages.push({ chatId: peerId, id });
+        breakages.set(tx, byDevice.set(fromDevice, breakage));
+    });
+
+    pairwise.afterBatch(async (tx) => {
+        for (const [onlyDevice, { messages, userId }] of breakages.get(tx) ??
+            []) {
+            const sinceReset =
+                clock.now() - (lastReset.get(onlyDevice) ?? -Infinity);
+            const reset = Math.abs(sinceReset) >= RESET_INTERVAL_MS;
+            if (reset)
+                tx.afterCommit(() => lastReset.set(onlyDevice, clock.now()));
+            const requests = chunk(messages, IDS_PER_PAYLOAD / 2);
+            if (reset && requests.length === 0) requests.push([]);
+            for (const [index, some] of requests.entries()) {
+                await pairwise.queue(
+                    tx,
+                    resendRequest,
+                    userId,
+                    { messages: some },
+                    { freshSession: reset && index === 0, onlyDevice },
+                );
+            }
+        }
+    });
+
+    async function resend(
+        tx: Transaction,
+        chatId: string,
+        id: string,
+        { envelope, sender }: Origin,
+    ): Promise<void> {
+        const message = await findMessage(tx, chatId, id);
+        if (message?.authorId !== identity.get().userId) return;
+        const {
+            relayedAt = -Infinity,
+            replyTo,
+            wantsReceipt = false,
+        } = message;
+        const { data: content } = sentContentSchema.safeParse(message.content);
+        // Only to a device that it was written for: asking must not be a way to fetch history.
+        const wasRecipient =
+            (sender.knownSince[envelope.fromDevice] ?? Infinity) <= relayedAt;
+        const isRecent = clock.now() - relayedAt < LIMITS.relayRetentionMs;
+        if (!content || !wasRecipient || !isRecent) return;
+        await pairwise.queue(
+            tx,
+            chatMessage,
+            chatId,
+            { content, replyTo, wantsReceipt },
+            { id, onlyDevice: envelope.fromDevice },
+        );
+    }
+
+    pairwise.on(resendRequest, async (tx, { messages }, origin) => {
+        for (const { chatId, id } of messages) {
+            await resend(tx, origin.isOwn ? chatId : origin.peerId, id, origin);
+        }
+    });
+}

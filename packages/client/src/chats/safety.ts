@@ -1,0 +1,62 @@
+import { randomId, safetyNumber } from "@ems/crypto";
+
+import type { Core } from "../core.ts";
+import type { Directory } from "../devices/directory.ts";
+
+import {
+    findConversation,
+    saveConversation,
+} from "../timeline/conversations.ts";
+import { appendMessage } from "../timeline/messages.ts";
+import { describePerson } from "./direct-chat.ts";
+
+export interface SafetyNumber {
+    /** Lets messages go to this key. Fails if it has changed again since it was shown. */
+    accept(): Promise<void>;
+    /** Groups of five digits, the same on both people's screens. */
+    groups: string[];
+}
+
+/** Keeps each direct chat's name current, and marks it when the person's key changes. */
+export function followPeople(
+    { clock, crypto }: Core,
+    directory: Directory,
+): void {
+    directory.onUpdate(async (tx, person, keyChanged) => {
+        const userId = person.profile.id;
+        const chat = await findConversation(tx, userId);
+        if (!chat) return;
+        await saveConversation(tx, { ...chat, ...describePerson(person) });
+        if (!keyChanged) return;
+        await appendMessage(tx, {
+            authorId: userId,
+            content: { kind: "safety-number-changed" },
+            conversationId: userId,
+            id: randomId(crypto),
+            sentAt: clock.now(),
+            state: "received",
+            unread: false,
+        });
+    });
+}
+
+export async function readSafetyNumber(
+    { crypto, identity, outbox, storage }: Core,
+    directory: Directory,
+    userId: string,
+): Promise<SafetyNumber> {
+    const { accountKey } = await directory.get(userId);
+    const own = identity.get();
+    return {
+        async accept() {
+            await storage.write((tx) =>
+                directory.accept(tx, userId, accountKey),
+            );
+            outbox.wake(userId);
+        },
+        groups: safetyNumber(crypto, [
+            { accountKey, userId },
+            { accountKey: own.account.publicKey, userId: own.userId },
+        ]),
+    };
+}

@@ -1,0 +1,125 @@
+import type { DeviceList, ListedDevice, Profile } from "@ems/protocol";
+
+import { equalBytes } from "@ems/crypto";
+import { deviceRoutes, openDeviceList, profileRoutes } from "@ems/protocol";
+
+import type { Core } from "../core.ts";
+import type { Reader, Transaction } from "../storage/storage.ts";
+
+import { ClientError } from "../errors.ts";
+import { defineRecords } from "../storage/records.ts";
+
+/** People's keys and devices, pinned at first use. The relay can withhold news, but not forge it. */
+export interface Directory {
+    /** The user has seen that this key replaced the pinned one. */
+    accept(
+        tx: Transaction,
+        userId: string,
+        accountKey: Uint8Array,
+    ): Promise<void>;
+    find(reader: Reader, userId: string): Promise<KnownPerson | undefined>;
+    /** What is pinned, fetching it only if nothing is. */
+    get(userId: string): Promise<KnownPerson>;
+    /** Runs in the transaction that stores each fetched or accepted entry. */
+    onUpdate(listener: UpdateListener): void;
+    refresh(userId: string): Promise<KnownPerson>;
+}
+
+export interface KnownPerson {
+    accountKey: Uint8Array;
+    /** Set while a changed key waits to be accepted: the devices that the former key vouched for. */
+    former?: ListedDevice[] | undefined;
+    /** When this device first heard of each of theirs. */
+    knownSince: Record<string, number>;
+    list: DeviceList;
+    profile: Profile;
+}
+
+type UpdateListener = (
+    tx: Transaction,
+    person: KnownPerson,
+    keyChanged: boolean,
+) => Promise<void>;
+
+const people = defineRecords<KnownPerson>("person");
+
+export function createDirectory(core: Core): Directory {
+    const { clock, crypto, http, identity, storage } = core;
+    const listeners: UpdateListener[] = [];
+
+    async function save(
+        tx: Transaction,
+        person: KnownPerson,
+        keyChanged: boolean,
+    ): Promise<KnownPerson> {
+        await people.put(tx, person.profile.id, person);
+        for (const listener of listeners)
+            await listener(tx, person, keyChanged);
+        return person;
+    }
+
+    async function refresh(userId: string): Promise<KnownPerson> {
+        const [{ deviceList }, profile] = await Promise.all([
+            http.call(deviceRoutes.deviceList, { userId }),
+            http.call(profileRoutes.profile, { userId }),
+        ]);
+        if (!deviceList) throw new ClientError("no_devices");
+        const { accountKey } = deviceList;
+        const list = openDeviceList(crypto, userId, deviceList);
+        const own = identity.get();
+        const isOwn = userId === own.userId;
+        if (
+            profile.id !== userId ||
+            (isOwn && !equalBytes(accountKey, own.account.publicKey))
+        ) {
+            throw new ClientError("untrusted_reply");
+        }
+
+        return storage.write(async (tx) => {
+            const pinned = await people.get(tx, userId);
+            if (pinned && list.version <= pinned.list.version) {
+                return save(tx, { ...pinned, profile }, false);
+            }
+            const keyChanged =
+                !isOwn &&
+                !!pinned &&
+                !equalBytes(accountKey, pinned.accountKey);
+            // A new key may list an old id, which must not inherit that device's standing.
+            const earlier = keyChanged ? {} : (pinned?.knownSince ?? {});
+            const knownSince = Object.fromEntries(
+                list.devices.map(({ id }) => [id, earlier[id] ?? clock.now()]),
+            );
+            const former =
+                pinned?.former ??
+                (keyChanged ? pinned.list.devices : undefined);
+            const person = { accountKey, former, knownSince, list, profile };
+            return save(tx, person, keyChanged);
+        });
+    }
+
+    return {
+        async accept(tx, userId, accountKey) {
+            const person = await people.get(tx, userId);
+            if (!person || !equalBytes(person.accountKey, accountKey)) {
+                throw new ClientError("safety_number_changed");
+            }
+            await save(tx, { ...person, former: undefined }, false);
+        },
+        find: (reader, userId) => people.get(reader, userId),
+        get: async (userId) =>
+            (await storage.read((reader) => people.get(reader, userId))) ??
+            refresh(userId),
+        onUpdate: (listener) => listeners.push(listener),
+        refresh,
+    };
+}
+
+/** The device that a message claims to come from, if its owner's key ever vouched for it. */
+export function senderDevice(
+    { former = [], list }: KnownPerson,
+    deviceId: string,
+): ListedDevice | undefined {
+    return [...list.devices, ...list.retired, ...former].find(
+        ({ id }) => id === deviceId,
+    );
+}

@@ -1,0 +1,56 @@
+import type { ErrorCode } from "@ems/protocol";
+
+import { ProtocolError } from "@ems/protocol";
+
+/** Whatever an action can fail with. The app has a string for each. */
+export type FailureCode = ErrorCode | LocalErrorCode;
+
+type LocalErrorCode =
+    | "approval_code_wrong"
+    | "blocked"
+    | "closed"
+    | "message_too_long"
+    | "no_devices"
+    | "not_sent_in_time"
+    | "offline"
+    | "own_handle"
+    | "recovery_code_mistyped"
+    | "recovery_code_wrong"
+    | "safety_number_changed"
+    | "storage_too_new"
+    | "timeout"
+    | "unexpected"
+    | "untrusted_reply";
+
+const TRANSIENT = new Set<FailureCode>([
+    "internal",
+    "offline",
+    "rate_limited",
+    "timeout",
+]);
+
+/** A failure that the device found by itself. The server's refusals are `ProtocolError`s. */
+export class ClientError extends Error {
+    readonly code: LocalErrorCode;
+    override name = "ClientError";
+
+    constructor(code: LocalErrorCode, options?: ErrorOptions) {
+        super(code, options);
+        this.code = code;
+    }
+}
+
+export function failureCode(error: unknown): FailureCode {
+    return error instanceof ClientError || error instanceof ProtocolError
+        ? error.code
+        : "unexpected";
+}
+
+/** Whether the same action may work later, unchanged. */
+export function isTransient(error: unknown): boolean {
+    return TRANSIENT.has(failureCode(error));
+}
+
+export function retryAfterMs(error: unknown): number | undefined {
+    return error instanceof ProtocolError ? error.retryAfterMs : undefined;
+}

@@ -1,0 +1,49 @@
+export type { AccountState } from "./auth/account.ts";
+export { serverAddressSchema } from "./auth/server-address.ts";
+export type { CodeDelivery } from "./auth/sign-in.ts";
+export type { SafetyNumber } from "./chats/safety.ts";
+export * from "./client.ts";
+export type { OpenApproval } from "./devices/approval.ts";
+export { approvalCodeSchema } from "./devices/approval.ts";
+export type { PendingApproval } from "./devices/devices.ts";
+export * from "./errors.ts";
+export type { Messenger } from "./messenger.ts";
+export type { ConnectionStatus } from "./network/connection.ts";
+export type { ReadonlyStore } from "./support/store.ts";
+export type { ChatSummary } from "./timeline/chat-list.ts";
+export type { MessageContent, SentContent } from "./timeline/content.ts";
+export { textOf } from "./timeline/content.ts";
+export type {
+    Conversation,
+    ConversationType,
+    Draft,
+} from "./timeline/conversations.ts";
+export { MUTED_FOR_GOOD } from "./timeline/conversations.ts";
+export type { Message, MessageState } from "./timeline/messages.ts";
+export type { TimelineMessage } from "./timeline/pages.ts";
+export type { ReactionTotal } from "./timeline/reactions.ts";
+export { reactionTotals } from "./timeline/reactions.ts";
+export { matcherFor } from "./timeline/search.ts";
+export type { TimelineState, TimelineWindow } from "./timeline/window.ts";
+
+// The rules for what people type, shared with the server.
+export type {
+    OwnAccount,
+    OwnDevice,
+    Profile,
+    SignInAddress,
+} from "@ems/protocol";
+export {
+    DAY_MS,
+    displayNameSchema,
+    emailSchema,
+    foldText,
+    handleSchema,
+    HOUR_MS,
+    LIMITS,
+    MINUTE_MS,
+    normalizeTyped,
+    phoneSchema,
+    SECOND_MS,
+    signInCodeSchema,
+} from "@ems/protocol";

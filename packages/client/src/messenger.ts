@@ -1,0 +1,113 @@
+import type { Account } from "./auth/account.ts";
+import type { Chats } from "./chats/chats.ts";
+import type { Core, DeviceServices } from "./core.ts";
+import type { Devices } from "./devices/devices.ts";
+import type { Contacts } from "./profiles/contacts.ts";
+import type { OwnProfile } from "./profiles/own-profile.ts";
+import type { Database } from "./storage/database.ts";
+import type { SealedCache } from "./storage/sealed-cache.ts";
+import type { Timeline } from "./timeline/timeline.ts";
+
+import { createAccount } from "./auth/account.ts";
+import { createChats } from "./chats/chats.ts";
+import { createDevices } from "./devices/devices.ts";
+import { createDirectory } from "./devices/directory.ts";
+import { loadIdentity } from "./devices/identity.ts";
+import { keepPreKeysStocked } from "./devices/prekeys.ts";
+import { createOutbox } from "./outbox/outbox.ts";
+import { loadContacts } from "./profiles/contacts.ts";
+import { loadOwnProfile } from "./profiles/own-profile.ts";
+import { openPairwise } from "./sessions/pairwise.ts";
+import { createSealedCache } from "./storage/sealed-cache.ts";
+import { createStorage } from "./storage/storage.ts";
+import { createEmitter } from "./support/emitter.ts";
+import { createLifetime } from "./support/lifetime.ts";
+import { loadTimeline } from "./timeline/timeline.ts";
+
+/** Everything that needs the data key. Dropping it drops every key and plaintext in memory. */
+export interface Messenger {
+    account: Account;
+    cache: SealedCache;
+    chats: Chats;
+    /** Stops syncing, lets the database finish, and wipes the data key. */
+    close(): Promise<void>;
+    contacts: Contacts;
+    devices: Devices;
+    profile: OwnProfile;
+    /** Resolves when every send in flight has finished or stalled. */
+    sendsSettled(): Promise<void>;
+    timeline: Timeline;
+}
+
+export async function openMessenger(
+    services: DeviceServices,
+    database: Database,
+    dataKey: Uint8Array,
+    report: (error: unknown) => void,
+): Promise<Messenger> {
+    const { connection, platform } = services;
+    const { clock, crypto } = platform;
+    const lifetime = createLifetime(report);
+    const storage = createStorage(database, crypto, dataKey);
+
+    async function close(): Promise<void> {
+        lifetime.end();
+        await storage.close();
+    }
+
+    try {
+        const core: Core = {
+            ...services,
+            arrivals: createEmitter(),
+            clock,
+            crypto,
+            identity: await loadIdentity(storage),
+            lifetime,
+            outbox: createOutbox(storage, connection, clock, lifetime),
+            storage,
+        };
+        return { ...(await assemble(core)), close };
+    } catch (error) {
+        await close();
+        throw error;
+    }
+}
+
+async function assemble(core: Core): Promise<Omit<Messenger, "close">> {
+    const { connection, lifetime, outbox, platform, storage } = core;
+    const directory = createDirectory(core);
+    const pairwise = await openPairwise(core, directory);
+    const profile = await loadOwnProfile(core);
+    const timeline = await loadTimeline(core, pairwise);
+    const contacts = await loadContacts(core, directory, pairwise);
+    const chats = createChats(core, directory, pairwise, profile, timeline);
+    const account = createAccount(core, directory, profile);
+
+    keepPreKeysStocked(core);
+    outbox.start();
+
+    const isReady = (): boolean => account.state.getState().stage === "ready";
+    const stopFollowing = account.state.subscribe((now, before) => {
+        if (now.stage === before.stage) return;
+        if (isReady()) {
+            connection.start(pairwise.mailboxCursor);
+            lifetime.background(() => contacts.fetchFromOwnDevices());
+        } else connection.stop();
+    });
+    if (isReady()) connection.start(pairwise.mailboxCursor);
+    lifetime.onEnd(() => {
+        stopFollowing();
+        connection.stop();
+    });
+
+    return {
+        account,
+        cache: createSealedCache(platform.preferences, storage),
+        chats,
+        contacts,
+        devices: createDevices(core, directory),
+        profile,
+        sendsSettled: () => outbox.idle(),
+        timeline,
+    };
+}

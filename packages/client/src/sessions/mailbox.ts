@@ -1,0 +1,140 @@
+import type { Envelope } from "@ems/protocol";
+
+import { uniq } from "es-toolkit";
+
+import type { Core } from "../core.ts";
+import type { Directory, KnownPerson } from "../devices/directory.ts";
+import type { Transaction } from "../storage/storage.ts";
+
+import { senderDevice } from "../devices/directory.ts";
+import { failureCode } from "../errors.ts";
+import { defineRecords } from "../storage/records.ts";
+import { backoffMs } from "../support/backoff.ts";
+import { openEnvelope } from "./opening.ts";
+import { cacheSessions } from "./session-cache.ts";
+
+const ENVELOPES_PER_COMMIT = 200;
+
+/** The sender's keys cannot be had, now or later. Any other failure is waited out. */
+const SENDER_UNKNOWABLE = [
+    "bad_request",
+    "bad_signature",
+    "no_devices",
+    "not_found",
+];
+
+export interface OpenedEnvelope {
+    envelope: Envelope;
+    /** Nothing if it could not be decrypted. */
+    plaintext: Uint8Array | undefined;
+    sender: KnownPerson;
+}
+
+const cursors = defineRecords<number>("mailbox-cursor");
+
+/**
+ * Takes envelopes in order. Sessions, messages and the cursor commit together, and only then is the
+ * relay told to delete. Resolves with a way to read the cursor.
+ */
+export async function openMailbox(
+    core: Core,
+    directory: Directory,
+    handle: (tx: Transaction, opened: OpenedEnvelope[]) => Promise<void>,
+): Promise<() => number> {
+    const { connection, identity, lifetime, storage } = core;
+    const startDevice = identity.find()?.deviceId ?? "";
+    const saved = await storage.read((reader) =>
+        cursors.get(reader, startDevice),
+    );
+    let stored = { deviceId: startDevice, seq: saved ?? 0 };
+    const waiting: Envelope[] = [];
+    let failures = 0;
+
+    // A device that enrols again has a new mailbox.
+    const cursor = (): number =>
+        stored.deviceId === identity.find()?.deviceId ? stored.seq : 0;
+
+    async function findSenders(
+        envelopes: Envelope[],
+    ): Promise<Map<string, KnownPerson | undefined>> {
+        const senders = new Map<string, KnownPerson | undefined>();
+        const lookUps = uniq(envelopes.map(({ from }) => from)).map(
+            async (userId) => {
+                const known = await storage.read((reader) =>
+                    directory.find(reader, userId),
+                );
+                senders.set(userId, known);
+                const knowsEveryDevice =
+                    known &&
+                    envelopes.every(
+                        ({ from, fromDevice }) =>
+                            from !== userId || senderDevice(known, fromDevice),
+                    );
+                if (knowsEveryDevice) return;
+                try {
+                    senders.set(userId, await directory.refresh(userId));
+                } catch (error) {
+                    if (!SENDER_UNKNOWABLE.includes(failureCode(error)))
+                        throw error;
+                }
+            },
+        );
+        await Promise.all(lookUps);
+        return senders;
+    }
+
+    async function store(envelopes: Envelope[], seq: number): Promise<void> {
+        const { deviceId, userId } = identity.get();
+        const senders = await findSenders(envelopes);
+        await storage.write(async (tx) => {
+            const cache = cacheSessions(tx);
+            const opened: OpenedEnvelope[] = [];
+            for (const envelope of envelopes) {
+                const { from, fromDevice, to } = envelope;
+                const sender = senders.get(from);
+                if (!sender || (to !== userId && from !== userId)) continue;
+                const device = senderDevice(sender, fromDevice);
+                const plaintext =
+                    device &&
+                    (await openEnvelope(core, tx, cache, envelope, device));
+                opened.push({ envelope, plaintext, sender });
+            }
+            await cache.flush();
+            await handle(tx, opened);
+            await cursors.put(tx, deviceId, seq);
+        });
+        stored = { deviceId, seq };
+    }
+
+    const drain = lifetime.coalesce(async () => {
+        while (waiting.length > 0 && !lifetime.isOver()) {
+            const batch = waiting.slice(0, ENVELOPES_PER_COMMIT);
+            // After a reconnect the relay repeats whatever was not yet stored.
+            let seq = cursor();
+            const fresh = batch.filter(
+                (next) => next.seq > seq && (seq = next.seq),
+            );
+            try {
+                if (fresh.length > 0) await store(fresh, seq);
+            } catch (error) {
+                await lifetime.sleep(backoffMs(failures));
+                failures += 1;
+                drain();
+                throw error;
+            }
+            failures = 0;
+            waiting.splice(0, batch.length);
+            connection.send({ seq, type: "mailbox.ack" });
+        }
+    });
+
+    lifetime.onEnd(
+        connection.onEvent((event) => {
+            if (!("fromDevice" in event && "ciphertext" in event)) return;
+            waiting.push(event);
+            // The rest of the frame is still to come, and belongs in the same commit.
+            if (waiting.length === 1) queueMicrotask(drain);
+        }),
+    );
+    return cursor;
+}

@@ -1,0 +1,45 @@
+import type { Context } from "@ems/crypto";
+import type { Envelope, EnvelopeType, Hint } from "@ems/protocol";
+import type { z } from "zod";
+
+import { context } from "@ems/crypto";
+
+export interface Handling {
+    /**
+     * `own-devices` is accepted from nobody else. `recipient` leaves the sender's other devices
+     * out, and `both` gives them a copy.
+     */
+    audience: "both" | "own-devices" | "recipient";
+    hint: Hint;
+    type: EnvelopeType;
+}
+
+/** One kind of thing that devices tell each other over their sessions. */
+export interface PayloadKind<Body> extends Handling {
+    /** Travels inside the ciphertext. */
+    name: string;
+    schema: z.ZodType<Body>;
+}
+
+export const OWN_DEVICES_ONLY: Handling = {
+    audience: "own-devices",
+    hint: "silent",
+    type: "message.send",
+};
+
+export function definePayload<Body>(
+    name: string,
+    schema: z.ZodType<Body>,
+    handling: Handling,
+): PayloadKind<Body> {
+    return { ...handling, name, schema };
+}
+
+/** Everything the relay sees of an envelope is authenticated, so it cannot redirect or relabel one. */
+export function envelopeContext(
+    envelope: Omit<Envelope, "ciphertext" | "sentAt" | "seq">,
+    toDevice: string,
+): Context {
+    const { from, fromDevice, hint, id, to, type } = envelope;
+    return context("envelope", from, fromDevice, to, toDevice, id, type, hint);
+}

@@ -1,0 +1,4 @@
+import { foundation } from "./001-foundation.ts";
+
+/** The database's version is how many of these it has run. A released one never changes. */
+export const migrations: readonly (readonly string[])[] = [foundation];

@@ -1,0 +1,37 @@
+import type { Generated } from "kysely";
+
+/** Ids, order, times and states are readable. Whatever a person wrote, and every key, is sealed. */
+export interface Schema {
+    conversations: {
+        active_at: number;
+        id: string;
+        muted_until: null | number;
+        pinned_at: null | number;
+        sealed: Uint8Array;
+        type: string;
+    };
+    messages: {
+        author_id: string;
+        /** Readable, so that it is kept while the app is locked. */
+        burn_at: null | number;
+        conversation_id: string;
+        id: string;
+        /** Rises with each message stored, across conversations. */
+        number: Generated<number>;
+        position: number;
+        sealed: Uint8Array;
+        sent_at: number;
+        state: string;
+        unread: number;
+    };
+    outbox: {
+        conversation_id: string;
+        courier: string;
+        failed: Generated<number>;
+        message_id: null | string;
+        number: Generated<number>;
+        queued_at: number;
+        sealed: Uint8Array;
+    };
+    records: { id: string; kind: string; sealed: Uint8Array };
+}

@@ -1,0 +1,38 @@
+import { LIMITS } from "@ems/protocol";
+import { z } from "zod";
+
+import { ClientError } from "../errors.ts";
+
+/** What one person can send another, in any kind of conversation. */
+export const sentContentSchema = z.discriminatedUnion("kind", [
+    z.object({
+        kind: z.literal("text"),
+        text: z.string().min(1).max(LIMITS.messageLength),
+    }),
+]);
+
+export type MessageContent = Notice | SentContent;
+
+export type SentContent = z.infer<typeof sentContentSchema>;
+
+/** Lines that only this device writes. */
+type Notice =
+    | { kind: "safety-number-changed" }
+    /** Its sender has been asked for it again. */
+    | { kind: "undecryptable" }
+    /** It opened, but was written by a newer app. */
+    | { kind: "unsupported" };
+
+/** Text as it is sent: plain line breaks, no outer blank space, and within the limit. */
+export function cleanText(typed: string): string {
+    const text = typed.replace(/\r\n?/g, "\n").trim();
+    if (text.length > LIMITS.messageLength) {
+        throw new ClientError("message_too_long");
+    }
+    return text;
+}
+
+/** The words in a message, for search, previews and copying. */
+export function textOf(content: MessageContent): string {
+    return "text" in content ? content.text : "";
+}

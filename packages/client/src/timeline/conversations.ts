@@ -1,0 +1,108 @@
+import type { Selectable } from "kysely";
+
+import { context } from "@ems/crypto";
+
+import type { Schema } from "../storage/schema.ts";
+import type { Reader, Transaction } from "../storage/storage.ts";
+
+/** A `mutedUntil` that never comes. */
+export const MUTED_FOR_GOOD = 8.64e15;
+
+export interface Conversation {
+    activeAt: number;
+    avatarId: null | string;
+    draft?: Draft | undefined;
+    handle: null | string;
+    /** For a direct chat, the other person's user id. */
+    id: string;
+    mutedUntil: null | number;
+    pinnedAt: null | number;
+    /** The other person's key changed. Nothing is sent until the user accepts the new one. */
+    safetyNumberChanged?: boolean;
+    title: string;
+    type: ConversationType;
+}
+
+export type ConversationType = "channel" | "direct" | "group";
+
+export interface Draft {
+    replyTo?: string | undefined;
+    text: string;
+}
+
+export async function clearDraft(tx: Transaction, id: string): Promise<void> {
+    const conversation = await findConversation(tx, id);
+    if (conversation?.draft)
+        await saveConversation(tx, { ...conversation, draft: undefined });
+}
+
+export async function findConversation(
+    reader: Reader,
+    id: string,
+): Promise<Conversation | undefined> {
+    const row = await reader.sql
+        .selectFrom("conversations")
+        .selectAll()
+        .where("id", "=", id)
+        .executeTakeFirst();
+    return row && openConversation(reader, row);
+}
+
+export function openConversation(
+    reader: Reader,
+    row: Selectable<Schema["conversations"]>,
+): Conversation {
+    const secret = reader.open(context("conversation", row.id), row.sealed);
+    return {
+        ...(secret as Pick<Conversation, "avatarId" | "handle" | "title">),
+        activeAt: row.active_at,
+        id: row.id,
+        mutedUntil: row.muted_until,
+        pinnedAt: row.pinned_at,
+        type: row.type as ConversationType,
+    };
+}
+
+/** Removes the conversation with its messages and whatever it still had to send. */
+export async function removeConversation(
+    tx: Transaction,
+    id: string,
+): Promise<void> {
+    await tx.sql
+        .deleteFrom("outbox")
+        .where("conversation_id", "=", id)
+        .execute();
+    await tx.sql.deleteFrom("conversations").where("id", "=", id).execute();
+    tx.touch(id);
+}
+
+export async function saveConversation(
+    tx: Transaction,
+    conversation: Conversation,
+): Promise<void> {
+    const { activeAt, id, mutedUntil, pinnedAt, type, ...secret } =
+        conversation;
+    const columns = {
+        active_at: activeAt,
+        muted_until: mutedUntil,
+        pinned_at: pinnedAt,
+        sealed: tx.seal(context("conversation", id), secret),
+    };
+    await tx.sql
+        .insertInto("conversations")
+        .values({ ...columns, id, type })
+        .onConflict((conflict) => conflict.column("id").doUpdateSet(columns))
+        .execute();
+    tx.touch(id);
+}
+
+/** Does nothing if there is no such conversation. */
+export async function updateConversation(
+    tx: Transaction,
+    id: string,
+    change: Partial<Conversation>,
+): Promise<void> {
+    const conversation = await findConversation(tx, id);
+    if (conversation)
+        await saveConversation(tx, { ...conversation, ...change });
+}

@@ -1,0 +1,200 @@
+import type { Selectable } from "kysely";
+
+import { context } from "@ems/crypto";
+import { chunk } from "es-toolkit";
+
+import type { FailureCode } from "../errors.ts";
+import type { Schema } from "../storage/schema.ts";
+import type { Reader, Transaction } from "../storage/storage.ts";
+import type { MessageContent } from "./content.ts";
+
+const IDS_PER_QUERY = 500;
+
+export interface Message {
+    authorId: string;
+    burnAt?: number | undefined;
+    content: MessageContent;
+    conversationId: string;
+    /** Why the state is `failed`. */
+    failure?: FailureCode | undefined;
+    id: string;
+    /** Its place in the conversation on this device. */
+    position: number;
+    /** Each person's latest choice; an `emoji` of null was taken back. */
+    reactions?: Record<string, { at: number; emoji: null | string }>;
+    /** When the relay first took it from this device. */
+    relayedAt?: number;
+    /** Only the id is kept, so a quote vanishes with its original. */
+    replyTo?: string | undefined;
+    sentAt: number;
+    state: MessageState;
+    unread: boolean;
+    /** Its author had read receipts on. */
+    wantsReceipt?: boolean;
+}
+
+export type MessageRow = Omit<Selectable<Schema["messages"]>, "number">;
+
+/** Other people's messages are `received`; the rest follow one of your own. */
+export type MessageState =
+    "delivered" | "failed" | "read" | "received" | "sending" | "sent";
+
+/** Adds a message at the end of a conversation that exists, and brings that to the top of the list. */
+export async function appendMessage(
+    tx: Transaction,
+    message: Omit<Message, "position">,
+): Promise<Message> {
+    const { conversationId, sentAt } = message;
+    const { last } = await tx.sql
+        .selectFrom("messages")
+        .select(({ fn }) => fn.max<null | number>("position").as("last"))
+        .where("conversation_id", "=", conversationId)
+        .executeTakeFirstOrThrow();
+    const placed = { ...message, position: (last ?? 0) + 1 };
+    await saveMessages(tx, [placed]);
+    await noteActivity(tx, conversationId, sentAt);
+    return placed;
+}
+
+export async function findMessage(
+    reader: Reader,
+    conversationId: string,
+    id: string,
+): Promise<Message | undefined> {
+    const [message] = await findMessages(reader, conversationId, [id]);
+    return message;
+}
+
+export async function findMessages(
+    reader: Reader,
+    conversationId: string,
+    ids: readonly string[],
+): Promise<Message[]> {
+    const messages: Message[] = [];
+    for (const some of chunk(ids, IDS_PER_QUERY)) {
+        const rows = await reader.sql
+            .selectFrom("messages")
+            .selectAll()
+            .where("conversation_id", "=", conversationId)
+            .where("id", "in", some)
+            .execute();
+        messages.push(...rows.map((row) => openMessage(reader, row)));
+    }
+    return messages;
+}
+
+export async function noteActivity(
+    tx: Transaction,
+    conversationId: string,
+    at: number,
+): Promise<void> {
+    await tx.sql
+        .updateTable("conversations")
+        .set({ active_at: at })
+        .where("id", "=", conversationId)
+        .where("active_at", "<", at)
+        .execute();
+}
+
+export function openMessage(reader: Reader, row: MessageRow): Message {
+    const place = context(
+        "message",
+        row.conversation_id,
+        row.id,
+        row.author_id,
+    );
+    return {
+        ...(reader.open(place, row.sealed) as Pick<Message, "content">),
+        authorId: row.author_id,
+        burnAt: row.burn_at ?? undefined,
+        conversationId: row.conversation_id,
+        id: row.id,
+        position: row.position,
+        sentAt: row.sent_at,
+        state: row.state as MessageState,
+        unread: row.unread === 1,
+    };
+}
+
+export async function removeMessage(
+    tx: Transaction,
+    conversationId: string,
+    id: string,
+): Promise<void> {
+    await tx.sql
+        .deleteFrom("messages")
+        .where("conversation_id", "=", conversationId)
+        .where("id", "=", id)
+        .execute();
+    tx.touch(conversationId, id);
+}
+
+/** Inserts each message, or overwrites the one with its id. */
+export async function saveMessages(
+    tx: Transaction,
+    messages: readonly Message[],
+): Promise<void> {
+    for (const some of chunk(messages, IDS_PER_QUERY)) {
+        await tx.sql
+            .insertInto("messages")
+            .values(some.map((message) => toRow(tx, message)))
+            .onConflict((conflict) =>
+                conflict
+                    .columns(["conversation_id", "id"])
+                    .doUpdateSet((row) => ({
+                        author_id: row.ref("excluded.author_id"),
+                        burn_at: row.ref("excluded.burn_at"),
+                        position: row.ref("excluded.position"),
+                        sealed: row.ref("excluded.sealed"),
+                        sent_at: row.ref("excluded.sent_at"),
+                        state: row.ref("excluded.state"),
+                        unread: row.ref("excluded.unread"),
+                    })),
+            )
+            .execute();
+    }
+    for (const { conversationId, id } of messages) tx.touch(conversationId, id);
+}
+
+/** Applies `change` to those of the messages that exist. It returns nothing to leave one alone. */
+export async function updateMessages(
+    tx: Transaction,
+    conversationId: string,
+    ids: readonly string[],
+    change: (message: Message) => Partial<Message> | undefined,
+): Promise<void> {
+    const messages = await findMessages(tx, conversationId, ids);
+    const changed = messages.flatMap((message) => {
+        const fields = change(message);
+        return fields ? [{ ...message, ...fields }] : [];
+    });
+    await saveMessages(tx, changed);
+}
+
+function toRow(tx: Transaction, message: Message): MessageRow {
+    const {
+        authorId,
+        burnAt,
+        conversationId,
+        id,
+        position,
+        sentAt,
+        state,
+        unread,
+        ...secret
+    } = message;
+    return {
+        author_id: authorId,
+        burn_at: burnAt ?? null,
+        conversation_id: conversationId,
+        id,
+        position,
+        sealed: tx.seal(
+            context("message", conversationId, id, authorId),
+            secret,
+        ),
+        sent_at: sentAt,
+        state,
+        unread: Number(unread),
+    };
+}

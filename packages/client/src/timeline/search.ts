@@ -1,0 +1,70 @@
+import { foldText } from "@ems/protocol";
+import { delay } from "es-toolkit";
+
+import type { Storage } from "../storage/storage.ts";
+import type { Message } from "./messages.ts";
+
+import { textOf } from "./content.ts";
+import { openMessage } from "./messages.ts";
+
+const ROWS_PER_STEP = 1000;
+const MOST_RESULTS = 100;
+
+export interface SearchOptions {
+    conversationId?: string;
+    /** Called with everything found so far, each time that grows. */
+    onProgress?: (found: Message[]) => void;
+    signal?: AbortSignal;
+}
+
+/** Whether a text holds every word of the query, whatever the case, width or accents. */
+export function matcherFor(query: string): (text: string) => boolean {
+    const words = foldText(query).split(/\s+/).filter(Boolean);
+    return (text) => {
+        const folded = foldText(text);
+        return words.length > 0 && words.every((word) => folded.includes(word));
+    };
+}
+
+/** Newest first, up to 100. It opens each message in turn, since an index would give words away. */
+export async function searchMessages(
+    storage: Storage,
+    query: string,
+    { conversationId, onProgress, signal }: SearchOptions = {},
+): Promise<Message[]> {
+    const matches = matcherFor(query);
+    // Each scope has an index in its own order.
+    const order = conversationId ? "position" : "number";
+    let found: Message[] = [];
+    let before: number | undefined = query.trim()
+        ? Number.MAX_SAFE_INTEGER
+        : undefined;
+
+    while (before !== undefined && !signal?.aborted) {
+        const edge: number = before;
+        const step = await storage.read(async (reader) => {
+            const all = reader.sql.selectFrom("messages").selectAll();
+            const rows = await (
+                conversationId
+                    ? all.where("conversation_id", "=", conversationId)
+                    : all
+            )
+                .where(order, "<", edge)
+                .orderBy(order, "desc")
+                .limit(ROWS_PER_STEP)
+                .execute();
+            const hits = rows
+                .map((row) => openMessage(reader, row))
+                .filter(({ content }) => matches(textOf(content)));
+            return { hits, next: rows[ROWS_PER_STEP - 1]?.[order] };
+        });
+        if (step.hits.length > 0) {
+            found = [...found, ...step.hits].slice(0, MOST_RESULTS);
+            onProgress?.(found);
+        }
+        before = found.length < MOST_RESULTS ? step.next : undefined;
+        // Lets the screen draw and take input between steps.
+        await delay(0);
+    }
+    return found;
+}
