@@ -1,6 +1,13 @@
 export type { AccountState } from "./auth/account.ts";
 export { serverAddressSchema } from "./auth/server-address.ts";
 export type { CodeDelivery } from "./auth/sign-in.ts";
+export {
+    allowsReaction,
+    postActions,
+    postReactions,
+} from "./channels/post-view.ts";
+export type * from "./channels/types.ts";
+export type * from "./charters/types.ts";
 export type { SafetyNumber } from "./chats/safety.ts";
 export * from "./client.ts";
 export type { OpenApproval } from "./devices/approval.ts";
@@ -28,12 +35,21 @@ export type { TimelineState, TimelineWindow } from "./timeline/window.ts";
 
 // The rules for what people type, shared with the server.
 export type {
+    Action,
+    ConversationProfile,
+    ConversationSettings,
+    InviteStatus,
+    Listing,
     OwnAccount,
     OwnDevice,
     Profile,
+    ReportReason,
+    Right,
     SignInAddress,
 } from "@ems/protocol";
 export {
+    CHARTER_LIMITS,
+    conversationProfileSchema,
     DAY_MS,
     displayNameSchema,
     emailSchema,
@@ -41,9 +57,14 @@ export {
     handleSchema,
     HOUR_MS,
     LIMITS,
+    linkNameSchema,
     MINUTE_MS,
     normalizeTyped,
+    parseInvite,
     phoneSchema,
+    reportReasonSchema,
+    RIGHTS,
+    ROLE_PRESETS,
     SECOND_MS,
     signInCodeSchema,
 } from "@ems/protocol";

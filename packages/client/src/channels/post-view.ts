@@ -49,7 +49,11 @@ export function postReactions(
     const chosen = post.queuedReaction ? post.queuedReaction.emoji : mine;
     const totals = new Map<string, ReactionTotal>();
     function add(emoji: string, count: number): ReactionTotal {
-        const total = totals.get(bare(emoji)) ?? { count: 0, emoji, mine: false };
+        const total = totals.get(bare(emoji)) ?? {
+            count: 0,
+            emoji,
+            mine: false,
+        };
         total.count = Math.max(0, total.count + count);
         totals.set(bare(emoji), total);
         return total;
@@ -58,7 +62,9 @@ export function postReactions(
     if (mine !== null) add(mine, -1);
     if (chosen !== null) add(chosen, 1).mine = true;
     return [...totals.values()]
-        .filter(({ count, emoji }) => count > 0 && allowsReaction(settings, emoji))
+        .filter(
+            ({ count, emoji }) => count > 0 && allowsReaction(settings, emoji),
+        )
         .sort((a, b) => b.count - a.count || (a.emoji < b.emoji ? -1 : 1));
 }
 

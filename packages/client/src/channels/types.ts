@@ -91,7 +91,11 @@ export interface Channels {
     preview(idOrLink: string): Promise<ChannelPreview>;
     /** Fetches what is new now. Everything but the subscriber count also arrives by itself. */
     refresh(channelId: string): Promise<void>;
-    report(channelId: string, reason: ReportReason, note: string): Promise<void>;
+    report(
+        channelId: string,
+        reason: ReportReason,
+        note: string,
+    ): Promise<void>;
     roles: Roles;
     setProfile(
         channelId: string,
@@ -151,7 +155,11 @@ export interface Posts {
     edit(channelId: string, postId: string, text: string): Promise<void>;
     pin(channelId: string, postId: string, pinned: boolean): Promise<void>;
     /** Replaces your reaction; null takes it back. Rejects with `reactions_closed`. */
-    react(channelId: string, postId: string, emoji: null | string): Promise<void>;
+    react(
+        channelId: string,
+        postId: string,
+        emoji: null | string,
+    ): Promise<void>;
     /** Resolves, with the post's id, once it is safely queued. */
     send(
         channelId: string,

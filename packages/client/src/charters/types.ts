@@ -52,9 +52,9 @@ export interface KeyConsent {
 }
 
 export type LogEvent =
+    | Pick<Deed, "postId" | "subject" | "type">
     | { heir: null | Profile; type: "offer" }
     | { name: string; type: "found" | "profile" }
-    | Pick<Deed, "postId" | "subject" | "type">
     /** No rights: dismissed as an admin. */
     | { rights: readonly Right[]; subject: null | Profile; type: "role" }
     | { settings: ConversationSettings; type: "settings" }

@@ -17,6 +17,7 @@ export type SentContent = z.infer<typeof sentContentSchema>;
 
 /** Lines that only this device writes. */
 type Notice =
+    | { kind: "deleted" }
     | { kind: "safety-number-changed" }
     /** Its sender has been asked for it again. */
     | { kind: "undecryptable" }

@@ -3,6 +3,7 @@ import type { Selectable } from "kysely";
 import { context } from "@ems/crypto";
 import { chunk } from "es-toolkit";
 
+import type { PostDetails } from "../channels/types.ts";
 import type { FailureCode } from "../errors.ts";
 import type { Schema } from "../storage/schema.ts";
 import type { Reader, Transaction } from "../storage/storage.ts";
@@ -20,6 +21,8 @@ export interface Message {
     id: string;
     /** Its place in the conversation on this device. */
     position: number;
+    /** In a channel, where `authorId` is a member key. */
+    post?: PostDetails;
     /** Each person's latest choice; an `emoji` of null was taken back. */
     reactions?: Record<string, { at: number; emoji: null | string }>;
     /** When the relay first took it from this device. */

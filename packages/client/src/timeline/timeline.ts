@@ -43,6 +43,8 @@ export interface Timeline {
     mute(conversationId: string, until: null | number): Promise<void>;
     /** Each new message that deserves a notification, muted or not. */
     onArrival: Subscribe<Message>;
+    /** For features: runs in the transaction that mutes or unmutes on this device. */
+    onMute(listener: MuteListener): void;
     /** For features: runs in the transaction that marks these messages read on this device. */
     onRead(type: ConversationType, listener: ReadListener): void;
     open(conversationId: string, aroundMessageId?: string): TimelineWindow;
@@ -53,6 +55,12 @@ export interface Timeline {
 }
 
 type Arrangement = Partial<Pick<Conversation, "mutedUntil" | "pinnedAt">>;
+
+type MuteListener = (
+    tx: Transaction,
+    conversationId: string,
+    until: null | number,
+) => Promise<void>;
 
 type ReadListener = (
     tx: Transaction,
@@ -82,6 +90,7 @@ export async function loadTimeline(
     { arrivals, clock, lifetime, outbox, storage }: Core,
     pairwise: Pairwise,
 ): Promise<Timeline> {
+    const muteListeners: MuteListener[] = [];
     const readListeners: [ConversationType, ReadListener][] = [];
 
     const arrange = (
@@ -90,6 +99,10 @@ export async function loadTimeline(
     ): Promise<void> =>
         storage.write(async (tx) => {
             await updateConversation(tx, conversationId, change);
+            if (change.mutedUntil !== undefined) {
+                for (const listener of muteListeners)
+                    await listener(tx, conversationId, change.mutedUntil);
+            }
             await pairwise.queueForOwnDevices(tx, arrangedElsewhere, {
                 change,
                 conversationId,
@@ -150,6 +163,7 @@ export async function loadTimeline(
         mute: (conversationId, mutedUntil) =>
             arrange(conversationId, { mutedUntil }),
         onArrival: arrivals.on,
+        onMute: (listener) => muteListeners.push(listener),
         onRead: (type, listener) => readListeners.push([type, listener]),
         open: (conversationId, aroundMessageId) =>
             openWindow(storage, lifetime, conversationId, aroundMessageId),
