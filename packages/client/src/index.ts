@@ -14,6 +14,7 @@ export type { OpenApproval } from "./devices/approval.ts";
 export { approvalCodeSchema } from "./devices/approval.ts";
 export type { PendingApproval } from "./devices/devices.ts";
 export * from "./errors.ts";
+export * from "./formatting/spans.ts";
 export type { Messenger } from "./messenger.ts";
 export type { ConnectionStatus } from "./network/connection.ts";
 export type { ReadonlyStore } from "./support/store.ts";
