@@ -1,3 +1,5 @@
+import "./src/platform/runtime";
+
 import { registerRootComponent } from "expo";
 
 import { App } from "./src/App";

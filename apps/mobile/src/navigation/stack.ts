@@ -2,6 +2,7 @@ import type { StaticParamList } from "@react-navigation/native";
 
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 
+import { meRoutes } from "../screens/me/routes";
 import { TabsScreen } from "./TabsScreen";
 
 /**
@@ -13,6 +14,7 @@ export const stack = createNativeStackNavigator({
     screenOptions: { headerShown: false },
     screens: {
         Tabs: TabsScreen,
+        ...meRoutes,
     },
 });
 

@@ -5,6 +5,7 @@ import type { StringKey } from "../i18n";
 
 import { EmptyState, Screen } from "../components";
 import { useT } from "../i18n";
+import { MeScreen } from "../screens/me/MeScreen";
 
 interface Tab {
     activeIcon: IconName;
@@ -48,7 +49,7 @@ export const TABS: Tab[] = [
         icon: "person-circle-outline",
         label: "tabs.me",
         name: "Me",
-        screen: unfilled("tabs.me", "person-circle-outline"),
+        screen: MeScreen,
     },
 ];
 

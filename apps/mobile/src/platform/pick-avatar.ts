@@ -42,7 +42,8 @@ async function redrawAsSquare(uri: string): Promise<string> {
         maxHeight: 4 * SIDE,
         maxWidth: 4 * SIDE,
     });
-    const { height, width } = await context.renderAsync();
+    const upright = await context.renderAsync();
+    const { height, width } = upright;
     const side = Math.min(height, width);
     const square = await context
         .crop({
@@ -58,8 +59,7 @@ async function redrawAsSquare(uri: string): Promise<string> {
         compress: 0.85,
         format: SaveFormat.JPEG,
     });
-    square.release();
-    context.release();
+    for (const held of [square, upright, context]) held.release();
     discardTemporaryFile(saved.uri);
     return saved.base64 ?? "";
 }

@@ -1,5 +1,5 @@
-/** `elsewhere`: another tab has the chats open. `insecure`: the page did not come over HTTPS. */
-export type StorageClaim = "elsewhere" | "held" | "insecure";
+/** `elsewhere`: another tab has the chats open. `unavailable`: no HTTPS, or site data is blocked. */
+export type StorageClaim = "elsewhere" | "held" | "unavailable";
 
 /** A phone runs one copy of the app, so it always holds its storage. */
 export const storageClaim: {

@@ -7,7 +7,7 @@ export const storageClaim: typeof onPhones = {
     ask: (close) =>
         isSecureContext
             ? hold({ ifAvailable: true }, close)
-            : Promise.resolve("insecure"),
+            : Promise.resolve("unavailable"),
     takeOver(close) {
         // Queue first, so that the other tab cannot win the storage back as it reloads.
         const held = hold({}, close);
@@ -25,7 +25,7 @@ function hold(
     options: LockOptions,
     close: () => Promise<void>,
 ): Promise<StorageClaim> {
-    return new Promise((resolve, reject) => {
+    return new Promise((resolve) => {
         navigator.locks
             .request(STORAGE, options, async (lock) => {
                 if (!lock) {
@@ -44,6 +44,8 @@ function hold(
                     });
                 await forever();
             })
-            .catch(reject);
+            .catch(() => {
+                resolve("unavailable");
+            });
     });
 }

@@ -1,16 +1,22 @@
+import app from "./app.json";
 import avatar from "./avatar.json";
 import common from "./common.json";
 import errors from "./errors.json";
 import invalid from "./invalid.json";
+import me from "./me.json";
+import onboarding from "./onboarding.json";
 import tabs from "./tabs.json";
 import timeline from "./timeline.json";
 import units from "./units.json";
 
 export const en = {
+    app,
     avatar,
     common,
     errors,
     invalid,
+    me,
+    onboarding,
     tabs,
     timeline,
     units,

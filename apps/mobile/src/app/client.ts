@@ -1,0 +1,27 @@
+import { type Client, createClient } from "@ems/client";
+import { focusManager, onlineManager } from "@tanstack/react-query";
+import { AppState } from "react-native";
+
+import { platform } from "../platform";
+import { defaultServer } from "../platform/default-server";
+import { reportFailure } from "./report";
+
+export function createAppClient(): Client {
+    const client = createClient(platform, {
+        report: reportFailure,
+        serverUrl: defaultServer.url,
+    });
+
+    // Online means that our server answers, whatever the system says of the internet.
+    onlineManager.setEventListener((setOnline) => {
+        const update = (): void => {
+            setOnline(client.connection.getState().status !== "offline");
+        };
+        update();
+        return client.connection.subscribe(update);
+    });
+    AppState.addEventListener("change", (state) => {
+        focusManager.setFocused(state === "active");
+    });
+    return client;
+}

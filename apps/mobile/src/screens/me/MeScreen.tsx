@@ -1,0 +1,71 @@
+import type { ReactElement } from "react";
+
+import { useAvatarUrl, useOwnAccount } from "../../app/hooks";
+import { Identity, Screen, Section, SettingsRow } from "../../components";
+import { LANGUAGES, useLanguage, useT } from "../../i18n";
+import { useStack } from "../../navigation/useStack";
+import { usePendingApprovals } from "./devices/queries";
+import { SignOutRows } from "./SignOutRows";
+
+export function MeScreen(): ReactElement {
+    const t = useT();
+    const stack = useStack();
+    const language = useLanguage();
+    const account = useOwnAccount();
+    const waiting = usePendingApprovals().length;
+
+    return (
+        <Screen title={t("tabs.me")}>
+            <Identity
+                detail={`@${account.handle ?? ""}`}
+                id={account.id}
+                name={account.displayName ?? ""}
+                uri={useAvatarUrl(account.avatarId)}
+            />
+            <Section label={t("me.account")}>
+                <SettingsRow
+                    help={t("me.profile.help")}
+                    icon="person-outline"
+                    label={t("me.profile.title")}
+                    onPress={() => {
+                        stack.navigate("Profile");
+                    }}
+                />
+                <SettingsRow
+                    icon="language-outline"
+                    label={t("me.language")}
+                    onPress={() => {
+                        stack.navigate("Language");
+                    }}
+                    value={LANGUAGES[language].name}
+                />
+            </Section>
+            <Section label={t("me.security")}>
+                <SettingsRow
+                    help={t("me.privacy.help")}
+                    icon="eye-off-outline"
+                    label={t("me.privacy.title")}
+                    onPress={() => {
+                        stack.navigate("Privacy");
+                    }}
+                />
+                <SettingsRow
+                    badge={waiting}
+                    help={t(
+                        waiting > 0
+                            ? "me.devices.someoneWaits"
+                            : "me.devices.help",
+                    )}
+                    icon="phone-portrait-outline"
+                    label={t("me.devices.title")}
+                    onPress={() => {
+                        stack.navigate("Devices");
+                    }}
+                />
+            </Section>
+            <Section label={t("me.leave")}>
+                <SignOutRows />
+            </Section>
+        </Screen>
+    );
+}

@@ -1,0 +1,52 @@
+import type { ReactElement } from "react";
+
+import { useMessenger } from "../../app/hooks";
+import { Banner, Button, Section } from "../../components";
+import { useT } from "../../i18n";
+import { useAction } from "../../lib/useAction";
+import { Step } from "./Step";
+
+const LOSSES = [
+    ["devices", "log-out-outline"],
+    ["roles", "ribbon-outline"],
+    ["groups", "people-outline"],
+    ["contacts", "shield-outline"],
+] as const;
+
+export function StartFreshStep({
+    onBack,
+}: {
+    onBack: () => void;
+}): ReactElement {
+    const t = useT();
+    const { account } = useMessenger();
+    const startFresh = useAction(() => account.startFresh());
+
+    return (
+        <Step
+            body={t("onboarding.fresh.body")}
+            footer={
+                <Button
+                    busy={startFresh.pending}
+                    label={t("onboarding.fresh.choice")}
+                    onPress={startFresh.run}
+                    variant="danger"
+                />
+            }
+            icon="warning-outline"
+            onBack={onBack}
+            title={t("onboarding.fresh.title")}
+        >
+            <Section>
+                {LOSSES.map(([loss, icon]) => (
+                    <Banner
+                        boxed
+                        icon={icon}
+                        key={loss}
+                        text={t(`onboarding.fresh.losses.${loss}`)}
+                    />
+                ))}
+            </Section>
+        </Step>
+    );
+}
