@@ -1,8 +1,8 @@
-import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactElement, ReactNode } from "react";
 
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 
+import type { Loading } from "../lib/useLoad";
 import type { IconName } from "./Icon";
 
 import { errorText, useT } from "../i18n";
@@ -20,7 +20,7 @@ interface EmptyProps {
 
 interface LoadedProps<Data> {
     children: (data: Data) => ReactNode;
-    query: UseQueryResult<Data>;
+    query: Loading<Data>;
 }
 
 export function EmptyState({ action, ...hero }: EmptyProps): ReactElement {

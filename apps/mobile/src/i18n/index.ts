@@ -2,6 +2,7 @@ export { getT, setLanguage, useFormat, useLanguage, useT } from "./current";
 export { type Format, startOfDay } from "./format";
 export { type Language, LANGUAGES } from "./languages";
 export {
+    codeText,
     errorCode,
     errorText,
     invalidText,

@@ -19,6 +19,11 @@ type PathsIn<Group> = {
         : `${Key}.${PathsIn<Group[Key]>}`;
 }[keyof Group & string];
 
+/** The string under `errors` for a failure's code. */
+export function codeText(t: Translate, code: string | undefined): string {
+    return t(`errors.${isKeyOf(en.errors, code) ? code : "unknown"}`);
+}
+
 export function createTranslate(language: Language, locale: string): Translate {
     const { plural, strings } = LANGUAGES[language];
     const i18n = new I18n({ en }, { enableFallback: true, locale: language });
@@ -47,10 +52,9 @@ export function errorCode(error: unknown): string | undefined {
         : undefined;
 }
 
-/** What to tell the user about something thrown: the string under `errors` for its code. */
+/** What to tell the user about something thrown. */
 export function errorText(t: Translate, error: unknown): string {
-    const code = errorCode(error);
-    return t(`errors.${isKeyOf(en.errors, code) ? code : "unknown"}`);
+    return codeText(t, errorCode(error));
 }
 
 /** A field's error: a key under `invalid` from its schema, or an error code from the server. */

@@ -8,10 +8,14 @@ import {
     type BottomTabBarProps,
     createBottomTabNavigator,
 } from "@react-navigation/bottom-tabs";
+import { sumBy } from "es-toolkit";
 import { StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
 
-import { Column, Icon, Text, Touchable } from "../components";
+import { useMessenger } from "../app/hooks";
+import { Badge, Column, Icon, Text, Touchable } from "../components";
 import { useT } from "../i18n";
+import { isMuted } from "../screens/chats/Mute";
 import { palette, size } from "../theme";
 import { type TabRoutes, TABS } from "./tabs";
 
@@ -36,6 +40,9 @@ function TabBar({
     state,
 }: BottomTabBarProps): ReactElement {
     const t = useT();
+    const unread = useStore(useMessenger().timeline.list, ({ chats }) =>
+        sumBy(chats, (chat) => (isMuted(chat) ? 0 : chat.unreadCount)),
+    );
     return (
         <Column
             role="navigation"
@@ -44,9 +51,15 @@ function TabBar({
             <View role="tablist" style={styles.tabs}>
                 {TABS.map(({ activeIcon, icon, label, name }, index) => {
                     const active = index === state.index;
+                    const count = name === "Chats" ? unread : 0;
                     const tone = active ? "accent" : "secondary";
                     return (
                         <Touchable
+                            aria-label={
+                                count > 0
+                                    ? `${t(label)}, ${t("chats.unread", { count })}`
+                                    : t(label)
+                            }
                             aria-selected={active}
                             key={name}
                             onPress={() => {
@@ -69,6 +82,9 @@ function TabBar({
                             >
                                 {t(label)}
                             </Text>
+                            <View style={styles.badge}>
+                                <Badge count={count} />
+                            </View>
                         </Touchable>
                     );
                 })}
@@ -78,6 +94,7 @@ function TabBar({
 }
 
 const styles = StyleSheet.create({
+    badge: { left: "50%", marginLeft: 5, position: "absolute", top: 3 },
     bar: {
         backgroundColor: palette.panel,
         borderTopColor: palette.hairline,

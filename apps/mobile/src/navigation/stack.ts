@@ -2,6 +2,8 @@ import type { StaticParamList } from "@react-navigation/native";
 
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 
+import { chatRoutes } from "../screens/chats/routes";
+import { contactRoutes } from "../screens/contacts/routes";
 import { meRoutes } from "../screens/me/routes";
 import { TabsScreen } from "./TabsScreen";
 
@@ -13,6 +15,8 @@ export const stack = createNativeStackNavigator({
     initialRouteName: "Tabs",
     screenOptions: { headerShown: false },
     screens: {
+        ...chatRoutes,
+        ...contactRoutes,
         Tabs: TabsScreen,
         ...meRoutes,
     },

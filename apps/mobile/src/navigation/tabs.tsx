@@ -5,6 +5,8 @@ import type { StringKey } from "../i18n";
 
 import { EmptyState, Screen } from "../components";
 import { useT } from "../i18n";
+import { ChatsScreen } from "../screens/chats/ChatsScreen";
+import { ContactsScreen } from "../screens/contacts/ContactsScreen";
 import { MeScreen } from "../screens/me/MeScreen";
 
 interface Tab {
@@ -21,14 +23,14 @@ export const TABS: Tab[] = [
         icon: "chatbubbles-outline",
         label: "tabs.chats",
         name: "Chats",
-        screen: unfilled("tabs.chats", "chatbubbles-outline"),
+        screen: ChatsScreen,
     },
     {
         activeIcon: "people",
         icon: "people-outline",
         label: "tabs.contacts",
         name: "Contacts",
-        screen: unfilled("tabs.contacts", "people-outline"),
+        screen: ContactsScreen,
     },
     {
         activeIcon: "compass",

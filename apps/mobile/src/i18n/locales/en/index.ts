@@ -1,6 +1,8 @@
 import app from "./app.json";
 import avatar from "./avatar.json";
+import chats from "./chats.json";
 import common from "./common.json";
+import contacts from "./contacts.json";
 import errors from "./errors.json";
 import invalid from "./invalid.json";
 import me from "./me.json";
@@ -12,7 +14,9 @@ import units from "./units.json";
 export const en = {
     app,
     avatar,
+    chats,
     common,
+    contacts,
     errors,
     invalid,
     me,

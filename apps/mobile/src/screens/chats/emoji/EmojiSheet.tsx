@@ -1,17 +1,12 @@
 import { FlashList } from "@shopify/flash-list";
-import { type ReactElement, useCallback, useEffect, useState } from "react";
+import { type ReactElement, useState } from "react";
 import { Platform, StyleSheet, useWindowDimensions, View } from "react-native";
 
-import {
-    ErrorState,
-    LoadingState,
-    SearchField,
-    Sheet,
-    Text,
-} from "../../../components";
+import { Loaded, SearchField, Sheet, Text } from "../../../components";
 import { useT } from "../../../i18n";
+import { useLoad } from "../../../lib/useLoad";
 import { space } from "../../../theme";
-import { type CatalogEmoji, loadEmoji, searchEmoji } from "./catalog";
+import { loadEmoji, searchEmoji } from "./catalog";
 import { EmojiButton } from "./EmojiButton";
 
 interface Props {
@@ -38,19 +33,11 @@ export function EmojiSheet({ onClose, onPick }: Props): ReactElement {
 function EmojiGrid({ onPick }: Pick<Props, "onPick">): ReactElement {
     const t = useT();
     const [query, setQuery] = useState("");
-    const [catalog, setCatalog] = useState<
-        CatalogEmoji[] | { error: unknown }
-    >();
+    const catalog = useLoad(loadEmoji);
     const columns = Math.min(
         MOST_COLUMNS,
         Math.floor((useWindowDimensions().width - space.xxl) / CELL),
     );
-    const load = useCallback(() => {
-        loadEmoji().then(setCatalog, (error: unknown) => {
-            setCatalog({ error });
-        });
-    }, []);
-    useEffect(load, [load]);
 
     return (
         <View style={styles.picker}>
@@ -62,32 +49,30 @@ function EmojiGrid({ onPick }: Pick<Props, "onPick">): ReactElement {
                     value={query}
                 />
             </View>
-            {catalog === undefined && <LoadingState />}
-            {catalog && "error" in catalog && (
-                <ErrorState error={catalog.error} onRetry={load} />
-            )}
-            {Array.isArray(catalog) && (
-                <FlashList
-                    contentContainerStyle={styles.grid}
-                    data={searchEmoji(catalog, query)}
-                    key={query}
-                    keyboardShouldPersistTaps="handled"
-                    keyExtractor={({ emoji }) => emoji}
-                    ListEmptyComponent={
-                        <Text centered style={styles.none} tone="secondary">
-                            {t("timeline.emoji.none")}
-                        </Text>
-                    }
-                    numColumns={columns}
-                    renderItem={({ item }) => (
-                        <EmojiButton
-                            emoji={item.emoji}
-                            label={item.label}
-                            onPick={onPick}
-                        />
-                    )}
-                />
-            )}
+            <Loaded query={catalog}>
+                {(all) => (
+                    <FlashList
+                        contentContainerStyle={styles.grid}
+                        data={searchEmoji(all, query)}
+                        key={query}
+                        keyboardShouldPersistTaps="handled"
+                        keyExtractor={({ emoji }) => emoji}
+                        ListEmptyComponent={
+                            <Text centered style={styles.none} tone="secondary">
+                                {t("timeline.emoji.none")}
+                            </Text>
+                        }
+                        numColumns={columns}
+                        renderItem={({ item }) => (
+                            <EmojiButton
+                                emoji={item.emoji}
+                                label={item.label}
+                                onPick={onPick}
+                            />
+                        )}
+                    />
+                )}
+            </Loaded>
         </View>
     );
 }

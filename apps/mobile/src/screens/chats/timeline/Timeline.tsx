@@ -82,7 +82,7 @@ export function Timeline<Item>({
     });
     useEffect(() => {
         if (isWatched) reportSeen();
-    }, [isWatched, visibleIds]);
+    }, [isWatched, rows, visibleIds]);
 
     useEffect(() => {
         const timer = setTimeout(setLitId, HIGHLIGHT_MS, undefined);

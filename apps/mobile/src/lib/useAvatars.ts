@@ -1,0 +1,39 @@
+import type { Conversation, Profile } from "@ems/client";
+
+import { useMemo } from "react";
+
+import type { AvatarProps } from "../components";
+
+import { useMessenger } from "../app/hooks";
+import { useT } from "../i18n";
+
+export interface Avatars {
+    ofChat: (chat: Conversation) => AvatarProps;
+    ofPerson: (
+        person: Pick<Profile, "avatarId" | "id"> & {
+            displayName: null | string;
+        },
+    ) => AvatarProps;
+}
+
+/** Makes the props of an `Avatar` or an `Identity`. */
+export function useAvatars(): Avatars {
+    const t = useT();
+    const { profile } = useMessenger();
+    return useMemo(() => {
+        const avatar = (
+            id: string,
+            name: null | string,
+            avatarId: null | string,
+        ) => ({
+            id,
+            name: name || t("chats.unknownName"),
+            uri: avatarId && profile.avatarUrl(avatarId),
+        });
+        return {
+            ofChat: ({ avatarId, id, title }) => avatar(id, title, avatarId),
+            ofPerson: ({ avatarId, displayName, id }) =>
+                avatar(id, displayName, avatarId),
+        };
+    }, [profile, t]);
+}

@@ -1,0 +1,139 @@
+import type { ChatSummary, ConversationType, Message } from "@ems/client";
+import type { ReactElement } from "react";
+
+import { textOf } from "@ems/client";
+import { StyleSheet, View } from "react-native";
+
+import {
+    Avatar,
+    Badge,
+    Icon,
+    type IconName,
+    ListRow,
+    Text,
+} from "../../components";
+import { type Translate, useFormat, useT } from "../../i18n";
+import { useAvatars } from "../../lib/useAvatars";
+import { isMuted } from "./Mute";
+import { excerpt, isNotice, oneLine, previewOf } from "./preview";
+import { Ticks } from "./timeline";
+import { useIsTyping } from "./useChat";
+import { useOpenChat } from "./useOpenChat";
+
+const TYPE_ICONS: Partial<Record<ConversationType, IconName>> = {
+    channel: "megaphone",
+    group: "people",
+};
+
+export function ChatRow({
+    chat,
+    onMenu,
+}: {
+    chat: ChatSummary;
+    onMenu: () => void;
+}): ReactElement {
+    const t = useT();
+    const format = useFormat();
+    const openChat = useOpenChat();
+    const avatar = useAvatars().ofChat(chat);
+    const subtitle = useIsTyping(chat.id)
+        ? t("chats.typing")
+        : lastLine(t, chat);
+    const { lastMessage, unreadCount } = chat;
+    const muted = isMuted(chat);
+    const time = format.recent(chat.activeAt);
+    const spoken = [
+        avatar.name,
+        unreadCount > 0 && t("chats.unread", { count: unreadCount }),
+        muted && t("chats.mute.muted"),
+        subtitle,
+        time,
+    ];
+
+    return (
+        <ListRow
+            accessibleName={spoken.filter(Boolean).join(", ")}
+            highlighted={unreadCount > 0 && !muted}
+            leading={<Avatar {...avatar} />}
+            onMenu={onMenu}
+            onPress={() => {
+                openChat(chat);
+            }}
+            subtitle={subtitle}
+            title={avatar.name}
+            titleIcon={TYPE_ICONS[chat.type]}
+            trailing={
+                <View aria-hidden style={styles.trailing}>
+                    <Text variant="detail">{time}</Text>
+                    <View style={styles.marks}>
+                        {lastMessage && lastMessage.state !== "received" && (
+                            <Ticks state={lastMessage.state} />
+                        )}
+                        {muted && (
+                            <Icon
+                                name="notifications-off"
+                                size={13}
+                                tone="secondary"
+                            />
+                        )}
+                        <Badge count={unreadCount} quiet={muted} />
+                    </View>
+                </View>
+            }
+        />
+    );
+}
+
+/** A message that a search found. It opens its chat at that message. */
+export function HitRow({
+    chat,
+    message,
+    query,
+}: {
+    chat: ChatSummary;
+    message: Message;
+    query: string;
+}): ReactElement {
+    const format = useFormat();
+    const openChat = useOpenChat();
+    const avatar = useAvatars().ofChat(chat);
+    return (
+        <ListRow
+            leading={<Avatar {...avatar} />}
+            onPress={() => {
+                openChat(chat, message.id);
+            }}
+            subtitle={excerpt(textOf(message.content), query)}
+            title={avatar.name}
+            titleIcon={TYPE_ICONS[chat.type]}
+            trailing={
+                <Text variant="detail">{format.recent(message.sentAt)}</Text>
+            }
+        />
+    );
+}
+
+function lastLine(
+    t: Translate,
+    { draft, lastMessage, type, unreadCount }: ChatSummary,
+): string {
+    if (draft?.text.trim() && unreadCount === 0)
+        return t("chats.draft", { text: oneLine(draft.text) });
+    if (!lastMessage) return t("chats.noMessages");
+    const text = previewOf(t, lastMessage);
+    const isOwn =
+        lastMessage.state !== "received" &&
+        type !== "channel" &&
+        !isNotice(lastMessage);
+    return isOwn ? t("chats.fromYou", { text }) : text;
+}
+
+const styles = StyleSheet.create({
+    marks: {
+        alignItems: "center",
+        flexDirection: "row",
+        gap: 5,
+        minHeight: 20,
+    },
+    trailing: { alignItems: "flex-end", gap: 2 },
+});

@@ -1,0 +1,16 @@
+import type { ReactElement } from "react";
+
+import { Screen } from "../../components";
+import { useT } from "../../i18n";
+import { AddByHandleRow, ContactList } from "../contacts/ContactList";
+
+export function NewChatScreen(): ReactElement {
+    const t = useT();
+    return (
+        <Screen scroll={false} title={t("chats.new")}>
+            <ContactList>
+                <AddByHandleRow />
+            </ContactList>
+        </Screen>
+    );
+}

@@ -1,0 +1,20 @@
+import type { ReactElement } from "react";
+
+import { OfflineBanner, Screen } from "../../components";
+import { useT } from "../../i18n";
+import { AddByHandleRow, ContactList } from "./ContactList";
+
+export function ContactsScreen(): ReactElement {
+    const t = useT();
+    return (
+        <Screen
+            banner={<OfflineBanner />}
+            scroll={false}
+            title={t("tabs.contacts")}
+        >
+            <ContactList>
+                <AddByHandleRow />
+            </ContactList>
+        </Screen>
+    );
+}

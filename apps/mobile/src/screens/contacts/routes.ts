@@ -1,0 +1,3 @@
+import { AddContactScreen } from "./AddContactScreen";
+
+export const contactRoutes = { AddContact: AddContactScreen };
