@@ -1,20 +1,25 @@
 import type { Platform } from "@ems/client/platform";
 
+import { biometrics } from "./biometrics";
 import { deviceName } from "./device-name";
 import { network } from "./network";
 import { preferences } from "./preferences";
+import { presence } from "./presence";
 import { primitives } from "./primitives";
 import { secrets } from "./secrets";
 import { openSocket } from "./socket";
 import { sqlite } from "./sqlite";
+import { uptime } from "./uptime";
 
 export const platform: Platform = {
-    clock: { now: () => Date.now() },
+    biometrics,
+    clock: { now: () => Date.now(), uptime },
     crypto: primitives,
     deviceName,
     network,
     openSocket,
     preferences,
+    presence,
     secrets,
     sqlite,
 };

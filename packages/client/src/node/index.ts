@@ -1,14 +1,19 @@
 import { mkdirSync } from "node:fs";
+import { uptime } from "node:os";
 import { join } from "node:path";
 import { WebSocket } from "ws";
+import { createStore } from "zustand/vanilla";
 
-import type { Platform } from "../platform.ts";
+import type { BiometricResult, Platform, Presence } from "../platform.ts";
 
 import { nodePrimitives } from "./crypto.ts";
 import { folderStore } from "./folder-store.ts";
 import { nodeSqliteFile } from "./sqlite.ts";
 
 export { nodePrimitives };
+
+const noSensor = (): Promise<BiometricResult> =>
+    Promise.resolve({ failure: "unavailable" });
 
 /** A headless device that keeps everything in one folder. */
 export function createNodePlatform(
@@ -17,7 +22,16 @@ export function createNodePlatform(
 ): Platform {
     mkdirSync(folder, { mode: 0o700, recursive: true });
     return {
-        clock: { now: Date.now },
+        biometrics: {
+            enrol: noSensor,
+            forget: () => Promise.resolve(),
+            release: noSensor,
+        },
+        clock: {
+            now: Date.now,
+            uptime: () =>
+                Promise.resolve({ ms: uptime() * 1000, source: "system" }),
+        },
         crypto: nodePrimitives,
         deviceName,
         network: { watch: () => () => undefined },
@@ -37,6 +51,10 @@ export function createNodePlatform(
             return socket;
         },
         preferences: folderStore(join(folder, "preferences")),
+        presence: createStore<Presence>(() => ({
+            errands: 0,
+            visibility: "foreground",
+        })),
         secrets: folderStore(join(folder, "secrets")),
         sqlite: nodeSqliteFile(join(folder, "messages.db")),
     };
