@@ -1,9 +1,11 @@
 #!/usr/bin/env node
 import type { Command } from "./commands/command.ts";
 
+import { reports } from "./commands/reports.ts";
 import { serve } from "./commands/serve.ts";
+import { takedown } from "./commands/takedown.ts";
 
-const COMMANDS: Command[] = [serve];
+const COMMANDS: Command[] = [serve, reports, takedown];
 
 const [name = "help", ...args] = process.argv.slice(2);
 const command = COMMANDS.find((candidate) => candidate.name === name);

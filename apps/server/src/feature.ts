@@ -9,6 +9,8 @@ export interface Feature {
     /** Adds routes that are not JSON, and so have no `Route`. */
     mount?: (app: FastifyInstance) => void;
     socket?: SocketFeature;
+    /** Saves what is held in memory, after the last socket has closed. */
+    stop?: () => Promise<void>;
     /** Deletes what has expired. It may run at any time, and on several nodes at once. */
     sweep?: () => Promise<void>;
 }

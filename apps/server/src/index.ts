@@ -6,6 +6,8 @@ import type { Settings } from "./settings.ts";
 
 import { createAuth } from "./auth/index.ts";
 import { createTokens } from "./auth/tokens.ts";
+import { createChannels } from "./channels/index.ts";
+import { createCharters } from "./charters/index.ts";
 import { createChats } from "./chats/index.ts";
 import { createDevices } from "./devices/index.ts";
 import { createApp } from "./http/app.ts";
@@ -42,6 +44,8 @@ export async function startServer(
         createProfiles(services),
         createDevices(services),
         createChats(services),
+        createCharters(services),
+        createChannels(services),
     ];
     const app = await createApp(services, tokens, features);
     const relay = createRelay(services, tokens, features, app.server);
@@ -49,6 +53,7 @@ export async function startServer(
 
     async function close(): Promise<void> {
         await Promise.all([relay.close(), app.close(), sweeper.stop()]);
+        for (const feature of features) await feature.stop?.();
         await services.database.close();
     }
 

@@ -7,7 +7,7 @@ import type { Services } from "../services.ts";
 import type { Connection, EventHandler } from "../socket/connection.ts";
 import type { Delivery } from "./delivery.ts";
 
-import { SWEEP_BATCH, sweepInBatches } from "../database/database.ts";
+import { sweepRows } from "../database/sweep-rows.ts";
 import { hasBlocked } from "../profiles/blocks.ts";
 import { accountTopic } from "../socket/signals.ts";
 import { startDelivery } from "./delivery.ts";
@@ -75,26 +75,8 @@ export function createChats(services: Services): Feature {
             },
         },
         sweep: () =>
-            sweepInBatches(database, (sql) =>
-                sql
-                    .deleteFrom("mailbox")
-                    .where((row) =>
-                        row(
-                            row.refTuple("deviceId", "seq"),
-                            "in",
-                            row
-                                .selectFrom("mailbox")
-                                .select(["deviceId", "seq"])
-                                .where(
-                                    "sentAt",
-                                    "<=",
-                                    now() - LIMITS.relayRetentionMs,
-                                )
-                                .limit(SWEEP_BATCH)
-                                .$asTuple("deviceId", "seq"),
-                        ),
-                    )
-                    .executeTakeFirstOrThrow(),
+            sweepRows(database, "mailbox", ["deviceId", "seq"], (row) =>
+                row("sentAt", "<=", now() - LIMITS.relayRetentionMs),
             ),
     };
 }

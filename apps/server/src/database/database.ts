@@ -17,16 +17,3 @@ export interface Database {
 
 /** Queries keep to what SQLite and PostgreSQL share. */
 export type Sql = Kysely<Tables>;
-
-/** Rows that one clean-up job deletes, so that it never holds other writes up for long. */
-export const SWEEP_BATCH = 2000;
-
-/** Repeats a job that deletes up to `SWEEP_BATCH` rows, until it finds fewer. */
-export async function sweepInBatches(
-    database: Database,
-    job: (sql: Sql) => Promise<{ numDeletedRows: bigint }>,
-): Promise<void> {
-    let deleted;
-    do ({ numDeletedRows: deleted } = await database.write(job));
-    while (deleted >= SWEEP_BATCH);
-}

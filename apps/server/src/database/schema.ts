@@ -3,17 +3,26 @@ import type { Migration } from "kysely/migration";
 import { Migrator } from "kysely/migration";
 
 import type { AuthTables } from "../auth/tables.ts";
+import type { ChannelTables } from "../channels/tables.ts";
+import type { CharterTables } from "../charters/tables.ts";
 import type { ChatTables } from "../chats/tables.ts";
 import type { DeviceTables } from "../devices/tables.ts";
 import type { ProfileTables } from "../profiles/tables.ts";
 import type { Sql } from "./database.ts";
 
 import { createAuthTables } from "../auth/tables.ts";
+import { createChannelTables } from "../channels/tables.ts";
+import { createCharterTables } from "../charters/tables.ts";
 import { createChatTables } from "../chats/tables.ts";
 import { createDeviceTables } from "../devices/tables.ts";
 import { createProfileTables } from "../profiles/tables.ts";
 
-export type Tables = AuthTables & ChatTables & DeviceTables & ProfileTables;
+export type Tables = AuthTables &
+    ChannelTables &
+    CharterTables &
+    ChatTables &
+    DeviceTables &
+    ProfileTables;
 
 /** Run in the order of their names. One that has been released never changes. */
 const MIGRATIONS: Record<string, Migration> = {
@@ -21,6 +30,8 @@ const MIGRATIONS: Record<string, Migration> = {
     "002-devices": { up: createDeviceTables },
     "003-auth": { up: createAuthTables },
     "004-chats": { up: createChatTables },
+    "005-charters": { up: createCharterTables },
+    "006-channels": { up: createChannelTables },
 };
 
 export async function migrate(sql: Sql): Promise<void> {

@@ -13,7 +13,7 @@ const CACHED_STATEMENTS = 500;
 /** Reads have a connection of their own, so they never see a transaction that is still open. */
 export function openSqlite(folder: string): Database {
     mkdirSync(folder, { mode: 0o700, recursive: true });
-    const file = join(folder, "ems.sqlite");
+    const file = sqliteFile(folder);
     const writer = new Sqlite(file);
     writer.pragma("journal_mode = WAL");
     writer.pragma("synchronous = FULL");
@@ -51,6 +51,10 @@ export function openSqlite(folder: string): Database {
         },
         write,
     };
+}
+
+export function sqliteFile(folder: string): string {
+    return join(folder, "ems.sqlite");
 }
 
 function withKysely(connection: Sqlite.Database): Sql {

@@ -16,6 +16,8 @@ import { peerOf } from "./peer.ts";
 import { isNavigation } from "./web.ts";
 
 export interface Endpoint {
+    /** In bytes, for a route that needs more than 1 MiB. */
+    bodyLimit?: number;
     handle: (input: never, caller: never) => Promise<unknown>;
     route: Route;
 }
@@ -69,8 +71,9 @@ export function serveEndpoints(
         return access === "device" ? requireDevice(login) : login;
     }
 
-    for (const { handle, route } of endpoints) {
+    for (const { handle, route, ...options } of endpoints) {
         app.route({
+            ...options,
             async handler(request, reply) {
                 const input = parseInput(
                     route.input,

@@ -44,7 +44,10 @@ function fromFastify(error: unknown): ProtocolError | undefined {
     if (!(error instanceof Error && "statusCode" in error)) return undefined;
     const status = Number(error.statusCode);
     if (status === ERROR_STATUS.too_large) {
-        return new ProtocolError("too_large", "The body is over 1 MiB");
+        return new ProtocolError(
+            "too_large",
+            "The body is larger than this route takes",
+        );
     }
     return status < ERROR_STATUS.internal
         ? new ProtocolError("bad_request", error.message)

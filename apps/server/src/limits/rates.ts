@@ -6,6 +6,16 @@ import type { Rate } from "./limiter.ts";
 export const RATES = {
     approvalRequests: { count: 20, perMs: HOUR_MS, what: "approval requests" },
     avatars: { count: 60, perMs: DAY_MS, what: "pictures" },
+    channelReadsPerDevice: {
+        count: 20_000,
+        perMs: 10 * MINUTE_MS,
+        what: "channel reads",
+    },
+    charterEntries: {
+        count: 2000,
+        perMs: HOUR_MS,
+        what: "changes to channels and groups",
+    },
     codesPerAddressDay: {
         count: 30,
         perMs: DAY_MS,
@@ -18,9 +28,15 @@ export const RATES = {
     },
     enrolments: { count: 60, perMs: HOUR_MS, what: "new devices" },
     eventsPerDevice: { count: 50_000, perMs: MINUTE_MS, what: "events" },
+    foundings: { count: 100, perMs: DAY_MS, what: "new channels and groups" },
     handleLookups: { count: 1000, perMs: HOUR_MS, what: "handle look-ups" },
+    joins: { count: 2000, perMs: HOUR_MS, what: "joins" },
     /** Each copy of an envelope counts as its size in KiB, rounded up. */
     mailKiB: { count: 500_000, perMs: HOUR_MS, what: "messages" },
     preKeyBundles: { count: 100_000, perMs: HOUR_MS, what: "prekey claims" },
+    /** Each record counts as its size in KiB, rounded up. */
+    recordKiB: { count: 200_000, perMs: HOUR_MS, what: "posts" },
+    reports: { count: 50, perMs: DAY_MS, what: "reports" },
     requests: { count: 30_000, perMs: 5 * MINUTE_MS, what: "requests" },
+    searches: { count: 600, perMs: 10 * MINUTE_MS, what: "searches" },
 } satisfies Record<string, Rate>;

@@ -34,7 +34,7 @@ export function createAvatars({
     database,
     limiter,
     now,
-}: Services): Required<Omit<Feature, "socket">> {
+}: Services): Required<Pick<Feature, "endpoints" | "mount" | "sweep">> {
     return {
         endpoints: [
             endpoint(

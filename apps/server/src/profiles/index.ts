@@ -8,6 +8,7 @@ import type { Feature } from "../feature.ts";
 import type { Services } from "../services.ts";
 
 import { requireDevice } from "../auth/logins.ts";
+import { searchable } from "../database/search.ts";
 import { findDeviceList } from "../devices/lists.ts";
 import { endpoint } from "../http/endpoint.ts";
 import { RATES } from "../limits/rates.ts";
@@ -87,6 +88,9 @@ async function changeProfile(
             displayName: displayName ?? current.displayName,
             locale: locale ?? current.locale,
             readReceipts: Number(readReceipts ?? current.readReceipts),
+            searchText: searchable(
+                `${current.handle ?? ""} ${displayName ?? current.displayName ?? ""}`,
+            ),
         })
         .where("id", "=", userId)
         .execute();

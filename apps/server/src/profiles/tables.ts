@@ -26,6 +26,8 @@ export interface ProfileTables {
         locale: string;
         phone: null | string;
         readReceipts: number;
+        /** The name and handle, for searching a list of members. */
+        searchText: null | string;
     };
 }
 
@@ -36,6 +38,7 @@ export async function createProfileTables({ schema }: Sql): Promise<void> {
         .addColumn("email", "text", unique)
         .addColumn("phone", "text", unique)
         .addColumn("displayName", "text")
+        .addColumn("searchText", "text")
         .addColumn("locale", "text", required)
         .addColumn("readReceipts", "integer", required)
         .addColumn("createdAt", "bigint", required)

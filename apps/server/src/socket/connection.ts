@@ -1,6 +1,7 @@
 import type { ClientEvent, ServerEvent } from "@ems/protocol";
 
 import type { DeviceLogin } from "../auth/logins.ts";
+import type { Encoded } from "./writer.ts";
 
 /** A socket that has said hello. */
 export interface Connection extends DeviceLogin {
@@ -9,6 +10,7 @@ export interface Connection extends DeviceLogin {
     /** A locked app can store nothing, so it is sent alerts alone. */
     isLocked: boolean;
     send: (event: ServerEvent) => void;
+    sendEncoded: (encoded: Encoded) => void;
 }
 
 export interface EventHandler<Event> {

@@ -1,6 +1,7 @@
 import type { ClientEvent, ServerEvent } from "@ems/protocol";
 
 import { clientEventSchema, parseInput, ProtocolError } from "@ems/protocol";
+import { setImmediate as nextTurn } from "node:timers/promises";
 
 import type { Services } from "../services.ts";
 import type {
@@ -81,6 +82,8 @@ export function createDispatch(
                 } else {
                     await Promise.all(underWay.splice(0));
                     await apply(connection, raw, event);
+                    // A reply can be large. It is written, and others are heard, before the next is made.
+                    if (events.length > 1) await nextTurn();
                 }
             } catch (error) {
                 refuse(connection, raw, error);

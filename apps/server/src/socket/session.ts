@@ -95,7 +95,10 @@ export function startSession(
             return;
         } else if (signal.kind === "connected") {
             if (signal.socketId !== socketId) shut(SOCKET_CLOSE.replaced);
-        } else if (opened.isLocked === (signal.event.type === "alert")) {
+        } else if (
+            signal.exceptDevice !== opened.deviceId &&
+            opened.isLocked === (signal.event.type === "alert")
+        ) {
             writer.send(signal.event);
         }
     }
@@ -117,6 +120,7 @@ export function startSession(
             fail: refuseAndShut,
             isLocked: hello.resumeAfter === undefined,
             send: writer.send,
+            sendEncoded: writer.sendEncoded,
         };
         connection = opened;
 

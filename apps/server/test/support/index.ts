@@ -1,5 +1,6 @@
 export * from "./accounts.ts";
 export * from "./api.ts";
+export * from "./channels.ts";
 export * from "./in-process.ts";
 export * from "./socket.ts";
 export * from "./spawned.ts";

@@ -1,0 +1,264 @@
+import type { ServerEvent } from "@ems/protocol";
+
+import { CHANNEL_LIMITS, may } from "@ems/protocol";
+import { chunk } from "es-toolkit";
+import { setImmediate as nextTurn } from "node:timers/promises";
+
+import type { Conversation } from "../charters/tables.ts";
+import type { Services } from "../services.ts";
+import type { Connection } from "../socket/connection.ts";
+import type { RecordRow } from "./feeds.ts";
+
+import { charterOf, findConversation } from "../charters/access.ts";
+import { conversationTopic } from "../charters/editing.ts";
+import { pageBudget } from "../charters/paging.ts";
+import { coalesce } from "../coalesce.ts";
+import { prepared } from "../database/prepared.ts";
+import { encodeOnce } from "../socket/writer.ts";
+import { readStretch, toRecord } from "./feeds.ts";
+import { readTallies } from "./tallies.ts";
+
+/** Between turns the server hears others, and posts that come meanwhile share the next write. */
+const SOCKETS_PER_TURN = 500;
+const TALLIES_PER_EVENT = 50;
+
+/** How one socket follows a channel. */
+export interface Listener {
+    memberKey: string;
+    mutedUntil: null | number;
+    servedAfter: number;
+}
+
+/** One channel's sockets on this node. What they are sent is read and encoded once for all. */
+export interface Room {
+    audience: Map<Connection, Listener>;
+    close: () => void;
+    /** Whether records are dropped once acked, so that acks are worth storing. */
+    needsAcks: boolean;
+    /** Sends whatever the database has beyond what was sent, if this row shows that there is any. */
+    noticeRow: (conversation: Conversation) => void;
+    /** Those who are sent totals. Someone who previews is here and not in the audience. */
+    watchers: Set<Connection>;
+}
+
+const selectOutsiders = prepared(
+    (sql, { id, revision }: { id: string; revision: number }) =>
+        sql
+            .selectFrom("members")
+            .select(["userId", "standing"])
+            .where("conversationId", "=", id)
+            .where("standing", "in", [
+                "banned",
+                "declined",
+                "left",
+                "removed",
+                "requested",
+            ])
+            .where("revision", ">", revision),
+);
+
+export function openRoom(services: Services, opened: Conversation): Room {
+    const { bus, database, log, now } = services;
+    const { id: channelId } = opened;
+    const audience = new Map<Connection, Listener>();
+    const watchers = new Set<Connection>();
+    const sent = {
+        revision: opened.revision,
+        seq: opened.lastSeq,
+        version: opened.version,
+    };
+    const changedPosts = new Set<string>();
+    let isOpen = true;
+
+    /** Each run starts from the conversation's row, as the bus only says that something changed. */
+    const job = (
+        task: (conversation: Conversation) => Promise<void>,
+        pauseMs?: number,
+    ): (() => void) =>
+        coalesce(async () => {
+            try {
+                const conversation =
+                    isOpen &&
+                    (await findConversation(database.read, channelId));
+                if (!conversation) return;
+                await cutOffOutsiders(conversation);
+                if (!conversation.ending) await task(conversation);
+            } catch (err) {
+                if (isOpen) log.error({ err }, "A channel's fan-out failed");
+            }
+        }, pauseMs);
+
+    /** Comes before every send, so that nothing stored after a removal can overtake it. */
+    async function cutOffOutsiders(conversation: Conversation): Promise<void> {
+        if (conversation.ending) {
+            const notice = encodeOnce([
+                { conversationId: channelId, type: "membership.changed" },
+            ]);
+            const told = [...new Set([...audience.keys(), ...watchers])].filter(
+                ({ isLocked }) => !isLocked,
+            );
+            audience.clear();
+            watchers.clear();
+            await inTurns(told, (connection) => {
+                connection.sendEncoded(notice);
+            });
+        }
+        if (conversation.revision === sent.revision) return;
+        const rows = await selectOutsiders(database.read, {
+            id: channelId,
+            revision: sent.revision,
+        });
+        sent.revision = conversation.revision;
+        if (rows.length === 0) return;
+        const standings = new Map(
+            rows.map(({ standing, userId }) => [userId, standing]),
+        );
+        for (const [connection, listener] of audience) {
+            const standing = standings.get(connection.userId);
+            if (standing === "requested") listener.servedAfter = Infinity;
+            else if (standing) audience.delete(connection);
+        }
+        for (const connection of watchers)
+            if (standings.has(connection.userId)) watchers.delete(connection);
+    }
+
+    const sendFeed = job(async (conversation) => {
+        const { entries, more, rows, seq } = await readStretch(
+            services,
+            conversation,
+            sent,
+            pageBudget(),
+        );
+        const entryEvents = entries.map((entry, index): ServerEvent => ({
+            conversationId: channelId,
+            entry,
+            type: "charter.entry",
+            version: sent.version + index + 1,
+        }));
+        Object.assign(sent, { seq, version: sent.version + entries.length });
+        if (more) sendFeed();
+        if (entries.length === 0 && rows.length === 0) return;
+
+        const eventsFor = (served: RecordRow[]): ServerEvent[] =>
+            served.length > 0
+                ? [
+                      ...entryEvents,
+                      {
+                          channelId,
+                          records: served.map(toRecord),
+                          type: "channel.records",
+                      },
+                  ]
+                : entryEvents;
+        const forAll = encodeOnce(eventsFor(rows));
+        const firstSeq = rows[0]?.position ?? Infinity;
+        await inTurns(audience, ([connection, listener]) => {
+            if (!connection.isLocked && listener.servedAfter < firstSeq) {
+                connection.sendEncoded(forAll);
+                return;
+            }
+            const served = rows.filter(
+                ({ position }) => position > listener.servedAfter,
+            );
+            const events = connection.isLocked
+                ? alertsFor(connection, listener, served)
+                : eventsFor(served);
+            for (const event of events) connection.send(event);
+        });
+    });
+
+    function alertsFor(
+        { userId }: Connection,
+        { mutedUntil }: Listener,
+        rows: RecordRow[],
+    ): ServerEvent[] {
+        if (mutedUntil !== null && mutedUntil > now()) return [];
+        return rows
+            .filter(
+                ({ announcerId }) =>
+                    announcerId !== null && announcerId !== userId,
+            )
+            .map(() => ({
+                conversationId: channelId,
+                hint: "notify",
+                type: "alert",
+            }));
+    }
+
+    const sendTallies = job(async ({ memberCount }) => {
+        const postIds = [...changedPosts];
+        changedPosts.clear();
+        const all = await readTallies(database.read, channelId, postIds, now());
+        const groups = all.length > 0 ? chunk(all, TALLIES_PER_EVENT) : [[]];
+        const totals = encodeOnce(
+            groups.map((tallies) => ({
+                channelId,
+                memberCount,
+                tallies,
+                type: "channel.tallies",
+            })),
+        );
+        await inTurns(watchers, (connection) => {
+            connection.sendEncoded(totals);
+        });
+    }, CHANNEL_LIMITS.tallyIntervalMs);
+
+    const tellManagers = job(async (conversation) => {
+        const charter = await charterOf(database.read, conversation);
+        const managers = new Set(
+            Object.keys(charter.admins).filter((key) =>
+                may(charter, key, { type: "manage" }),
+            ),
+        );
+        for (const [connection, { memberKey }] of audience) {
+            if (connection.isLocked || !managers.has(memberKey)) continue;
+            connection.send({
+                conversationId: channelId,
+                type: "members.changed",
+            });
+        }
+    }, CHANNEL_LIMITS.tallyIntervalMs);
+
+    const unsubscribe = bus.subscribe(
+        conversationTopic(channelId),
+        (signal) => {
+            if (signal === "feed") {
+                sendFeed();
+                return;
+            }
+            if (signal === "roster") tellManagers();
+            if (watchers.size === 0) return;
+            if (signal !== "roster")
+                for (const postId of signal.talliesOf) changedPosts.add(postId);
+            sendTallies();
+        },
+    );
+    // Something may have been stored between the reading of the row and this subscription.
+    sendFeed();
+
+    return {
+        audience,
+        close() {
+            isOpen = false;
+            unsubscribe();
+        },
+        needsAcks: opened.history === "new-posts",
+        noticeRow({ ending, lastSeq, version }) {
+            if (ending || lastSeq > sent.seq || version > sent.version)
+                sendFeed();
+        },
+        watchers,
+    };
+}
+
+async function inTurns<Item>(
+    items: Iterable<Item>,
+    visit: (item: Item) => void,
+): Promise<void> {
+    let count = 0;
+    for (const item of items) {
+        visit(item);
+        count += 1;
+        if (count % SOCKETS_PER_TURN === 0) await nextTurn();
+    }
+}

@@ -1,0 +1,101 @@
+import { charterRoutes, demand } from "@ems/protocol";
+
+import type { Endpoint } from "../http/endpoint.ts";
+import type { Services } from "../services.ts";
+
+import { endpoint } from "../http/endpoint.ts";
+import { approach, isInside, requireMember, requireVisible } from "./access.ts";
+import { announceMembership, editConversation, recordDeed } from "./editing.ts";
+import { dismiss, findMember, memberOrThrow, setStanding } from "./roster.ts";
+
+/** What happens to a membership after the join. */
+export function membershipEndpoints(services: Services): Endpoint[] {
+    const { bus, database } = services;
+    return [
+        endpoint(charterRoutes.leave, ({ conversationId }, { userId }) =>
+            editConversation(
+                services,
+                { conversationId, userId },
+                async (edit) => {
+                    const { actor, charter, conversation } = edit;
+                    const member = await findMember(edit, userId);
+                    if (!member) requireVisible(edit);
+                    if (!isInside(member?.standing)) return;
+                    demand(
+                        conversation.ownerId !== userId,
+                        "Hand it over or delete it first",
+                        "owner_cannot_leave",
+                    );
+                    demand(
+                        !(actor in charter.admins),
+                        "Resign as an admin first",
+                        "forbidden",
+                    );
+                    await setStanding(edit, member, "left");
+                },
+            ),
+        ),
+
+        endpoint(
+            charterRoutes.dismiss,
+            ({ ban, conversationId, userId: subjectId }, { userId }) =>
+                editConversation(
+                    services,
+                    { conversationId, userId },
+                    async (edit) => {
+                        requireMember(edit, { type: "manage" });
+                        const member = await memberOrThrow(edit, subjectId);
+                        await dismiss(edit, member, ban);
+                        demand(
+                            member.standing !== "member" ||
+                                !edit.charter.keyring,
+                            "Removing a private channel's member takes a re-key",
+                            "seats_changed",
+                        );
+                    },
+                ),
+        ),
+
+        endpoint(
+            charterRoutes.unban,
+            ({ conversationId, userId: subjectId }, { userId }) =>
+                editConversation(
+                    services,
+                    { conversationId, userId },
+                    async (edit) => {
+                        requireMember(edit, { type: "manage" });
+                        const member = await findMember(edit, subjectId);
+                        if (member?.standing !== "banned") return;
+                        await setStanding(edit, member, "removed");
+                        await recordDeed(edit, "unban", { subjectId });
+                    },
+                ),
+        ),
+
+        endpoint(
+            charterRoutes.setPreferences,
+            async (
+                { conversationId, mutedUntil, readSeq = 0 },
+                { deviceId, userId },
+            ) => {
+                const visit = { conversationId, userId };
+                await database.write(async (sql) => {
+                    const access = await approach(sql, visit);
+                    if (!isInside(access.standing)) requireMember(access);
+                    const own = sql
+                        .updateTable("members")
+                        .where("conversationId", "=", conversationId)
+                        .where("userId", "=", userId);
+                    const seq = Math.min(readSeq, access.conversation.lastSeq);
+                    await own
+                        .set({ readSeq: seq })
+                        .where("readSeq", "<", seq)
+                        .execute();
+                    if (mutedUntil !== undefined)
+                        await own.set({ mutedUntil }).execute();
+                });
+                announceMembership(bus, visit, deviceId);
+            },
+        ),
+    ];
+}
