@@ -1,25 +1,32 @@
 import { SECOND_MS } from "@ems/protocol";
+import { delay } from "es-toolkit";
 import { createStore } from "zustand/vanilla";
 
 import type { SignIn } from "./auth/sign-in.ts";
 import type { DeviceServices } from "./core.ts";
 import type { FailureCode } from "./errors.ts";
+import type { Lock } from "./lock/lock.ts";
 import type { Messenger } from "./messenger.ts";
 import type { ConnectionStatus } from "./network/connection.ts";
+import type { Notifications } from "./notifications/notices.ts";
 import type { Platform } from "./platform.ts";
 import type { Database } from "./storage/database.ts";
 import type { ReadonlyStore } from "./support/store.ts";
 
 import { createLogins } from "./auth/logins.ts";
-import { createSignIn } from "./auth/sign-in.ts";
+import { createSignIn, revokeLogin } from "./auth/sign-in.ts";
 import { failureCode } from "./errors.ts";
-import { eraseDataKey, loadDataKey } from "./lock/data-key.ts";
+import { commitToErase, openInstall } from "./lock/install.ts";
+import { createLock } from "./lock/lock.ts";
 import { openMessenger } from "./messenger.ts";
 import { createConnection } from "./network/connection.ts";
 import { createHttp } from "./network/http.ts";
-import { openDatabase } from "./storage/database.ts";
+import { createNotifications } from "./notifications/notices.ts";
 import { createLifetime } from "./support/lifetime.ts";
 import { createSerial } from "./support/serial.ts";
+
+/** How long sends in flight may keep the key in memory after a lock. */
+const LONGEST_DRAIN_MS = 30 * SECOND_MS;
 
 /** One device. Screens call its actions and read its stores. */
 export interface Client {
@@ -28,6 +35,8 @@ export interface Client {
     connection: ReadonlyStore<{ status: ConnectionStatus }>;
     /** Deletes everything on this device, and starts again as a new install. */
     erase(): Promise<void>;
+    lock: Lock;
+    notifications: Notifications;
     server: ReadonlyStore<{ serverUrl: string }>;
     signIn: SignIn;
     /** Opens the storage. Call it again to retry from `failed`. */
@@ -46,6 +55,7 @@ export interface ClientOptions {
 export type ClientState =
     | { messenger: Messenger; status: "open" }
     | { reason: FailureCode; status: "failed" }
+    | { status: "locked" }
     | { status: "starting" };
 
 export function createClient(
@@ -65,61 +75,152 @@ export function createClient(
         lifetime,
         requestTimeoutMs,
     );
-    const services: DeviceServices = { connection, http, logins, platform };
-    const signIn = createSignIn(services);
+    const keeper = createLock(platform, lifetime, { erase, onLock, onUnlock });
+    const { lock, requireOwner } = keeper;
+    const services: DeviceServices = {
+        connection,
+        http,
+        logins,
+        platform,
+        requireOwner,
+    };
     const state = createStore<ClientState>(() => ({ status: "starting" }));
     const inTurn = createSerial();
     let database: Database | undefined;
+    let cutDrainShort: (() => void) | undefined;
 
-    async function open(): Promise<void> {
+    const isLocked = (): boolean => lock.state.getState().phase === "locked";
+    const notifier = createNotifications(services, lifetime, {
+        database: () => database,
+        isLocked: () => keeper.checkAbsence().then(isLocked),
+    });
+
+    /** Whatever the lock was still waiting to send gives way to `step`. */
+    function next(step: () => Promise<void>): Promise<void> {
+        cutDrainShort?.();
+        return inTurn(async () => {
+            try {
+                await step();
+            } catch (error) {
+                state.setState(
+                    { reason: failureCode(error), status: "failed" },
+                    true,
+                );
+                report(error);
+            }
+        });
+    }
+
+    async function boot(): Promise<void> {
         if (state.getState().status === "open") return;
+        database ??= await openInstall(services);
+        await logins.load();
+        await notifier.load();
+        const dataKey = await keeper.load();
+        if (dataKey) await open(dataKey);
+        else standBy();
+    }
+
+    async function open(dataKey: Uint8Array): Promise<void> {
         try {
-            database ??= await openDatabase(platform.sqlite);
-            await logins.load();
-            const dataKey = await loadDataKey(platform);
+            if (!database) return;
+            connection.stop();
             const messenger = await openMessenger(
                 services,
                 database,
                 dataKey,
                 report,
             );
+            if (isLocked()) {
+                await messenger.close();
+                standBy();
+                return;
+            }
+            notifier.follow(messenger);
             state.setState({ messenger, status: "open" }, true);
-        } catch (error) {
-            state.setState(
-                { reason: failureCode(error), status: "failed" },
-                true,
-            );
-            report(error);
+        } finally {
+            dataKey.fill(0);
         }
+    }
+
+    /** Without the key, the socket only hears that something has arrived. */
+    function standBy(): void {
+        state.setState({ status: "locked" }, true);
+        if (logins.state.getState().login?.deviceId) connection.start();
+    }
+
+    function onLock(): void {
+        const before = state.getState();
+        if (before.status !== "open") return;
+        state.setState({ status: "locked" }, true);
+        const { messenger } = before;
+        const patience = new Promise<void>((resolve) => {
+            const cancel = lifetime.after(LONGEST_DRAIN_MS, resolve);
+            cutDrainShort = () => {
+                cancel();
+                resolve();
+            };
+        });
+        lifetime.background(() =>
+            inTurn(async () => {
+                // Screens save their drafts as they unmount.
+                await delay(0);
+                await Promise.race([messenger.sendsSettled(), patience]);
+                await messenger.close();
+                standBy();
+            }),
+        );
+    }
+
+    function onUnlock(dataKey: Uint8Array): Promise<void> {
+        return next(() => open(dataKey));
     }
 
     async function shut(): Promise<void> {
         const before = state.getState();
         state.setState({ status: "starting" }, true);
         if (before.status === "open") await before.messenger.close();
+        connection.stop();
         await database?.close();
         database = undefined;
     }
 
+    async function erase(): Promise<void> {
+        await commitToErase(services);
+        await next(async () => {
+            const { login } = logins.state.getState();
+            if (login)
+                lifetime.background(() => revokeLogin(login, requestTimeoutMs));
+            await shut();
+            await boot();
+        });
+    }
+
+    logins.state.subscribe(({ login }) => {
+        if (!login && isLocked()) connection.stop();
+    });
+    lock.state.subscribe(({ phase }, before) => {
+        // The app locked in the very moment that its lock was being removed.
+        const isStranded =
+            phase === "off" &&
+            before.phase === "locked" &&
+            state.getState().status === "locked";
+        if (isStranded) lifetime.background(() => next(boot));
+    });
+
     return {
         close: () =>
-            inTurn(async () => {
+            next(async () => {
                 await shut();
                 lifetime.end();
             }),
         connection: connection.state,
-        erase: () =>
-            inTurn(async () => {
-                await shut();
-                await signIn.signOut();
-                await platform.sqlite.erase();
-                await eraseDataKey(platform);
-                await platform.preferences.clear();
-                await open();
-            }),
+        erase,
+        lock,
+        notifications: notifier.notifications,
         server: logins.state,
-        signIn,
-        start: () => inTurn(open),
+        signIn: createSignIn(services),
+        start: () => next(boot),
         state,
     };
 }

@@ -30,4 +30,6 @@ export interface DeviceServices {
     http: Http;
     logins: Logins;
     platform: Platform;
+    /** With a lock set, fails with `pin_required` unless the PIN has just been confirmed. */
+    requireOwner: () => void;
 }

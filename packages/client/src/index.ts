@@ -15,8 +15,19 @@ export { approvalCodeSchema } from "./devices/approval.ts";
 export type { PendingApproval } from "./devices/devices.ts";
 export * from "./errors.ts";
 export * from "./formatting/spans.ts";
+export {
+    TRIES_BEFORE_ERASE,
+    TRIES_BEFORE_WAIT,
+    waitAfter,
+} from "./lock/back-off.ts";
+export type { Lock } from "./lock/lock.ts";
+export * from "./lock/passcodes.ts";
+export type { LockSettings } from "./lock/settings.ts";
+export { LOCK_TIMEOUTS_MS } from "./lock/settings.ts";
+export type { LockState } from "./lock/state.ts";
 export type { Messenger } from "./messenger.ts";
 export type { ConnectionStatus } from "./network/connection.ts";
+export type { Notice } from "./notifications/notices.ts";
 export type { ReadonlyStore } from "./support/store.ts";
 export type { ChatSummary } from "./timeline/chat-list.ts";
 export type { MessageContent, SentContent } from "./timeline/content.ts";

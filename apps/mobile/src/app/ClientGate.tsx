@@ -32,13 +32,14 @@ export function ClientGate(): ReactElement {
                     title={t("app.failed.title")}
                 />
             );
+        case "locked":
+        case "starting":
+            return <Starting />;
         case "open":
             return (
                 <MessengerScope messenger={state.messenger}>
                     <AccountGate />
                 </MessengerScope>
             );
-        case "starting":
-            return <Starting />;
     }
 }

@@ -3,7 +3,9 @@ import type { RouteOutput, SignInAddress } from "@ems/protocol";
 import { authRoutes, parseInput } from "@ems/protocol";
 
 import type { DeviceServices } from "../core.ts";
+import type { Login } from "./logins.ts";
 
+import { requestRoute } from "../network/request.ts";
 import { serverAddressSchema } from "./server-address.ts";
 
 export type CodeDelivery = RouteOutput<typeof authRoutes.requestCode>;
@@ -40,4 +42,16 @@ export function createSignIn({ http, logins }: DeviceServices): SignIn {
             await logins.replace({ ...tokens, serverUrl });
         },
     };
+}
+
+/** Ends a login that the device has already forgotten. Its access token may have expired. */
+export async function revokeLogin(
+    { refreshToken, serverUrl }: Login,
+    timeoutMs: number,
+): Promise<void> {
+    const server = { serverUrl, timeoutMs };
+    const tokens = await requestRoute(server, authRoutes.refresh, {
+        refreshToken,
+    });
+    await requestRoute({ ...server, ...tokens }, authRoutes.signOut, {});
 }

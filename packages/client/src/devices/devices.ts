@@ -15,6 +15,7 @@ import type { Directory } from "./directory.ts";
 
 import { answerApproval } from "./approval.ts";
 
+/** With a lock set, `approve` and `recoveryCode` need the PIN: both give away the account key. */
 export interface Devices {
     /** Resolves once the new device shows its code, for the user to type here. */
     approve(approvalId: string, signal?: AbortSignal): Promise<OpenApproval>;
@@ -35,8 +36,10 @@ export interface PendingApproval {
 export function createDevices(core: Core, directory: Directory): Devices {
     const { crypto, http, identity, logins } = core;
     return {
-        approve: (approvalId, signal) =>
-            answerApproval(core, approvalId, signal),
+        async approve(approvalId, signal) {
+            core.requireOwner();
+            return answerApproval(core, approvalId, signal);
+        },
         async list() {
             const { deviceId, userId } = identity.get();
             const [{ devices }, { list }] = await Promise.all([
@@ -64,8 +67,10 @@ export function createDevices(core: Core, directory: Directory): Devices {
                     id,
                 }));
         },
-        recoveryCode: () =>
-            writeRecoveryCode(crypto, identity.get().account.secretKey),
+        recoveryCode() {
+            core.requireOwner();
+            return writeRecoveryCode(crypto, identity.get().account.secretKey);
+        },
         async refuse(approvalId) {
             await http.call(approvalRoutes.end, { approvalId });
         },

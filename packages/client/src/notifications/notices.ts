@@ -1,0 +1,109 @@
+import { createStore } from "zustand/vanilla";
+
+import type { DeviceServices } from "../core.ts";
+import type { Messenger } from "../messenger.ts";
+import type { Database } from "../storage/database.ts";
+import type { Subscribe } from "../support/emitter.ts";
+import type { Lifetime } from "../support/lifetime.ts";
+import type { ReadonlyStore } from "../support/store.ts";
+import type { Message } from "../timeline/messages.ts";
+
+import { createEmitter } from "../support/emitter.ts";
+
+const PREVIEWS_KEY = "notification-previews.v1";
+
+/** Something to tell the user about. */
+export interface Notice {
+    conversationId: string;
+    /** Absent while the app is locked, or if the user turned previews off. */
+    preview?: { message: Message; title: string };
+}
+
+export interface Notifications {
+    /** Leaves out muted chats, silent posts, and whatever arrives while the user is looking. */
+    onNotice: Subscribe<Notice>;
+    setPreviews(previews: boolean): Promise<void>;
+    state: ReadonlyStore<{ previews: boolean }>;
+}
+
+interface Sources {
+    database(): Database | undefined;
+    isLocked(): Promise<boolean>;
+}
+
+export function createNotifications(
+    { connection, platform }: DeviceServices,
+    lifetime: Lifetime,
+    sources: Sources,
+): {
+    follow(messenger: Messenger): void;
+    load(): Promise<void>;
+    notifications: Notifications;
+} {
+    const { clock, preferences, presence } = platform;
+    const notices = createEmitter<Notice>();
+    const state = createStore(() => ({ previews: true }));
+
+    /** Mute times are stored readable, for this. */
+    async function isMuted(conversationId: string): Promise<boolean> {
+        const row = await sources
+            .database()
+            ?.read((sql) =>
+                sql
+                    .selectFrom("conversations")
+                    .select("muted_until")
+                    .where("id", "=", conversationId)
+                    .executeTakeFirst(),
+            );
+        return (row?.muted_until ?? 0) > clock.now();
+    }
+
+    async function announce(
+        conversationId: string,
+        preview?: () => Notice["preview"],
+    ): Promise<void> {
+        if (await isMuted(conversationId)) return;
+        const isLocked = await sources.isLocked();
+        if (!isLocked && presence.getState().visibility === "foreground")
+            return;
+        const shown = !isLocked && state.getState().previews && preview?.();
+        notices.emit({ conversationId, ...(shown && { preview: shown }) });
+    }
+
+    lifetime.onEnd(
+        connection.onEvent((event) => {
+            if (event.type === "alert" && event.hint === "notify") {
+                lifetime.background(() => announce(event.conversationId));
+            }
+        }),
+    );
+
+    return {
+        follow({ timeline }) {
+            timeline.onArrival((message) => {
+                const { conversationId } = message;
+                lifetime.background(() =>
+                    announce(conversationId, () => {
+                        const chat = timeline.list
+                            .getState()
+                            .byId.get(conversationId);
+                        return chat && { message, title: chat.title };
+                    }),
+                );
+            });
+        },
+        async load() {
+            state.setState({
+                previews: (await preferences.get(PREVIEWS_KEY)) !== "off",
+            });
+        },
+        notifications: {
+            onNotice: notices.on,
+            async setPreviews(previews) {
+                await preferences.set(PREVIEWS_KEY, previews ? "on" : "off");
+                state.setState({ previews });
+            },
+            state,
+        },
+    };
+}
