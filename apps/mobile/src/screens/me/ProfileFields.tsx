@@ -28,7 +28,9 @@ export function ProfileFields({ form }: { form: ProfileForm }): ReactElement {
                 name={displayName}
                 onChange={avatar.onChange}
                 uri={
-                    avatar.value === undefined ? savedAvatar : avatar.value?.uri
+                    avatar.value === "unchanged"
+                        ? savedAvatar
+                        : avatar.value?.uri
                 }
             />
             <Field

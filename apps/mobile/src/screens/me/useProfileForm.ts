@@ -8,8 +8,8 @@ import { useLanguage } from "../../i18n";
 import { type SchemaForm, useSchemaForm } from "../../lib/useSchemaForm";
 
 const schema = z.object({
-    /** Left out to keep the picture, and null to remove it. */
-    avatar: z.custom<null | PickedAvatar>().optional(),
+    /** Null removes the picture. */
+    avatar: z.custom<"unchanged" | null | PickedAvatar>(),
     displayName: displayNameSchema,
     handle: handleSchema,
 });
@@ -25,19 +25,17 @@ export function useProfileForm(onSaved?: () => void): ProfileForm {
     const locale = useLanguage();
     const form: ProfileForm = useSchemaForm({
         defaultValues: {
+            avatar: "unchanged",
             displayName: account.displayName ?? "",
             handle: account.handle ?? "",
         },
         errorFields: { handle_taken: "handle" },
         async onSubmit({ avatar, ...names }) {
-            const avatarId =
-                avatar && (await profile.uploadAvatar(avatar.bytes));
-            await profile.change({
-                ...names,
-                locale,
-                ...(avatarId !== undefined && { avatarId }),
-            });
-            form.reset(names);
+            const picture = avatar !== "unchanged" && {
+                avatarId: avatar && (await profile.uploadAvatar(avatar.bytes)),
+            };
+            await profile.change({ ...names, ...picture, locale });
+            form.reset({ ...names, avatar: "unchanged" });
             onSaved?.();
         },
         schema,
