@@ -1,6 +1,8 @@
 import {
     approvalRoutes,
     authRoutes,
+    channelRoutes,
+    charterRoutes,
     deviceRoutes,
     MIB,
     PATH_PARAMETER,
@@ -17,6 +19,8 @@ import { ownServer, sharedServer } from "../fixtures.ts";
 import { outcomeOf, signIn } from "../support/index.ts";
 
 const ROUTES = [
+    channelRoutes,
+    charterRoutes,
     approvalRoutes,
     authRoutes,
     deviceRoutes,
