@@ -132,7 +132,7 @@ test("a second tab offers Use here, and the chats move back and forth", async ({
     await press(first, "Use here");
     await expectChats(first);
     await expect(
-        second.getByRole("heading", { name: "Open in another tab" }),
+        second.getByRole("heading", { name: "In use in another tab" }),
     ).toBeVisible();
 
     await first.close();

@@ -4,6 +4,7 @@ import reactHooks from "eslint-plugin-react-hooks";
 import tseslint from "typescript-eslint";
 
 import { boundaries } from "./boundaries.js";
+import { hermes } from "./hermes.js";
 
 const UNTYPED_FILES = [
     "**/*.{js,mjs,cjs}",
@@ -50,6 +51,7 @@ export default tseslint.config(
         files: ["apps/mobile/**/*.{ts,tsx}"],
     },
     boundaries,
+    hermes,
     {
         extends: [tseslint.configs.disableTypeChecked],
         files: UNTYPED_FILES,

@@ -1,6 +1,7 @@
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import { launchImageLibraryAsync } from "expo-image-picker";
 
+import { onErrand } from "./presence";
 import { discardTemporaryFile } from "./temporary-file";
 
 const SIDE = 512;
@@ -15,11 +16,13 @@ export interface PickedAvatar {
 /** Undefined if the user backs out. The picture is drawn afresh, so its place and time are gone. */
 export async function pickAvatar(): Promise<PickedAvatar | undefined> {
     try {
-        const { assets } = await launchImageLibraryAsync({
-            allowsEditing: true,
-            aspect: [1, 1],
-            mediaTypes: "images",
-        });
+        const { assets } = await onErrand(() =>
+            launchImageLibraryAsync({
+                allowsEditing: true,
+                aspect: [1, 1],
+                mediaTypes: "images",
+            }),
+        );
         const original = assets?.[0]?.uri;
         if (original === undefined) return undefined;
         const base64 = await redrawAsSquare(original).finally(() => {

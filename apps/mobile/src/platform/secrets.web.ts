@@ -1,5 +1,7 @@
 import type { KeyValueStore } from "@ems/client/platform";
 
+import { once } from "es-toolkit";
+
 const STORE = "secrets";
 
 /** Each value has a key of its own, which scripts can use but never read. It dies with the value. */
@@ -41,8 +43,12 @@ export const secrets: KeyValueStore = {
         );
         const sealed: SealedSecret = { ciphertext, iv, key };
         await transact("readwrite", (store) => store.put(sealed, name));
+        askToKeepStorage();
     },
 };
+
+// Otherwise a browser that is short of space may delete the keys and the chats unasked.
+const askToKeepStorage = once(() => void navigator.storage.persist());
 
 function openStore(): Promise<IDBDatabase> {
     return new Promise((resolve, reject) => {
