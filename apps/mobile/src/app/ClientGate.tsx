@@ -2,7 +2,11 @@ import type { ReactElement } from "react";
 
 import { useStore } from "zustand";
 
+import { OverlayHost } from "../components";
 import { useT } from "../i18n";
+import { Cover } from "../screens/lock/Cover";
+import { KeyTroubleScreen } from "../screens/lock/KeyTroubleScreen";
+import { LockScreen } from "../screens/lock/LockScreen";
 import { AccountGate } from "./AccountGate";
 import { useClient } from "./hooks";
 import { MessengerScope } from "./MessengerScope";
@@ -17,6 +21,16 @@ export function ClientGate(): ReactElement {
 
     switch (state.status) {
         case "failed":
+            if (
+                state.reason === "data_key_missing" ||
+                state.reason === "secure_store_failed"
+            ) {
+                return (
+                    <OverlayHost>
+                        <KeyTroubleScreen reason={state.reason} />
+                    </OverlayHost>
+                );
+            }
             return (
                 <Obstacle
                     action={{
@@ -33,13 +47,20 @@ export function ClientGate(): ReactElement {
                 />
             );
         case "locked":
-        case "starting":
-            return <Starting />;
+            return (
+                <OverlayHost>
+                    <LockScreen />
+                </OverlayHost>
+            );
         case "open":
             return (
                 <MessengerScope messenger={state.messenger}>
-                    <AccountGate />
+                    <Cover>
+                        <AccountGate />
+                    </Cover>
                 </MessengerScope>
             );
+        case "starting":
+            return <Starting />;
     }
 }

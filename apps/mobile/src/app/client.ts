@@ -2,8 +2,11 @@ import { type Client, createClient } from "@ems/client";
 import { focusManager, onlineManager } from "@tanstack/react-query";
 import { AppState } from "react-native";
 
+import { collectDestinations } from "../navigation/destinations";
 import { platform } from "../platform";
 import { defaultServer } from "../platform/default-server";
+import { announceMessages } from "../screens/notifications/announce";
+import { createLocalPush } from "../screens/notifications/push";
 import { reportFailure } from "./report";
 
 export function createAppClient(): Client {
@@ -23,5 +26,9 @@ export function createAppClient(): Client {
     AppState.addEventListener("change", (state) => {
         focusManager.setFocused(state === "active");
     });
+
+    const push = createLocalPush(client);
+    announceMessages(client, push);
+    collectDestinations(push);
     return client;
 }

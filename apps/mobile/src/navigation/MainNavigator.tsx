@@ -1,14 +1,17 @@
-import type { ComponentProps, ReactElement } from "react";
-
 import {
     createStaticNavigation,
     DarkTheme,
     type Theme,
+    useNavigationContainerRef,
 } from "@react-navigation/native";
+import { type ReactElement, useState } from "react";
 
 import { OverlayHost } from "../components";
+import { useBiometricsOffer } from "../screens/lock/useBiometrics";
+import { usePlace } from "../screens/lock/usePlace";
 import { palette } from "../theme";
-import { stack } from "./stack";
+import { useDestinations } from "./destinations";
+import { stack, type StackRoutes } from "./stack";
 
 const Navigation = createStaticNavigation(stack);
 
@@ -22,17 +25,32 @@ const THEME: Theme = {
 };
 
 /** Everything that a signed-in, unlocked user can reach. */
-export function MainNavigator(
-    props: ComponentProps<typeof Navigation>,
-): ReactElement {
+export function MainNavigator(): ReactElement {
     return (
         <OverlayHost>
-            {/* A title for each screen would leave a trail in the browser's history. */}
-            <Navigation
-                documentTitle={{ enabled: false }}
-                theme={THEME}
-                {...props}
-            />
+            <Screens />
         </OverlayHost>
+    );
+}
+
+function Screens(): null | ReactElement {
+    const place = usePlace();
+    const navigation = useNavigationContainerRef<StackRoutes>();
+    const [isReady, setReady] = useState(false);
+    useDestinations(isReady ? navigation : undefined);
+    useBiometricsOffer();
+    if (!place) return null;
+
+    return (
+        <Navigation
+            {...place}
+            // A title for each screen would leave a trail in the browser's history.
+            documentTitle={{ enabled: false }}
+            onReady={() => {
+                setReady(true);
+            }}
+            ref={navigation}
+            theme={THEME}
+        />
     );
 }

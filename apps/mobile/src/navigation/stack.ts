@@ -4,7 +4,9 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 
 import { chatRoutes } from "../screens/chats/routes";
 import { contactRoutes } from "../screens/contacts/routes";
+import { lockRoutes } from "../screens/lock/routes";
 import { meRoutes } from "../screens/me/routes";
+import { notificationRoutes } from "../screens/notifications/routes";
 import { TabsScreen } from "./TabsScreen";
 
 /**
@@ -18,7 +20,9 @@ export const stack = createNativeStackNavigator({
         ...chatRoutes,
         ...contactRoutes,
         Tabs: TabsScreen,
+        ...lockRoutes,
         ...meRoutes,
+        ...notificationRoutes,
     },
 });
 

@@ -19,6 +19,7 @@ const ANDROID_PERMISSIONS = {
     CAMERA: "photos, QR codes and video calls",
     INTERNET: "the server",
     MODIFY_AUDIO_SETTINGS: "the speaker in calls",
+    POST_NOTIFICATIONS: "new messages",
     RECORD_AUDIO: "voice notes and calls",
     USE_BIOMETRIC: "the app lock",
     USE_FINGERPRINT: "the app lock before Android 9",
@@ -84,6 +85,13 @@ describe("the generated projects", () => {
         assert.match(
             read("ios/*/AppDelegate.swift"),
             /isExcludedFromBackup = true/,
+        );
+    });
+
+    test("Android's app switcher gets no picture of the chats", () => {
+        assert.match(
+            read("android/app/src/main/java/**/MainActivity.kt"),
+            /class MainActivity[^]*setRecentsScreenshotEnabled\(false\)/,
         );
     });
 

@@ -18,6 +18,7 @@ import {
 import { type StringKey, useT } from "../../i18n";
 import { useStack } from "../../navigation/useStack";
 import { space } from "../../theme";
+import { NotificationInvite } from "../notifications/NotificationInvite";
 import { ChatMenu } from "./ChatMenu";
 import { ChatRow, HitRow } from "./ChatRow";
 import { useMessageSearch } from "./useMessageSearch";
@@ -44,7 +45,12 @@ export function ChatsScreen(): ReactElement {
                     onPress={startChat}
                 />
             }
-            banner={<OfflineBanner />}
+            banner={
+                <>
+                    <OfflineBanner />
+                    {!isEmpty && <NotificationInvite />}
+                </>
+            }
             scroll={isEmpty}
             title={t("tabs.chats")}
         >

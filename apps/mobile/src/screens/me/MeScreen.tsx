@@ -4,6 +4,7 @@ import { useAvatarUrl, useOwnAccount } from "../../app/hooks";
 import { Identity, Screen, Section, SettingsRow } from "../../components";
 import { LANGUAGES, useLanguage, useT } from "../../i18n";
 import { useStack } from "../../navigation/useStack";
+import { useLock } from "../lock/useLock";
 import { usePendingApprovals } from "./devices/queries";
 import { SignOutRows } from "./SignOutRows";
 
@@ -12,6 +13,7 @@ export function MeScreen(): ReactElement {
     const stack = useStack();
     const language = useLanguage();
     const account = useOwnAccount();
+    const hasLock = useLock().phase !== "off";
     const waiting = usePendingApprovals().length;
 
     return (
@@ -39,8 +41,25 @@ export function MeScreen(): ReactElement {
                     }}
                     value={LANGUAGES[language].name}
                 />
+                <SettingsRow
+                    help={t("notifications.help")}
+                    icon="notifications-outline"
+                    label={t("notifications.title")}
+                    onPress={() => {
+                        stack.navigate("Notifications");
+                    }}
+                />
             </Section>
             <Section label={t("me.security")}>
+                <SettingsRow
+                    help={t("lock.help")}
+                    icon="lock-closed-outline"
+                    label={t("lock.title")}
+                    onPress={() => {
+                        stack.navigate("AppLock");
+                    }}
+                    value={t(hasLock ? "common.on" : "common.off")}
+                />
                 <SettingsRow
                     help={t("me.privacy.help")}
                     icon="eye-off-outline"

@@ -5,7 +5,9 @@ import common from "./common.json";
 import contacts from "./contacts.json";
 import errors from "./errors.json";
 import invalid from "./invalid.json";
+import lock from "./lock.json";
 import me from "./me.json";
+import notifications from "./notifications.json";
 import onboarding from "./onboarding.json";
 import tabs from "./tabs.json";
 import timeline from "./timeline.json";
@@ -19,7 +21,9 @@ export const en = {
     contacts,
     errors,
     invalid,
+    lock,
     me,
+    notifications,
     onboarding,
     tabs,
     timeline,

@@ -16,6 +16,7 @@ import {
 import { errorText, useT } from "../../../i18n";
 import { useSchemaForm } from "../../../lib/useSchemaForm";
 import { useStack } from "../../../navigation/useStack";
+import { OwnerOnly } from "../../lock/owner";
 import { useApproval } from "./useApproval";
 
 type Props = StaticScreenProps<{ approvalId: string; deviceName: string }>;
@@ -23,6 +24,14 @@ type Props = StaticScreenProps<{ approvalId: string; deviceName: string }>;
 const schema = z.object({ code: approvalCodeSchema });
 
 export function ApproveDeviceScreen({ route }: Props): ReactElement {
+    return (
+        <OwnerOnly>
+            <ApproveDevice route={route} />
+        </OwnerOnly>
+    );
+}
+
+function ApproveDevice({ route }: Props): ReactElement {
     const { approvalId, deviceName } = route.params;
     const t = useT();
     const toast = useToast();

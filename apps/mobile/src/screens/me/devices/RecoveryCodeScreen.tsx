@@ -3,13 +3,19 @@ import { type ReactElement, useState } from "react";
 import { useMessenger } from "../../../app/hooks";
 import { Banner, Button, CodeBlock, Hero, Screen } from "../../../components";
 import { useT } from "../../../i18n";
+import { useAction } from "../../../lib/useAction";
 import { useCopy } from "../../../lib/useCopy";
+import { useAsOwner } from "../../lock/owner";
 
 export function RecoveryCodeScreen(): ReactElement {
     const t = useT();
     const copy = useCopy();
     const { devices } = useMessenger();
     const [code, setCode] = useState<string>();
+    const asOwner = useAsOwner();
+    const show = useAction(async () => {
+        setCode(await asOwner(() => devices.recoveryCode()));
+    });
 
     return (
         <Screen
@@ -18,9 +24,7 @@ export function RecoveryCodeScreen(): ReactElement {
                     <Button
                         icon="eye-outline"
                         label={t("me.recovery.show")}
-                        onPress={() => {
-                            setCode(devices.recoveryCode());
-                        }}
+                        onPress={show.run}
                     />
                 ) : (
                     <Button

@@ -1,0 +1,91 @@
+import notifee, {
+    AndroidImportance,
+    AndroidVisibility,
+    AuthorizationStatus,
+    type Event,
+    EventType,
+} from "@notifee/react-native";
+import { escape } from "es-toolkit";
+import { Linking, Platform } from "react-native";
+
+import type { Notifier } from "./notifier-types";
+
+import { onErrand } from "./presence";
+
+export const notifier: Notifier = {
+    async ask() {
+        const { authorizationStatus } = await onErrand(() =>
+            notifee.requestPermission(),
+        );
+        // Android cannot tell "not asked yet" from "refused", and after a refusal shows no dialog.
+        if (
+            Platform.OS === "android" &&
+            authorizationStatus === AuthorizationStatus.DENIED
+        )
+            await Linking.openSettings();
+    },
+    dismissAll: () => notifee.cancelDisplayedNotifications(),
+    onTap(listener) {
+        let isListening = true;
+        const tell = (id: string | undefined): void => {
+            if (isListening && id !== undefined) listener(id);
+        };
+        const onEvent = ({ detail, type }: Event): Promise<void> => {
+            if (type === EventType.PRESS) tell(detail.notification?.id);
+            return Promise.resolve();
+        };
+        notifee.onBackgroundEvent(onEvent);
+        const stop = notifee.onForegroundEvent((event) => void onEvent(event));
+        // iOS reports the tap that launched the app as an event.
+        if (Platform.OS === "android") {
+            void notifee.getInitialNotification().then((initial) => {
+                tell(initial?.notification.id);
+            });
+        }
+        return () => {
+            isListening = false;
+            stop();
+        };
+    },
+    async permission() {
+        const { authorizationStatus } = await notifee.getNotificationSettings();
+        if (authorizationStatus >= AuthorizationStatus.AUTHORIZED)
+            return "granted";
+        const isRefused =
+            Platform.OS === "ios" &&
+            authorizationStatus === AuthorizationStatus.DENIED;
+        return isRefused ? "blocked" : "askable";
+    },
+    async show({ body, category, conversationId, quiet = false, title }) {
+        if (quiet && !(await isShowing(conversationId))) return;
+        const channelId = await notifee.createChannel({
+            id: "messages",
+            importance: AndroidImportance.HIGH,
+            name: category,
+        });
+        await notifee.displayNotification({
+            android: {
+                channelId,
+                onlyAlertOnce: quiet,
+                pressAction: { id: "default" },
+                visibility: AndroidVisibility.PRIVATE,
+            },
+            ...(body !== undefined && { body: asPlainText(body) }),
+            id: conversationId,
+            ios: quiet
+                ? { interruptionLevel: "passive" }
+                : { sound: "default" },
+            title: asPlainText(title),
+        });
+    },
+};
+
+/** On Android, notifee reads its text as HTML. */
+function asPlainText(text: string): string {
+    return Platform.OS === "android" ? escape(text) : text;
+}
+
+async function isShowing(conversationId: string): Promise<boolean> {
+    const showing = await notifee.getDisplayedNotifications();
+    return showing.some(({ id }) => id === conversationId);
+}
