@@ -1,0 +1,42 @@
+import type { Charter } from "@ems/protocol";
+
+import { fromBase64, unwrapEpochKey } from "@ems/crypto";
+import { channelRoutes, currentEpoch, demand } from "@ems/protocol";
+
+import type { Core } from "../core.ts";
+import type { Replicas } from "./replicas.ts";
+
+import { ownMember } from "../charters/own-keys.ts";
+import { ClientError } from "../errors.ts";
+import { committedKey, openGrant } from "./sealed-keys.ts";
+
+/** The key that posts are sealed under now, fetched only when it is first needed. Call it in turn. */
+export async function currentKey(
+    core: Core,
+    replicas: Replicas,
+    charter: Charter,
+): Promise<{ key: Uint8Array; number: number }> {
+    const { crypto, http, storage } = core;
+    const { id, keyring, publishedKey } = charter;
+    const number = currentEpoch(charter);
+    if (publishedKey) return { key: fromBase64(publishedKey), number };
+    const replica = replicas.get(id);
+    if (replica?.epoch?.number === number) return replica.epoch;
+
+    const { epoch, grant, wrap } = await http.call(channelRoutes.keys, {
+        conversationId: id,
+    });
+    demand(epoch <= number, "There is a newer epoch", "charter_changed");
+    if (!replica || !grant) throw new ClientError("untrusted_reply");
+    const key = committedKey(crypto, keyring?.epochs[number]?.commitment, () => {
+        const held = openGrant(crypto, id, ownMember(core, charter).sealing, grant);
+        if (held.epoch === number) return held.epochKey;
+        return held.path && wrap
+            ? unwrapEpochKey(crypto, id, number, held.path, wrap)
+            : undefined;
+    });
+    await storage.write((tx) =>
+        replicas.save(tx, { ...replica, epoch: { key, number } }),
+    );
+    return { key, number };
+}
