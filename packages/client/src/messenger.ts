@@ -1,4 +1,5 @@
 import type { Account } from "./auth/account.ts";
+import type { Channels } from "./channels/types.ts";
 import type { Chats } from "./chats/chats.ts";
 import type { Core, DeviceServices } from "./core.ts";
 import type { Devices } from "./devices/devices.ts";
@@ -9,6 +10,7 @@ import type { SealedCache } from "./storage/sealed-cache.ts";
 import type { Timeline } from "./timeline/timeline.ts";
 
 import { createAccount } from "./auth/account.ts";
+import { loadChannels } from "./channels/channels.ts";
 import { createChats } from "./chats/chats.ts";
 import { createDevices } from "./devices/devices.ts";
 import { createDirectory } from "./devices/directory.ts";
@@ -28,6 +30,7 @@ import { loadTimeline } from "./timeline/timeline.ts";
 export interface Messenger {
     account: Account;
     cache: SealedCache;
+    channels: Channels;
     chats: Chats;
     /** Stops syncing, lets the database finish, and wipes the data key. */
     close(): Promise<void>;
@@ -81,6 +84,7 @@ async function assemble(core: Core): Promise<Omit<Messenger, "close">> {
     const timeline = await loadTimeline(core, pairwise);
     const contacts = await loadContacts(core, directory, pairwise);
     const chats = createChats(core, directory, pairwise, profile, timeline);
+    const channels = await loadChannels(core, directory, profile, timeline);
     const account = createAccount(core, directory, profile);
 
     keepPreKeysStocked(core);
@@ -103,6 +107,7 @@ async function assemble(core: Core): Promise<Omit<Messenger, "close">> {
     return {
         account,
         cache: createSealedCache(platform.preferences, storage),
+        channels,
         chats,
         contacts,
         devices: createDevices(core, directory),

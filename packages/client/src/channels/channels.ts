@@ -82,7 +82,10 @@ export async function loadChannels(
         });
     }
 
-    const forgetAfter = (channelId: string, request: () => Promise<unknown>): Promise<void> =>
+    const forgetAfter = (
+        channelId: string,
+        request: () => Promise<unknown>,
+    ): Promise<void> =>
         replicas.inTurn(channelId, async () => {
             const replica = replicas.get(channelId);
             if (replica && !replica.ending) await request();
@@ -96,7 +99,9 @@ export async function loadChannels(
             return channelId;
         },
         delete: (conversationId) =>
-            forgetAfter(conversationId, () => http.call(charterRoutes.delete, { conversationId })),
+            forgetAfter(conversationId, () =>
+                http.call(charterRoutes.delete, { conversationId }),
+            ),
         discover: (query, offset) =>
             http.call(charterRoutes.discover, {
                 kind: "channel",
@@ -125,10 +130,19 @@ export async function loadChannels(
                 await host.act(conversationId, undefined, async (acting) => {
                     const { memberKey } = acting.me;
                     const admin = acting.charter.admins[memberKey];
-                    if (admin) await changeRole(core, host, acting, { ...admin, memberKey }, []);
+                    if (admin)
+                        await changeRole(
+                            core,
+                            host,
+                            acting,
+                            { ...admin, memberKey },
+                            [],
+                        );
                 });
             }
-            await forgetAfter(conversationId, () => http.call(charterRoutes.leave, { conversationId }));
+            await forgetAfter(conversationId, () =>
+                http.call(charterRoutes.leave, { conversationId }),
+            );
         },
         posts: {
             ...createPosts(core, { host, profile, publish, replicas }),
@@ -137,23 +151,37 @@ export async function loadChannels(
         preview: (idOrLink) => previewChannel(core, watching, idOrLink),
         refresh,
         async report(conversationId, reason, note) {
-            await http.call(charterRoutes.report, { conversationId, note, reason });
+            await http.call(charterRoutes.report, {
+                conversationId,
+                note,
+                reason,
+            });
         },
         roles: createRoles(core, host, members),
         setProfile: (channelId, change) =>
             host.act(channelId, CHANGE_SETTINGS, async (acting) => {
                 const before = acting.charter.profile;
-                const after = parseInput(conversationProfileSchema, { ...before, ...change });
-                if (!isEqual(after, before)) await acting.append({ profile: after, type: "profile" });
+                const after = parseInput(conversationProfileSchema, {
+                    ...before,
+                    ...change,
+                });
+                if (!isEqual(after, before))
+                    await acting.append({ profile: after, type: "profile" });
             }),
         setSettings: (channelId, change) =>
             host.act(channelId, CHANGE_SETTINGS, async (acting) => {
                 const before = acting.charter.settings;
                 const after = { ...before, ...change };
-                if (!isEqual(after, before)) await acting.append({ settings: after, type: "settings" });
+                if (!isEqual(after, before))
+                    await acting.append({ settings: after, type: "settings" });
             }),
         state: views.state,
-        subscribers: createSubscribers(core, { ...keeping, members, rosters, tend }),
+        subscribers: createSubscribers(core, {
+            ...keeping,
+            members,
+            rosters,
+            tend,
+        }),
         watch: (channelId) => watching.watch(channelId),
     };
 }

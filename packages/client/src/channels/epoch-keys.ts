@@ -28,13 +28,22 @@ export async function currentKey(
     });
     demand(epoch <= number, "There is a newer epoch", "charter_changed");
     if (!replica || !grant) throw new ClientError("untrusted_reply");
-    const key = committedKey(crypto, keyring?.epochs[number]?.commitment, () => {
-        const held = openGrant(crypto, id, ownMember(core, charter).sealing, grant);
-        if (held.epoch === number) return held.epochKey;
-        return held.path && wrap
-            ? unwrapEpochKey(crypto, id, number, held.path, wrap)
-            : undefined;
-    });
+    const key = committedKey(
+        crypto,
+        keyring?.epochs[number]?.commitment,
+        () => {
+            const held = openGrant(
+                crypto,
+                id,
+                ownMember(core, charter).sealing,
+                grant,
+            );
+            if (held.epoch === number) return held.epochKey;
+            return held.path && wrap
+                ? unwrapEpochKey(crypto, id, number, held.path, wrap)
+                : undefined;
+        },
+    );
     await storage.write((tx) =>
         replicas.save(tx, { ...replica, epoch: { key, number } }),
     );

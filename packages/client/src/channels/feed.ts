@@ -27,8 +27,15 @@ export interface Feed {
     /** `first` is a page that is already here, with the charter version that it starts from. */
     catchUp(channelId: string, first?: AnsweredPage): Promise<void>;
     /** An entry or records that were pushed, or just written. After a gap it catches up instead. */
-    takeEntry(channelId: string, version: number, entry: Uint8Array): Promise<void>;
-    takeRecords(channelId: string, records: readonly StoredRecord[]): Promise<void>;
+    takeEntry(
+        channelId: string,
+        version: number,
+        entry: Uint8Array,
+    ): Promise<void>;
+    takeRecords(
+        channelId: string,
+        records: readonly StoredRecord[],
+    ): Promise<void>;
 }
 
 interface AnsweredPage {
@@ -36,15 +43,25 @@ interface AnsweredPage {
     page: FeedPage;
 }
 
-export function createFeed(core: Core, replicas: Replicas, intake: Intake): Feed {
+export function createFeed(
+    core: Core,
+    replicas: Replicas,
+    intake: Intake,
+): Feed {
     const { crypto, http } = core;
 
-    async function fetchPage(cursor: ChannelCursor): Promise<AnsweredPage | undefined> {
+    async function fetchPage(
+        cursor: ChannelCursor,
+    ): Promise<AnsweredPage | undefined> {
         const { channelId, seq, version } = cursor;
-        const { ended, pages } = await ask(core, channelResults["channel.fetch"], {
-            ...cursor,
-            type: "channel.fetch",
-        });
+        const { ended, pages } = await ask(
+            core,
+            channelResults["channel.fetch"],
+            {
+                ...cursor,
+                type: "channel.fetch",
+            },
+        );
         const page = pages.find((answer) => answer.channelId === channelId);
         if (!page) {
             await intake.takeEnding(channelId, ended[0]?.ending ?? "left");
@@ -64,7 +81,11 @@ export function createFeed(core: Core, replicas: Replicas, intake: Intake): Feed
         const known = replicas.get(channelId)?.charter;
         const entries = page.entries.slice((known?.version ?? 0) - fromVersion);
         const charter = await foldEntries(crypto, channelId, known, entries);
-        return intake.takeCharter(charter, page.membership, page.records.at(-1)?.at);
+        return intake.takeCharter(
+            charter,
+            page.membership,
+            page.records.at(-1)?.at,
+        );
     }
 
     /** After "Start fresh" the account has a new member key, which needs a new card. */
@@ -76,8 +97,13 @@ export function createFeed(core: Core, replicas: Replicas, intake: Intake): Feed
         });
     }
 
-    async function readPages(channelId: string, first: AnsweredPage | undefined): Promise<void> {
-        let answer = first ?? (await fetchPage(cursorOf(channelId, replicas.get(channelId))));
+    async function readPages(
+        channelId: string,
+        first: AnsweredPage | undefined,
+    ): Promise<void> {
+        let answer =
+            first ??
+            (await fetchPage(cursorOf(channelId, replicas.get(channelId))));
         let waiting: ReceivedRecord[] = [];
         while (answer) {
             const { more, records, seq } = answer.page;
@@ -86,12 +112,19 @@ export function createFeed(core: Core, replicas: Replicas, intake: Intake): Feed
             if (!isMember(replica)) {
                 if (!more) return;
             } else if (accountKey) {
-                waiting.push(...(await checkSignatures(crypto, channelId, records)));
+                waiting.push(
+                    ...(await checkSignatures(crypto, channelId, records)),
+                );
                 const cursor = { mayWait: more, seq };
-                if (await intake.takeRecords(charter, waiting, cursor)) waiting = [];
+                if (await intake.takeRecords(charter, waiting, cursor))
+                    waiting = [];
                 if (!more) return;
             } else return renewCard(charter);
-            answer = await fetchPage({ channelId, seq, version: charter.version });
+            answer = await fetchPage({
+                channelId,
+                seq,
+                version: charter.version,
+            });
         }
     }
 
@@ -114,7 +147,12 @@ export function createFeed(core: Core, replicas: Replicas, intake: Intake): Feed
             if (!isMember(replica) || version !== replica.charter.version + 1) {
                 return catchUp(channelId);
             }
-            const charter = await foldEntries(crypto, channelId, replica.charter, [entry]);
+            const charter = await foldEntries(
+                crypto,
+                channelId,
+                replica.charter,
+                [entry],
+            );
             await intake.takeCharter(charter, replica.membership);
         },
         async takeRecords(channelId, pushed) {
@@ -122,13 +160,21 @@ export function createFeed(core: Core, replicas: Replicas, intake: Intake): Feed
             const from = (replica?.seq ?? 0) + 1;
             const fresh = pushed.filter(({ seq }) => seq >= from);
             if (fresh.length === 0) return;
-            if (isMember(replica) && fresh.every(({ seq }, index) => seq === from + index)) {
+            if (
+                isMember(replica) &&
+                fresh.every(({ seq }, index) => seq === from + index)
+            ) {
                 const { charter } = replica;
                 const records = await checkSignatures(crypto, channelId, fresh);
-                const cursor = { mayWait: true, seq: replica.seq + fresh.length };
+                const cursor = {
+                    mayWait: true,
+                    seq: replica.seq + fresh.length,
+                };
                 const isTaken =
-                    records.every(({ charterVersion }) => charterVersion <= charter.version) &&
-                    (await intake.takeRecords(charter, records, cursor));
+                    records.every(
+                        ({ charterVersion }) =>
+                            charterVersion <= charter.version,
+                    ) && (await intake.takeRecords(charter, records, cursor));
                 if (isTaken) return;
             }
             await catchUp(channelId);
@@ -136,6 +182,13 @@ export function createFeed(core: Core, replicas: Replicas, intake: Intake): Feed
     };
 }
 
-export function cursorOf(channelId: string, replica: Replica | undefined): ChannelCursor {
-    return { channelId, seq: replica?.seq ?? 0, version: replica?.charter.version ?? 0 };
+export function cursorOf(
+    channelId: string,
+    replica: Replica | undefined,
+): ChannelCursor {
+    return {
+        channelId,
+        seq: replica?.seq ?? 0,
+        version: replica?.charter.version ?? 0,
+    };
 }

@@ -1,7 +1,13 @@
 import type { ChangeOf } from "@ems/protocol";
 
 import { commitToKey, randomId, randomKey, toBase64 } from "@ems/crypto";
-import { charterRoutes, conversationProfileSchema, foldEntry, parseInput, signEntry } from "@ems/protocol";
+import {
+    charterRoutes,
+    conversationProfileSchema,
+    foldEntry,
+    parseInput,
+    signEntry,
+} from "@ems/protocol";
 
 import type { Core } from "../core.ts";
 import type { NewChannel } from "./types.ts";
@@ -39,14 +45,23 @@ export async function foundChannel(
         type: "found",
         visibility,
     };
-    const entry = signEntry(crypto, me.signing, undefined, founding, clock.now());
+    const entry = signEntry(
+        crypto,
+        me.signing,
+        undefined,
+        founding,
+        clock.now(),
+    );
     const charter = foldEntry(crypto, undefined, entry);
     await http.call(charterRoutes.create, {
         card: newCard(core, charter),
         entry,
         grant: isPublic
             ? undefined
-            : sealGrant(crypto, charter.id, me.sealing.publicKey, { epoch: 0, epochKey }),
+            : sealGrant(crypto, charter.id, me.sealing.publicKey, {
+                  epoch: 0,
+                  epochKey,
+              }),
     });
     return charter.id;
 }

@@ -39,7 +39,11 @@ export function createHost(
         const acting: Acting = {
             async append(change, linkName) {
                 const { entry, version } = nextEntry(core, acting, change);
-                await http.call(charterRoutes.append, { conversationId: channelId, entry, linkName });
+                await http.call(charterRoutes.append, {
+                    conversationId: channelId,
+                    entry,
+                    linkName,
+                });
                 await feed.takeEntry(channelId, version, entry);
             },
             chainLength: (memberKey) => replica().chains[memberKey] ?? 0,
@@ -57,14 +61,25 @@ export function createHost(
                 for (let tries = 1; ; tries += 1) {
                     try {
                         const acting = actingIn(channelId);
-                        if (action) requirePermission(acting.charter, acting.me.memberKey, action);
+                        if (action)
+                            requirePermission(
+                                acting.charter,
+                                acting.me.memberKey,
+                                action,
+                            );
                         return await work(acting);
                     } catch (error) {
                         // A refusal may rest on a role that has since changed, either way.
-                        const mayBeStale = tries === 1 && failureCode(error) === "forbidden";
-                        if (tries === MOST_TRIES || !(isConflict(error) || mayBeStale)) throw error;
+                        const mayBeStale =
+                            tries === 1 && failureCode(error) === "forbidden";
+                        if (
+                            tries === MOST_TRIES ||
+                            !(isConflict(error) || mayBeStale)
+                        )
+                            throw error;
                     }
-                    if (tries > 1) await lifetime.sleep(Math.random() * tries * JITTER_MS);
+                    if (tries > 1)
+                        await lifetime.sleep(Math.random() * tries * JITTER_MS);
                     await feed.catchUp(channelId);
                 }
             }),
@@ -77,12 +92,19 @@ export function createHost(
             const { charter } = acting;
             const manages = rights.includes("manage");
             const managed = rightsOf(charter, member).includes("manage");
-            if (!charter.keyring || manages === managed) return { seats: null, seed: null };
+            if (!charter.keyring || manages === managed)
+                return { seats: null, seed: null };
             if (managed) {
                 const { hash, length } = (await rosters.read(charter)).head;
                 return { seats: { hash, length }, seed: null };
             }
-            const seed = sealKey(crypto, "seed", charter, sealingKey, seedOf(core, acting));
+            const seed = sealKey(
+                crypto,
+                "seed",
+                charter,
+                sealingKey,
+                seedOf(core, acting),
+            );
             return { seats: null, seed };
         },
     };

@@ -12,7 +12,12 @@ import { ownMember } from "../charters/own-keys.ts";
 import { currentKey } from "./epoch-keys.ts";
 import { openBodies } from "./opening.ts";
 import { awaitsBody } from "./replay.ts";
-import { dropPosts, dropVoidPosts, showInTimeline, storeRecords } from "./storing.ts";
+import {
+    dropPosts,
+    dropVoidPosts,
+    showInTimeline,
+    storeRecords,
+} from "./storing.ts";
 
 /** Puts what the relay sent into a replica. Call each of these in the channel's turn. */
 export interface Intake {
@@ -44,7 +49,8 @@ export function createIntake(core: Core, replicas: Replicas): Intake {
     ): string | undefined {
         const accountKey = toBase64(identity.get().account.publicKey);
         const isKnown =
-            before?.accountKey === accountKey && before.membership.memberKey === memberKey;
+            before?.accountKey === accountKey &&
+            before.membership.memberKey === memberKey;
         return isKnown || ownMember(core, charter).memberKey === memberKey
             ? accountKey
             : undefined;
@@ -63,10 +69,25 @@ export function createIntake(core: Core, replicas: Replicas): Intake {
                 return before;
             }
             return storage.write(async (tx) => {
-                const changed = { accountKey, charter, ending: undefined, membership };
+                const changed = {
+                    accountKey,
+                    charter,
+                    ending: undefined,
+                    membership,
+                };
                 const replica = before
-                    ? await dropVoidPosts(tx, { ...before, ...changed }, before.charter)
-                    : { ...changed, chains: {}, epoch: undefined, pins: [], seq: 0 };
+                    ? await dropVoidPosts(
+                          tx,
+                          { ...before, ...changed },
+                          before.charter,
+                      )
+                    : {
+                          ...changed,
+                          chains: {},
+                          epoch: undefined,
+                          pins: [],
+                          seq: 0,
+                      };
                 await showInTimeline(tx, replica, before, activeAt);
                 await replicas.save(tx, replica);
                 return replica;
@@ -76,12 +97,19 @@ export function createIntake(core: Core, replicas: Replicas): Intake {
             const replica = replicas.get(channelId);
             if (!replica || replica.ending) return;
             await storage.write(async (tx) => {
-                const isOwnDoing = ending === "deleted" && replica.membership.owns;
-                if (ending === "left" || isOwnDoing) return replicas.forget(tx, channelId);
+                const isOwnDoing =
+                    ending === "deleted" && replica.membership.owns;
+                if (ending === "left" || isOwnDoing)
+                    return replicas.forget(tx, channelId);
                 const isGone = ending === "deleted" || ending === "taken_down";
                 if (isGone) await dropPosts(tx, channelId);
                 const pins = isGone ? [] : replica.pins;
-                await replicas.save(tx, { ...replica, ending, epoch: undefined, pins });
+                await replicas.save(tx, {
+                    ...replica,
+                    ending,
+                    epoch: undefined,
+                    pins,
+                });
             });
         },
         async takeRecords(charter, received, { mayWait, seq }) {
@@ -94,14 +122,29 @@ export function createIntake(core: Core, replicas: Replicas): Intake {
             );
             if (mayWait && (unproven || awaitsBody(records))) return false;
             const bodies = records.some(({ body }) => body)
-                ? openBodies(crypto, charter, await currentKey(core, replicas, charter), records)
+                ? openBodies(
+                      crypto,
+                      charter,
+                      await currentKey(core, replicas, charter),
+                      records,
+                  )
                 : new Map<ReceivedRecord, PostBody>();
             await storage.write(async (tx) => {
                 const withKey = replicas.get(charter.id) ?? before;
-                const { added, replica } = await storeRecords(tx, withKey, records, bodies);
+                const { added, replica } = await storeRecords(
+                    tx,
+                    withKey,
+                    records,
+                    bodies,
+                );
                 await replicas.save(tx, { ...replica, seq });
-                const loud = added.findLast(({ post, unread }) => unread && !post?.silent);
-                if (loud) tx.afterCommit(() => { arrivals.emit(loud); });
+                const loud = added.findLast(
+                    ({ post, unread }) => unread && !post?.silent,
+                );
+                if (loud)
+                    tx.afterCommit(() => {
+                        arrivals.emit(loud);
+                    });
             });
             return true;
         },
@@ -114,7 +157,11 @@ function withoutReplays(
 ): ReceivedRecord[] {
     const seen = { ...chains };
     return records.filter((record) => {
-        if (record.seq <= seq || record.mark.length <= (seen[record.signer] ?? 0)) return false;
+        if (
+            record.seq <= seq ||
+            record.mark.length <= (seen[record.signer] ?? 0)
+        )
+            return false;
         seen[record.signer] = record.mark.length;
         return true;
     });

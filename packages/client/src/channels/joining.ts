@@ -30,11 +30,17 @@ import { withTally } from "./tallies.ts";
 
 const JOIN_TRIES = 5;
 
-export async function joinChannel(core: Core, idOrLink: string): ReturnType<Channels["join"]> {
+export async function joinChannel(
+    core: Core,
+    idOrLink: string,
+): ReturnType<Channels["join"]> {
     for (let tries = 1; ; tries += 1) {
         try {
             const entrance = await findChannel(core, idOrLink);
-            return { id: entrance.charter.id, ...(await apply(core, entrance)) };
+            return {
+                id: entrance.charter.id,
+                ...(await apply(core, entrance)),
+            };
         } catch (error) {
             if (!isConflict(error) || tries === JOIN_TRIES) throw error;
         }
@@ -70,15 +76,32 @@ function apply(
     const card = newCard(core, charter);
     const subject = documentHash(crypto, card);
     const admission =
-        invite && signVoucher(crypto, invite.keys.signing, { conversationId, subject, type: "admission" });
+        invite &&
+        signVoucher(crypto, invite.keys.signing, {
+            conversationId,
+            subject,
+            type: "admission",
+        });
     let grant: Uint8Array | undefined;
     if (invite?.link.epochKey) {
         const epoch = currentEpoch(charter);
-        const epochKey = committedKey(crypto, charter.keyring?.epochs[epoch]?.commitment, () =>
-            openKey(crypto, "link-epoch-key", charter, invite.keys.sealing, invite.link.epochKey),
+        const epochKey = committedKey(
+            crypto,
+            charter.keyring?.epochs[epoch]?.commitment,
+            () =>
+                openKey(
+                    crypto,
+                    "link-epoch-key",
+                    charter,
+                    invite.keys.sealing,
+                    invite.link.epochKey,
+                ),
         );
         const { publicKey } = ownMember(core, charter).sealing;
-        grant = sealGrant(crypto, conversationId, publicKey, { epoch, epochKey });
+        grant = sealGrant(crypto, conversationId, publicKey, {
+            epoch,
+            epochKey,
+        });
     }
     return http.call(charterRoutes.join, {
         admission,
@@ -91,11 +114,19 @@ function apply(
 
 async function findChannel(core: Core, idOrLink: string): Promise<Entrance> {
     const entrance = await findEntrance(core, idOrLink);
-    demand(entrance.charter.kind === "channel", "That is not a channel", "not_found");
+    demand(
+        entrance.charter.kind === "channel",
+        "That is not a channel",
+        "not_found",
+    );
     return entrance;
 }
 
-async function newestPosts(core: Core, watching: Watching, known: Charter): Promise<Message[]> {
+async function newestPosts(
+    core: Core,
+    watching: Watching,
+    known: Charter,
+): Promise<Message[]> {
     const { crypto } = core;
     const { history, id: channelId, publishedKey, version } = known;
     if (!publishedKey || history === "new-posts") return [];
@@ -108,10 +139,20 @@ async function newestPosts(core: Core, watching: Watching, known: Charter): Prom
     const received = await checkSignatures(crypto, channelId, page.records);
     const { valid } = vetRecords(charter, received);
     const records = received.filter((record) => valid.has(record));
-    const bodies = openBodies(crypto, charter, { key: fromBase64(publishedKey), number: 0 }, records);
+    const bodies = openBodies(
+        crypto,
+        charter,
+        { key: fromBase64(publishedKey), number: 0 },
+        records,
+    );
     const reader = { channelId, memberKey: undefined, readSeq: Infinity };
-    const posts = replayRecords(reader, [], records, bodies).slice(-CHANNEL_LIMITS.talliesPerRequest);
-    const tallies = await watching.lookUp(channelId, posts.map(({ id }) => id));
+    const posts = replayRecords(reader, [], records, bodies).slice(
+        -CHANNEL_LIMITS.talliesPerRequest,
+    );
+    const tallies = await watching.lookUp(
+        channelId,
+        posts.map(({ id }) => id),
+    );
     return posts.map((post) => {
         const tally = tallies.find(({ postId }) => postId === post.id);
         return { ...post, ...(tally && withTally(post, tally)) };

@@ -38,7 +38,9 @@ export async function checkSignatures(
     records: readonly StoredRecord[],
 ): Promise<ReceivedRecord[]> {
     const checked = await mapInSteps(records, (stored) => {
-        const record = unlessRefused(() => openRecord(crypto, channelId, stored));
+        const record = unlessRefused(() =>
+            openRecord(crypto, channelId, stored),
+        );
         return record ? [{ ...stored, ...record }] : [];
     });
     return checked.flat();
@@ -51,7 +53,10 @@ export function openBodies(
     newest: { key: Uint8Array; number: number },
     records: readonly ReceivedRecord[],
 ): Map<ReceivedRecord, PostBody> {
-    const oldest = records.reduce((least, { epoch }) => Math.min(least, epoch), newest.number);
+    const oldest = records.reduce(
+        (least, { epoch }) => Math.min(least, epoch),
+        newest.number,
+    );
     const keys = keysBackFrom(crypto, charter, newest, oldest);
     const bodies = new Map<ReceivedRecord, PostBody>();
     for (const record of records) {
@@ -61,7 +66,12 @@ export function openBodies(
         const opened =
             epochKey &&
             unlessRefused(() => {
-                const scope = { channelId: charter.id, epochKey, postId, revision };
+                const scope = {
+                    channelId: charter.id,
+                    epochKey,
+                    postId,
+                    revision,
+                };
                 return parsePacked(bodySchema, openPost(crypto, scope, body));
             });
         const content = sentContentSchema.safeParse(opened?.content).data ?? {

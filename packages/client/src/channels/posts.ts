@@ -13,13 +13,19 @@ import type { CharterHost } from "../charters/host.ts";
 import type { Core } from "../core.ts";
 import type { Courier } from "../outbox/courier.ts";
 import type { OwnProfile } from "../profiles/own-profile.ts";
+import type { SentContent } from "../timeline/content.ts";
 import type { Post, Publish } from "./publishing.ts";
 import type { Replicas } from "./replicas.ts";
-import type { Posts } from "./types.ts";
+import type { PostOptions, Posts } from "./types.ts";
 
 import { cleanText, sentContentSchema, textOf } from "../timeline/content.ts";
 import { clearDraft } from "../timeline/conversations.ts";
-import { appendMessage, findMessage, findMessages, saveMessages } from "../timeline/messages.ts";
+import {
+    appendMessage,
+    findMessage,
+    findMessages,
+    saveMessages,
+} from "../timeline/messages.ts";
 import { requireMember } from "./host.ts";
 import { isPost } from "./publishing.ts";
 import { NO_TALLY } from "./replay.ts";
@@ -34,14 +40,18 @@ interface PostParts {
     replicas: Replicas;
 }
 
-export function createPosts(core: Core, parts: PostParts): Omit<Posts, "react"> {
+export function createPosts(
+    core: Core,
+    parts: PostParts,
+): Omit<Posts, "react"> {
     const { clock, crypto, outbox, storage } = core;
     const { host, profile, publish, replicas } = parts;
     const enqueue = outbox.register(postCourier(core, parts));
 
     replicas.onChange(({ after, before, channelId }) => {
         const wasHeld = before?.charter.keyring?.reseeding;
-        if (wasHeld && (after?.charter !== before.charter || after.ending)) outbox.wake(channelId);
+        if (wasHeld && (after?.charter !== before.charter || after.ending))
+            outbox.wake(channelId);
     });
 
     /** `change` gives the post as it should be published, or nothing if it already is so. */
@@ -52,28 +62,46 @@ export function createPosts(core: Core, parts: PostParts): Omit<Posts, "react"> 
         change: (post: Post) => Post | undefined,
     ): Promise<void> =>
         host.act(channelId, undefined, async (acting) => {
-            const post = await storage.read((reader) => findMessage(reader, channelId, postId));
-            demand(isPost(post) && post.post.chainLength !== undefined, "There is no such post", "not_found");
+            const post = await storage.read((reader) =>
+                findMessage(reader, channelId, postId),
+            );
+            demand(
+                isPost(post) && post.post.chainLength !== undefined,
+                "There is no such post",
+                "not_found",
+            );
             const own = post.authorId === acting.me.memberKey;
             const action: Action =
-                kind === "pin" || kind === "unpin" ? { type: "pin" } : { own, type: `${kind}Post` };
+                kind === "pin" || kind === "unpin"
+                    ? { type: "pin" }
+                    : { own, type: `${kind}Post` };
             requirePermission(acting.charter, acting.me.memberKey, action);
             if (post.content.kind === "deleted") {
-                demand(kind === "delete", "The post is deleted", "post_deleted");
+                demand(
+                    kind === "delete",
+                    "The post is deleted",
+                    "post_deleted",
+                );
                 return;
             }
             const changed = change(post);
             if (changed) await publish(acting, kind, [changed]);
         });
 
-    const send: Posts["send"] = async (channelId, typed, { silent = false } = {}) => {
+    async function send(
+        channelId: string,
+        typed: SentContent,
+        { silent = false }: PostOptions = {},
+        fromDraft = false,
+    ): Promise<string> {
         const content = parseInput(sentContentSchema, typed);
         const { charter, membership } = requireMember(replicas, channelId);
         const author = membership.memberKey;
         requirePermission(charter, author, { type: "post" });
         const nonce = randomId(crypto);
         const id = postIdOf(crypto, channelId, { author, nonce });
-        const ownName = profile.state.getState().account?.displayName ?? undefined;
+        const ownName =
+            profile.state.getState().account?.displayName ?? undefined;
         const authorName = charter.settings.showAuthors ? ownName : undefined;
         const reactionKey = randomKey(crypto);
         await storage.write(async (tx) => {
@@ -82,40 +110,68 @@ export function createPosts(core: Core, parts: PostParts): Omit<Posts, "react"> 
                 content,
                 conversationId: channelId,
                 id,
-                post: { authorName, nonce, reactionKey, revision: 0, silent, tally: NO_TALLY },
+                post: {
+                    authorName,
+                    nonce,
+                    reactionKey,
+                    revision: 0,
+                    silent,
+                    tally: NO_TALLY,
+                },
                 sentAt: clock.now(),
                 state: "sending",
                 unread: false,
             });
             if (message.position < FIRST_QUEUED_POSITION) {
-                await saveMessages(tx, [{ ...message, position: FIRST_QUEUED_POSITION }]);
+                await saveMessages(tx, [
+                    { ...message, position: FIRST_QUEUED_POSITION },
+                ]);
             }
-            await enqueue(tx, { conversationId: channelId, messageId: id, payload: null });
-            if (content.kind === "text") await clearDraft(tx, channelId);
+            await enqueue(tx, {
+                conversationId: channelId,
+                messageId: id,
+                payload: null,
+            });
+            if (fromDraft) await clearDraft(tx, channelId);
         });
         return id;
-    };
+    }
 
     return {
-        delete: (channelId, postId) => revise(channelId, postId, "delete", (post) => post),
+        delete: (channelId, postId) =>
+            revise(channelId, postId, "delete", (post) => post),
         edit: (channelId, postId, typed) =>
             revise(channelId, postId, "edit", (post) => {
                 const text = cleanText(typed);
-                const content = parseInput(sentContentSchema, { ...post.content, text });
-                return text === textOf(post.content) ? undefined : { ...post, content };
+                const content = parseInput(sentContentSchema, {
+                    ...post.content,
+                    text,
+                });
+                return text === textOf(post.content)
+                    ? undefined
+                    : { ...post, content };
             }),
         pin: (channelId, postId, pinned) =>
             revise(channelId, postId, pinned ? "pin" : "unpin", (post) =>
                 pinned === (post.post.pinned ?? false) ? undefined : post,
             ),
-        send,
+        send: (channelId, content, options) =>
+            send(channelId, content, options),
         sendText: async (channelId, text, options) =>
-            send(channelId, { kind: "text", text: cleanText(text) }, options),
+            send(
+                channelId,
+                { kind: "text", text: cleanText(text) },
+                options,
+                true,
+            ),
     };
 }
 
 /** A job is only the post's id: it is sealed when it goes, for whichever epoch is current then. */
-function postCourier({ storage }: Core, { host, publish }: PostParts): Courier<null> {
+function postCourier(
+    { storage }: Core,
+    { host, publish }: PostParts,
+): Courier<null> {
     return {
         deliver(jobs) {
             const channelId = jobs[0].conversationId;
@@ -124,7 +180,9 @@ function postCourier({ storage }: Core, { host, publish }: PostParts): Courier<n
                 .map(({ messageId = "" }) => messageId);
             return host.act(channelId, undefined, async (acting) => {
                 const { charter, me } = acting;
-                const found = await storage.read((reader) => findMessages(reader, channelId, ids));
+                const found = await storage.read((reader) =>
+                    findMessages(reader, channelId, ids),
+                );
                 // After a lost reply, catching up has already brought some of them back.
                 const waiting = found
                     .filter(isPost)
@@ -132,7 +190,8 @@ function postCourier({ storage }: Core, { host, publish }: PostParts): Courier<n
                     .sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
                 const [first] = waiting;
                 if (!first) return { count: ids.length };
-                if (first.id !== ids[0]) return { count: ids.indexOf(first.id) };
+                if (first.id !== ids[0])
+                    return { count: ids.indexOf(first.id) };
                 requirePermission(charter, me.memberKey, { type: "post" });
                 if (charter.keyring?.reseeding) return "held";
                 await publish(acting, "post", waiting);

@@ -1,11 +1,6 @@
 import type { ChannelRecord, Mark, SealedRecord } from "@ems/protocol";
 
-import {
-    channelResults,
-    demand,
-    LIMITS,
-    signRecord,
-} from "@ems/protocol";
+import { channelResults, demand, LIMITS, signRecord } from "@ems/protocol";
 
 import type { Acting } from "../charters/host.ts";
 import type { Core } from "../core.ts";
@@ -29,34 +24,71 @@ export type Publish = (
     posts: readonly Post[],
 ) => Promise<void>;
 
-export function createPublish(core: Core, replicas: Replicas, feed: Feed): Publish {
+export function createPublish(
+    core: Core,
+    replicas: Replicas,
+    feed: Feed,
+): Publish {
     const { crypto } = core;
 
     return async ({ charter, me }, kind, posts) => {
         const channelId = charter.id;
         const hasBody = kind === "post" || kind === "edit";
-        demand(!(hasBody && charter.keyring?.reseeding), "New keys are on their way", "rekey_pending");
-        const epochKey = hasBody && (await currentKey(core, replicas, charter)).key;
-        let previous: Mark = requireMember(replicas, channelId).membership.lastRecord;
+        demand(
+            !(hasBody && charter.keyring?.reseeding),
+            "New keys are on their way",
+            "rekey_pending",
+        );
+        const epochKey =
+            hasBody && (await currentKey(core, replicas, charter)).key;
+        let previous: Mark = requireMember(replicas, channelId).membership
+            .lastRecord;
 
-        const records = posts.map(({ authorId, content, id: postId, post }): SealedRecord => {
-            const revision = kind === "post" ? 0 : post.revision + 1;
-            const body = epochKey
-                ? sealBody(crypto, { channelId, epochKey, postId, revision }, { ...post, content })
-                : null;
-            demand((body?.length ?? 0) <= LIMITS.ciphertextBytes, "The post is too large", "too_large");
-            const { nonce, silent } = post;
-            const draft = { author: authorId, kind, nonce, previous, revision, silent };
-            const { header, mark } = signRecord(crypto, me.signing, charter, draft, body);
-            previous = mark;
-            return { body, header };
-        });
+        const records = posts.map(
+            ({ authorId, content, id: postId, post }): SealedRecord => {
+                const revision = kind === "post" ? 0 : post.revision + 1;
+                const body = epochKey
+                    ? sealBody(
+                          crypto,
+                          { channelId, epochKey, postId, revision },
+                          { ...post, content },
+                      )
+                    : null;
+                demand(
+                    (body?.length ?? 0) <= LIMITS.ciphertextBytes,
+                    "The post is too large",
+                    "too_large",
+                );
+                const { nonce, silent } = post;
+                const draft = {
+                    author: authorId,
+                    kind,
+                    nonce,
+                    previous,
+                    revision,
+                    silent,
+                };
+                const { header, mark } = signRecord(
+                    crypto,
+                    me.signing,
+                    charter,
+                    draft,
+                    body,
+                );
+                previous = mark;
+                return { body, header };
+            },
+        );
         const { at, seq } = await ask(core, channelResults["channel.publish"], {
             channelId,
             records,
             type: "channel.publish",
         });
-        const stored = records.map((record, offset) => ({ ...record, at, seq: seq + offset }));
+        const stored = records.map((record, offset) => ({
+            ...record,
+            at,
+            seq: seq + offset,
+        }));
         await feed.takeRecords(channelId, stored).catch((error: unknown) => {
             // The relay has them, so this has succeeded: the next sync brings them here.
             if (!isTransient(error)) throw error;

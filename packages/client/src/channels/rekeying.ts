@@ -27,7 +27,11 @@ import { nextEntry, seedOf } from "./host.ts";
 import { sealKey } from "./sealed-keys.ts";
 
 /** Starts a new epoch or, if anyone who held the seed has lost their seat, a reseed. */
-export type Rekey = (acting: Acting, roster: Roster, plan: RekeyPlan) => Promise<void>;
+export type Rekey = (
+    acting: Acting,
+    roster: Roster,
+    plan: RekeyPlan,
+) => Promise<void>;
 
 interface RekeyPlan {
     /** The links that stay open, of those that are. */
@@ -43,7 +47,12 @@ interface Turnover {
     wraps: Uint8Array;
 }
 
-export function createRekey(core: Core, replicas: Replicas, feed: Feed, rosters: Rosters): Rekey {
+export function createRekey(
+    core: Core,
+    replicas: Replicas,
+    feed: Feed,
+    rosters: Rosters,
+): Rekey {
     const { crypto, http } = core;
 
     async function newEpoch(
@@ -62,7 +71,9 @@ export function createRekey(core: Core, replicas: Replicas, feed: Feed, rosters:
                 openLinks: mapValues(open, ({ sealingKey }) =>
                     sealKey(crypto, "link-epoch-key", charter, sealingKey, key),
                 ),
-                previous: toBase64(sealPreviousKey(crypto, charter.id, key, old.key)),
+                previous: toBase64(
+                    sealPreviousKey(crypto, charter.id, key, old.key),
+                ),
                 seats,
                 type: "epoch",
             },
@@ -70,10 +81,14 @@ export function createRekey(core: Core, replicas: Replicas, feed: Feed, rosters:
         };
     }
 
-    function newSeed(charter: Charter, seats: Mark, open: Charter["links"]): Turnover {
+    function newSeed(
+        charter: Charter,
+        seats: Mark,
+        open: Charter["links"],
+    ): Turnover {
         const seed = randomKey(crypto);
-        const managers = Object.entries(charter.admins).filter(([, { rights }]) =>
-            rights.includes("manage"),
+        const managers = Object.entries(charter.admins).filter(
+            ([, { rights }]) => rights.includes("manage"),
         );
         return {
             change: {
@@ -94,7 +109,8 @@ export function createRekey(core: Core, replicas: Replicas, feed: Feed, rosters:
 
     return async (acting, roster, { keepOpen, remove, vacate }) => {
         const { charter, me } = acting;
-        const ended = vacate === undefined ? undefined : roster.seats.get(vacate);
+        const ended =
+            vacate === undefined ? undefined : roster.seats.get(vacate);
         const seatEntry =
             vacate === undefined
                 ? undefined
@@ -109,7 +125,9 @@ export function createRekey(core: Core, replicas: Replicas, feed: Feed, rosters:
             charter.links,
             ({ approval }, key) => !approval && keepOpen(key),
         ) as Charter["links"];
-        const vacated = ended ? [...roster.vacatedLeaves, ended.leaf] : roster.vacatedLeaves;
+        const vacated = ended
+            ? [...roster.vacatedLeaves, ended.leaf]
+            : roster.vacatedLeaves;
         const { change, wraps } = seedIsOut(charter, roster, vacate)
             ? newSeed(charter, seats, open)
             : await newEpoch(acting, seats, open, coverSeats(leaves, vacated));
@@ -127,7 +145,11 @@ export function createRekey(core: Core, replicas: Replicas, feed: Feed, rosters:
 }
 
 /** Whether someone who held the seed is neither an admin nor, after this step, seated. */
-function seedIsOut(charter: Charter, { seats }: Roster, leaving: string | undefined): boolean {
+function seedIsOut(
+    charter: Charter,
+    { seats }: Roster,
+    leaving: string | undefined,
+): boolean {
     const { holders } = requireKeyring(charter).seed;
     const missing = new Set(holders.filter((key) => !(key in charter.admins)));
     for (const [userId, { memberKey }] of seats) {

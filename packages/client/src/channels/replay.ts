@@ -2,7 +2,11 @@ import type { Message } from "../timeline/messages.ts";
 import type { PostBody, ReceivedRecord } from "./opening.ts";
 import type { PostDetails } from "./types.ts";
 
-export const NO_TALLY: PostDetails["tally"] = { mine: null, reactions: [], views: 0 };
+export const NO_TALLY: PostDetails["tally"] = {
+    mine: null,
+    reactions: [],
+    views: 0,
+};
 
 export interface Reader {
     channelId: string;
@@ -83,7 +87,14 @@ function revised(
     const { post } = message;
     if (!post || message.content.kind === "deleted") return undefined;
     if (kind === "delete") {
-        const { authorName, editedAt, pinned, queuedReaction, reactionKey, ...rest } = post;
+        const {
+            authorName,
+            editedAt,
+            pinned,
+            queuedReaction,
+            reactionKey,
+            ...rest
+        } = post;
         return {
             ...message,
             content: { kind: "deleted" },
@@ -93,7 +104,10 @@ function revised(
     }
     if (revision <= post.revision) return undefined;
     if (kind !== "edit") {
-        return { ...message, post: { ...post, pinned: kind === "pin", revision } };
+        return {
+            ...message,
+            post: { ...post, pinned: kind === "pin", revision },
+        };
     }
     if (!body) return { ...message, post: { ...post, revision } };
     const { authorName, content, reactionKey = post.reactionKey } = body;

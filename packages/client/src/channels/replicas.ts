@@ -1,5 +1,7 @@
 import type { Charter, Ending, Membership } from "@ems/protocol";
 
+import { may } from "@ems/protocol";
+
 import type { Storage, Transaction } from "../storage/storage.ts";
 import type { Subscribe } from "../support/emitter.ts";
 import type { Serial } from "../support/serial.ts";
@@ -54,7 +56,11 @@ export async function loadReplicas(storage: Storage): Promise<Replicas> {
     const turns = new Map<string, Serial>();
     const changed = createEmitter<ReplicaChange>();
 
-    function publish(tx: Transaction, channelId: string, after?: Replica): void {
+    function publish(
+        tx: Transaction,
+        channelId: string,
+        after?: Replica,
+    ): void {
         tx.afterCommit(() => {
             const before = byId.get(channelId);
             if (after) byId.set(channelId, after);
@@ -83,4 +89,8 @@ export async function loadReplicas(storage: Storage): Promise<Replicas> {
             publish(tx, replica.charter.id, replica);
         },
     };
+}
+
+export function manages({ charter, membership }: Replica): boolean {
+    return may(charter, membership.memberKey, { type: "manage" });
 }

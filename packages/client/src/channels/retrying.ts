@@ -27,7 +27,10 @@ export function triggerFor(
             } catch (error) {
                 if (OVERTAKEN.includes(failureCode(error))) return;
                 if (!isTransient(error) && !isConflict(error)) throw error;
-                lifetime.after(retryAfterMs(error) ?? backoffMs(failures), trigger);
+                lifetime.after(
+                    retryAfterMs(error) ?? backoffMs(failures),
+                    trigger,
+                );
                 failures += 1;
             }
         });

@@ -41,22 +41,38 @@ export interface Rosters {
 export function createRosters({ crypto, http, storage }: Core): Rosters {
     const rosters = new Map<string, Roster>();
 
-    async function fold(charter: Charter, roster: Roster, entries: Uint8Array[]): Promise<void> {
+    async function fold(
+        charter: Charter,
+        roster: Roster,
+        entries: Uint8Array[],
+    ): Promise<void> {
         for (const [index, bytes] of entries.entries()) {
             if (index > 0) await delay(0);
-            const { entry, head } = openSeatEntry(crypto, charter, roster.head, bytes);
+            const { entry, head } = openSeatEntry(
+                crypto,
+                charter,
+                roster.head,
+                bytes,
+            );
             apply(roster, entry, head);
         }
     }
 
-    async function foldAndKeep(charter: Charter, roster: Roster, entries: Uint8Array[]): Promise<void> {
+    async function foldAndKeep(
+        charter: Charter,
+        roster: Roster,
+        entries: Uint8Array[],
+    ): Promise<void> {
         if (entries.length === 0) return;
         const first = roster.head.length;
         await fold(charter, roster, entries);
         await storage.write(async (tx) => {
             for (const [offset, bytes] of entries.entries()) {
                 const index = first + offset;
-                await seatEntriesOf(charter.id).put(tx, String(index), { bytes, index });
+                await seatEntriesOf(charter.id).put(tx, String(index), {
+                    bytes,
+                    index,
+                });
             }
         });
     }
@@ -70,15 +86,21 @@ export function createRosters({ crypto, http, storage }: Core): Rosters {
             vacatedAt: 0,
             vacatedLeaves: [],
         };
-        const kept = await storage.read((reader) => seatEntriesOf(charter.id).all(reader));
+        const kept = await storage.read((reader) =>
+            seatEntriesOf(charter.id).all(reader),
+        );
         kept.sort((a, b) => a.index - b.index);
-        await fold(charter, roster, kept.map(({ bytes }) => bytes));
+        await fold(
+            charter,
+            roster,
+            kept.map(({ bytes }) => bytes),
+        );
         rosters.set(charter.id, roster);
         return roster;
     }
 
     async function catchUp(charter: Charter, roster: Roster): Promise<void> {
-        for (let more = true; more; ) {
+        for (let more = true; more;) {
             const page = await http.call(channelRoutes.seatLog, {
                 after: roster.head.length,
                 conversationId: charter.id,
@@ -95,7 +117,10 @@ export function createRosters({ crypto, http, storage }: Core): Rosters {
         },
         forget: (channelId) => rosters.delete(channelId),
         async read(charter) {
-            const conflict = new ProtocolError("seats_changed", "The seat log does not agree with the charter");
+            const conflict = new ProtocolError(
+                "seats_changed",
+                "The seat log does not agree with the charter",
+            );
             try {
                 const roster = rosters.get(charter.id) ?? (await load(charter));
                 await catchUp(charter, roster);
@@ -105,14 +130,18 @@ export function createRosters({ crypto, http, storage }: Core): Rosters {
                 if (!isTransient(error)) rosters.delete(charter.id);
                 if (!isBrokenLog(error)) throw error;
                 // Either the charter here is behind, or the relay showed a log that lost out.
-                await storage.write((tx) => seatEntriesOf(charter.id).clear(tx));
+                await storage.write((tx) =>
+                    seatEntriesOf(charter.id).clear(tx),
+                );
                 throw conflict;
             }
         },
     };
 }
 
-export function seatEntriesOf(channelId: string): Records<{ bytes: Uint8Array; index: number }> {
+export function seatEntriesOf(
+    channelId: string,
+): Records<{ bytes: Uint8Array; index: number }> {
     return defineRecords(`seats/${channelId}`);
 }
 
@@ -120,7 +149,9 @@ function agreesWith(charter: Charter, { log }: Roster): boolean {
     const { hash, length } = requireKeyring(charter).seats;
     return (
         (log[length - 1]?.hash ?? null) === hash &&
-        log.slice(length).every(({ signer }) => may(charter, signer, { type: "manage" }))
+        log
+            .slice(length)
+            .every(({ signer }) => may(charter, signer, { type: "manage" }))
     );
 }
 
@@ -134,7 +165,11 @@ function apply(roster: Roster, entry: SeatEntry, head: SeatHead): void {
     }
     for (const [offset, { card, memberKey, userId }] of entry.seat.entries()) {
         vacate(userId);
-        roster.seats.set(userId, { card, leaf: roster.head.leaves + offset, memberKey });
+        roster.seats.set(userId, {
+            card,
+            leaf: roster.head.leaves + offset,
+            memberKey,
+        });
         roster.usedCards.add(card);
     }
     entry.vacate.forEach(vacate);
@@ -145,6 +180,8 @@ function apply(roster: Roster, entry: SeatEntry, head: SeatHead): void {
 function isBrokenLog(error: unknown): boolean {
     return (
         error instanceof ProtocolError &&
-        ["bad_request", "bad_signature", "forbidden", "seats_changed"].includes(error.code)
+        ["bad_request", "bad_signature", "forbidden", "seats_changed"].includes(
+            error.code,
+        )
     );
 }

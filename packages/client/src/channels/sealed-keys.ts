@@ -52,8 +52,11 @@ export function keysBackFrom(
         const key = keys.get(epoch);
         const sealed = charter.keyring?.epochs[epoch]?.previous;
         const previous =
-            key && sealed &&
-            unlessRefused(() => openPreviousKey(crypto, charter.id, key, fromBase64(sealed)));
+            key &&
+            sealed &&
+            unlessRefused(() =>
+                openPreviousKey(crypto, charter.id, key, fromBase64(sealed)),
+            );
         if (!previous) break;
         keys.set(epoch - 1, previous);
     }
@@ -67,7 +70,10 @@ export function openGrant(
     sealed: Uint8Array,
 ): Grant {
     const purpose = context("grant", channelId);
-    return parsePacked(grantSchema, unsealWith(crypto, member, purpose, sealed));
+    return parsePacked(
+        grantSchema,
+        unsealWith(crypto, member, purpose, sealed),
+    );
 }
 
 export function openKey(
@@ -77,7 +83,12 @@ export function openKey(
     holder: KeyPair,
     sealed: null | string | undefined,
 ): Uint8Array {
-    return unsealWith(crypto, holder, context(kind, salt), fromBase64(sealed ?? ""));
+    return unsealWith(
+        crypto,
+        holder,
+        context(kind, salt),
+        fromBase64(sealed ?? ""),
+    );
 }
 
 export function sealGrant(
@@ -97,5 +108,7 @@ export function sealKey(
     sealingKey: string,
     key: Uint8Array,
 ): string {
-    return toBase64(sealTo(crypto, fromBase64(sealingKey), context(kind, salt), key));
+    return toBase64(
+        sealTo(crypto, fromBase64(sealingKey), context(kind, salt), key),
+    );
 }

@@ -27,16 +27,31 @@ const EMPTY_GRANT = Uint8Array.of(0);
 /** A manager's work on a private channel's seats. */
 export interface Seating {
     /** During a reseed: gives a batch of seats their new path keys. */
-    renewGrants(acting: Acting, roster: Roster, stale: Applicant[]): Promise<void>;
-    seat(acting: Acting, roster: Roster, cards: Card[], vacate?: string[]): Promise<void>;
+    renewGrants(
+        acting: Acting,
+        roster: Roster,
+        stale: Applicant[],
+    ): Promise<void>;
+    seat(
+        acting: Acting,
+        roster: Roster,
+        cards: Card[],
+        vacate?: string[],
+    ): Promise<void>;
     /** Seats everyone whom an open link let in, and vacates the seats of those who have gone. */
-    settle(acting: Acting): Promise<Pick<Chores, "stale" | "staleCount"> & { roster: Roster }>;
+    settle(
+        acting: Acting,
+    ): Promise<Pick<Chores, "stale" | "staleCount"> & { roster: Roster }>;
 }
 
 type Applicant = Chores["unseated"][number];
 type Chores = RouteOutput<typeof channelRoutes.chores>;
 
-export function createSeating(core: Core, replicas: Replicas, rosters: Rosters): Seating {
+export function createSeating(
+    core: Core,
+    replicas: Replicas,
+    rosters: Rosters,
+): Seating {
     const { crypto, http } = core;
 
     async function upload(
@@ -46,13 +61,30 @@ export function createSeating(core: Core, replicas: Replicas, rosters: Rosters):
     ): Promise<void> {
         const { charter } = acting;
         const tree = { channelId: charter.id, seed: seedOf(core, acting) };
-        const { key: epochKey, number: epoch } = await currentKey(core, replicas, charter);
+        const { key: epochKey, number: epoch } = await currentKey(
+            core,
+            replicas,
+            charter,
+        );
         const grants = await mapInSteps(seats, ({ card, leaf }) => {
-            const held = { epoch, epochKey, path: seatPath(crypto, tree, leaf) };
+            const held = {
+                epoch,
+                epochKey,
+                path: seatPath(crypto, tree, leaf),
+            };
             const grant = unlessRefused(() =>
-                sealGrant(crypto, charter.id, fromBase64(card.sealingKey), held),
+                sealGrant(
+                    crypto,
+                    charter.id,
+                    fromBase64(card.sealingKey),
+                    held,
+                ),
             );
-            return { card: card.hash, grant: grant ?? EMPTY_GRANT, userId: card.userId };
+            return {
+                card: card.hash,
+                grant: grant ?? EMPTY_GRANT,
+                userId: card.userId,
+            };
         });
         await http.call(channelRoutes.seat, {
             charterHead: charter.head,
@@ -77,22 +109,45 @@ export function createSeating(core: Core, replicas: Replicas, rosters: Rosters):
     }
 
     /** A seat gives nothing away to someone whose link already had the key, or to an admin. */
-    function isAdmitted(charter: Charter, card: Card, admission: null | Uint8Array): boolean {
+    function isAdmitted(
+        charter: Charter,
+        card: Card,
+        admission: null | Uint8Array,
+    ): boolean {
         if (card.memberKey in charter.admins) return true;
-        const voucher = { conversationId: charter.id, subject: card.hash, type: "admission" } as const;
+        const voucher = {
+            conversationId: charter.id,
+            subject: card.hash,
+            type: "admission",
+        } as const;
         return (
             admission !== null &&
-            requireKeyring(charter).keyedLinks.includes(openVoucher(crypto, voucher, admission))
+            requireKeyring(charter).keyedLinks.includes(
+                openVoucher(crypto, voucher, admission),
+            )
         );
     }
 
-    const seat: Seating["seat"] = async (acting, { head }, cards, vacate = []) => {
+    const seat: Seating["seat"] = async (
+        acting,
+        { head },
+        cards,
+        vacate = [],
+    ) => {
         const { charter, me } = acting;
         const entry = signSeatEntry(crypto, me.signing, charter.id, head, {
-            seat: cards.map(({ hash, memberKey, userId }) => ({ card: hash, memberKey, userId })),
+            seat: cards.map(({ hash, memberKey, userId }) => ({
+                card: hash,
+                memberKey,
+                userId,
+            })),
             vacate,
         });
-        await upload(acting, cards.map((card, offset) => ({ card, leaf: head.leaves + offset })), entry);
+        await upload(
+            acting,
+            cards.map((card, offset) => ({ card, leaf: head.leaves + offset })),
+            entry,
+        );
         await rosters.extend(charter, entry);
     };
 
@@ -116,20 +171,28 @@ export function createSeating(core: Core, replicas: Replicas, rosters: Rosters):
         async settle(acting) {
             const { charter } = acting;
             for (;;) {
-                const { departed, unseated, ...renewals } = await http.call(channelRoutes.chores, {
-                    conversationId: charter.id,
-                });
+                const { departed, unseated, ...renewals } = await http.call(
+                    channelRoutes.chores,
+                    {
+                        conversationId: charter.id,
+                    },
+                );
                 const roster = await rosters.read(charter);
                 const cards = await cardsWhere(
                     charter,
                     unseated,
                     (card, admission) =>
-                        !roster.usedCards.has(card.hash) && isAdmitted(charter, card, admission),
+                        !roster.usedCards.has(card.hash) &&
+                        isAdmitted(charter, card, admission),
                 );
-                const vacate = departed.filter((userId) => roster.seats.has(userId));
+                const vacate = departed.filter((userId) =>
+                    roster.seats.has(userId),
+                );
                 const most = Math.max(cards.length, vacate.length);
                 if (most > 0) await seat(acting, roster, cards, vacate);
-                const wasFull = Math.max(unseated.length, departed.length) >= CHANNEL_LIMITS.seatsPerEntry;
+                const wasFull =
+                    Math.max(unseated.length, departed.length) >=
+                    CHANNEL_LIMITS.seatsPerEntry;
                 if (most === 0 || !wasFull) return { ...renewals, roster };
             }
         },

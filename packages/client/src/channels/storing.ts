@@ -8,7 +8,10 @@ import type { PostBody, ReceivedRecord } from "./opening.ts";
 import type { Replica } from "./replicas.ts";
 
 import { readJobs, removeJobs } from "../outbox/jobs.ts";
-import { findConversation, saveConversation } from "../timeline/conversations.ts";
+import {
+    findConversation,
+    saveConversation,
+} from "../timeline/conversations.ts";
 import {
     findMessages,
     noteActivity,
@@ -21,7 +24,10 @@ import { replayRecords } from "./replay.ts";
 /* What a change of a replica does to the timeline, inside the transaction that saves it. */
 
 /** Everything published. What still waits to be sent keeps its text. */
-export async function dropPosts(tx: Transaction, channelId: string): Promise<void> {
+export async function dropPosts(
+    tx: Transaction,
+    channelId: string,
+): Promise<void> {
     const rows = await tx.sql
         .deleteFrom("messages")
         .where("conversation_id", "=", channelId)
@@ -39,7 +45,9 @@ export async function dropVoidPosts(
 ): Promise<Replica> {
     const { id, pastTerms } = replica.charter;
     let { chains, pins } = replica;
-    for (const { lastRecord, member } of pastTerms.slice(before.pastTerms.length)) {
+    for (const { lastRecord, member } of pastTerms.slice(
+        before.pastTerms.length,
+    )) {
         if ((chains[member] ?? 0) <= lastRecord.length) continue;
         chains = { ...chains, [member]: lastRecord.length };
         const rows = await tx.sql
@@ -111,7 +119,10 @@ export async function storeRecords(
     for (const { id: messageId, state } of known) {
         // It had been given up on, but the relay did get it: there is nothing to retry.
         if (state !== "failed" || !changedIds.has(messageId)) continue;
-        await removeJobs(tx, await readJobs(tx, { conversationId: channelId, messageId }));
+        await removeJobs(
+            tx,
+            await readJobs(tx, { conversationId: channelId, messageId }),
+        );
     }
     const knownIds = new Set(known.map(({ id }) => id));
     const added = posts.filter(({ id }) => !knownIds.has(id));
@@ -128,7 +139,10 @@ export async function storeRecords(
     let { membership } = replica;
     for (const { mark, signer } of records) {
         chains[signer] = mark.length;
-        if (signer === membership.memberKey && mark.length > membership.lastRecord.length) {
+        if (
+            signer === membership.memberKey &&
+            mark.length > membership.lastRecord.length
+        ) {
             membership = { ...membership, lastRecord: mark };
         }
     }

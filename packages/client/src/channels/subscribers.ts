@@ -27,19 +27,27 @@ export function createSubscribers(
 
     lifetime.onEnd(
         connection.onEvent((event) => {
-            if (event.type === "members.changed") changed.emit(event.conversationId);
+            if (event.type === "members.changed")
+                changed.emit(event.conversationId);
         }),
     );
     replicas.onChange(({ after, before, channelId }) => {
         if (after?.charter !== before?.charter) changed.emit(channelId);
     });
 
-    async function manage(channelId: string, work: (acting: Acting) => Promise<unknown>): Promise<void> {
+    async function manage(
+        channelId: string,
+        work: (acting: Acting) => Promise<unknown>,
+    ): Promise<void> {
         await host.act(channelId, MANAGE, work);
         changed.emit(channelId);
     }
 
-    const dismiss = (conversationId: string, userId: string, ban: boolean): Promise<unknown> =>
+    const dismiss = (
+        conversationId: string,
+        userId: string,
+        ban: boolean,
+    ): Promise<unknown> =>
         http.call(charterRoutes.dismiss, { ban, conversationId, userId });
 
     async function remove(
@@ -51,16 +59,29 @@ export function createSubscribers(
         const found = await members.find(acting.charter, userId);
         if (found) {
             const target = found.card.memberKey;
-            demand(target !== acting.me.memberKey, "Leave instead", "forbidden");
-            if (target in acting.charter.admins) await changeRole(core, host, acting, found.card, []);
-            requirePermission(acting.charter, acting.me.memberKey, { target, type: "remove" });
+            demand(
+                target !== acting.me.memberKey,
+                "Leave instead",
+                "forbidden",
+            );
+            if (target in acting.charter.admins)
+                await changeRole(core, host, acting, found.card, []);
+            requirePermission(acting.charter, acting.me.memberKey, {
+                target,
+                type: "remove",
+            });
         }
         const standing = found?.row.standing;
         const isAtomic = keyring !== null && standing === "member";
-        if (!isAtomic && standing !== "banned" && (ban || found)) await dismiss(id, userId, ban);
+        if (!isAtomic && standing !== "banned" && (ban || found))
+            await dismiss(id, userId, ban);
         if (!keyring) return;
         // Even if the relay says that they have gone: they may have left to keep the key.
-        demand(!keyring.reseeding, "New keys are on their way", "rekey_pending");
+        demand(
+            !keyring.reseeding,
+            "New keys are on their way",
+            "rekey_pending",
+        );
         const { roster } = await seating.settle(acting);
         await rekey(acting, roster, {
             keepOpen: () => keepLinksOpen,
@@ -70,29 +91,45 @@ export function createSubscribers(
     }
 
     async function finishReseed(channelId: string): Promise<void> {
-        if (replicas.get(channelId)?.charter.keyring?.reseeding) await tend(channelId);
+        if (replicas.get(channelId)?.charter.keyring?.reseeding)
+            await tend(channelId);
     }
 
     return {
         approve: (channelId, userId, consent) =>
             manage(channelId, async (acting) => {
                 const { charter } = acting;
-                const card = await members.verify(charter, userId, "requested", consent);
+                const card = await members.verify(
+                    charter,
+                    userId,
+                    "requested",
+                    consent,
+                );
                 const roster = await rosters.read(charter);
-                demand(!roster.usedCards.has(card.hash), "That request was dealt with", "not_found");
+                demand(
+                    !roster.usedCards.has(card.hash),
+                    "That request was dealt with",
+                    "not_found",
+                );
                 await seating.seat(acting, roster, [card]);
             }),
         decline: (channelId, userId, { ban = false } = {}) =>
             manage(channelId, () => dismiss(channelId, userId, ban)),
         list: (channelId, query) =>
-            host.act(channelId, MANAGE, ({ charter }) => members.list(charter, query)),
+            host.act(channelId, MANAGE, ({ charter }) =>
+                members.list(charter, query),
+            ),
         onChange: changed.on,
         async remove(channelId, userId, options = {}) {
             await finishReseed(channelId);
-            await manage(channelId, (acting) => remove(acting, userId, options));
+            await manage(channelId, (acting) =>
+                remove(acting, userId, options),
+            );
             await finishReseed(channelId);
         },
         unban: (conversationId, userId) =>
-            manage(conversationId, () => http.call(charterRoutes.unban, { conversationId, userId })),
+            manage(conversationId, () =>
+                http.call(charterRoutes.unban, { conversationId, userId }),
+            ),
     };
 }

@@ -10,13 +10,16 @@ import type { Replica, Replicas } from "./replicas.ts";
 
 import { ask } from "./asking.ts";
 import { cursorOf } from "./feed.ts";
-import { isMember } from "./replicas.ts";
+import { isMember, manages } from "./replicas.ts";
 import { triggerFor } from "./retrying.ts";
 
-const ACK_DELAY_MS = 2 * SECOND_MS;
+const ACK_DELAY_MS = 30 * SECOND_MS;
 const EVERY_CHANNEL = "";
 
-type Pushed = Extract<ServerEvent, { type: "channel.records" | "charter.entry" }>;
+type Pushed = Extract<
+    ServerEvent,
+    { type: "channel.records" | "charter.entry" }
+>;
 
 /** Keeps every replica current: in one round trip for each new socket, and then from its events. */
 export function followRelay(
@@ -34,7 +37,10 @@ export function followRelay(
     );
 
     /** Whatever goes wrong with what was handed to the device, it asks for itself. */
-    const take = (channelId: string, work: () => Promise<void>): Promise<void> =>
+    const take = (
+        channelId: string,
+        work: () => Promise<void>,
+    ): Promise<void> =>
         replicas.inTurn(channelId, work).catch(() => {
             catchUpSoon(channelId);
         });
@@ -63,43 +69,66 @@ export function followRelay(
     }
 
     const sync = triggerFor(core, async () => {
-        const known = new Map(replicas.all().map((replica) => [replica.charter.id, replica]));
+        const known = new Map(
+            replicas.all().map((replica) => [replica.charter.id, replica]),
+        );
         const cursors = [...known]
             .filter(([, { ending }]) => !ending)
             .map(([channelId, replica]) => cursorOf(channelId, replica));
-        const { ended, pages } = await ask(core, channelResults["channel.sync"], {
-            cursors,
-            type: "channel.sync",
-        });
+        const { ended, pages } = await ask(
+            core,
+            channelResults["channel.sync"],
+            {
+                cursors,
+                type: "channel.sync",
+            },
+        );
         // One at a time, so that direct chats get their turns at the database in between.
-        const unlessOvertaken = (channelId: string, work: () => Promise<void>): Promise<void> =>
+        const unlessOvertaken = (
+            channelId: string,
+            work: () => Promise<void>,
+        ): Promise<void> =>
             take(channelId, () =>
-                replicas.get(channelId) === known.get(channelId) ? work() : feed.catchUp(channelId),
+                replicas.get(channelId) === known.get(channelId)
+                    ? work()
+                    : feed.catchUp(channelId),
             );
         for (const { channelId, ending } of ended) {
-            await unlessOvertaken(channelId, () => intake.takeEnding(channelId, ending));
+            await unlessOvertaken(channelId, () =>
+                intake.takeEnding(channelId, ending),
+            );
         }
         for (const page of pages) {
             const { channelId } = page;
             const replica = known.get(channelId);
-            const isUsable = replica ? !replica.ending : page.entries.length > 0;
+            const isUsable = replica
+                ? !replica.ending
+                : page.entries.length > 0;
             const first = { fromVersion: replica?.charter.version ?? 0, page };
             await unlessOvertaken(channelId, () =>
                 feed.catchUp(channelId, isUsable ? first : undefined),
             );
-            acknowledge(replicas.get(channelId));
         }
     });
 
     replicas.onChange(({ after, before }) => {
         if (after?.seq !== before?.seq) acknowledge(after);
+        // Only a manager is told how many join requests wait.
+        if (after && before && manages(after) && !manages(before)) catchUpSoon(after.charter.id);
     });
-    lifetime.onEnd(connection.onOpen(() => { sync(EVERY_CHANNEL); }));
+    lifetime.onEnd(
+        connection.onOpen(() => {
+            sync(EVERY_CHANNEL);
+        }),
+    );
     lifetime.onEnd(
         connection.onEvent((event) => {
-            if (event.type === "channel.records") receive(event.channelId, event);
-            if (event.type === "charter.entry") receive(event.conversationId, event);
-            if (event.type === "membership.changed") catchUpSoon(event.conversationId);
+            if (event.type === "channel.records")
+                receive(event.channelId, event);
+            if (event.type === "charter.entry")
+                receive(event.conversationId, event);
+            if (event.type === "membership.changed" || event.type === "members.changed")
+                catchUpSoon(event.conversationId);
         }),
     );
 }
@@ -123,7 +152,8 @@ function lazyAcks(
     }
 
     return (replica) => {
-        if (!isMember(replica) || replica.charter.history !== "new-posts") return;
+        if (!isMember(replica) || replica.charter.history !== "new-posts")
+            return;
         if (due.size === 0) lifetime.after(ACK_DELAY_MS, send);
         due.add(replica.charter.id);
     };

@@ -1,9 +1,4 @@
-import {
-    CHANNEL_LIMITS,
-    HOUR_MS,
-    may,
-    requireKeyring,
-} from "@ems/protocol";
+import { CHANNEL_LIMITS, HOUR_MS, requireKeyring } from "@ems/protocol";
 
 import type { Acting, CharterHost } from "../charters/host.ts";
 import type { Core } from "../core.ts";
@@ -14,7 +9,7 @@ import type { Seating } from "./seating.ts";
 import type { Channel } from "./types.ts";
 
 import { listInvites } from "../charters/invites.ts";
-import { isMember } from "./replicas.ts";
+import { isMember, manages } from "./replicas.ts";
 import { triggerFor } from "./retrying.ts";
 
 export interface UpkeepParts {
@@ -36,13 +31,19 @@ export function keepUp(
     const { clock, connection, lifetime } = core;
 
     async function rekeyIfDue(acting: Acting, roster: Roster): Promise<void> {
-        const { keyedLinks, rekeyedAt, rekeyedSeats } = requireKeyring(acting.charter);
+        const { keyedLinks, rekeyedAt, rekeyedSeats } = requireKeyring(
+            acting.charter,
+        );
         // Either way, since the time comes from another admin's clock.
-        if (Math.abs(clock.now() - rekeyedAt) < CHANNEL_LIMITS.routineRekeyMs) return;
-        const invites = keyedLinks.length > 0 ? await listInvites(core, acting) : [];
+        if (Math.abs(clock.now() - rekeyedAt) < CHANNEL_LIMITS.routineRekeyMs)
+            return;
+        const invites =
+            keyedLinks.length > 0 ? await listInvites(core, acting) : [];
         const keepOpen = (linkKey: string): boolean =>
             linkKey in acting.charter.links &&
-            invites.some(({ key, status }) => key === linkKey && status === "active");
+            invites.some(
+                ({ key, status }) => key === linkKey && status === "active",
+            );
         if (roster.vacatedAt > rekeyedSeats || !keyedLinks.every(keepOpen)) {
             await rekey(acting, roster, { keepOpen });
         }
@@ -72,7 +73,8 @@ export function keepUp(
     const tendSoon = triggerFor(core, tend);
 
     function tendAll(): void {
-        for (const { charter } of replicas.all().filter(isKeeper)) tendSoon(charter.id);
+        for (const { charter } of replicas.all().filter(isKeeper))
+            tendSoon(charter.id);
     }
 
     function everyHour(): void {
@@ -84,11 +86,15 @@ export function keepUp(
     lifetime.onEnd(connection.onOpen(tendAll));
     lifetime.onEnd(
         connection.onEvent((event) => {
-            if (event.type === "members.changed") tendSoon(event.conversationId);
+            if (event.type === "members.changed")
+                tendSoon(event.conversationId);
         }),
     );
     replicas.onChange(({ after, before, channelId }) => {
-        const isNews = !isKeeper(before) || after?.charter.keyring?.reseeding !== before?.charter.keyring?.reseeding;
+        const isNews =
+            !isKeeper(before) ||
+            after?.charter.keyring?.reseeding !==
+                before?.charter.keyring?.reseeding;
         if (isKeeper(after) && isNews) tendSoon(channelId);
     });
     return tend;
@@ -99,6 +105,6 @@ function isKeeper(replica: Replica | undefined): boolean {
         isMember(replica) &&
         replica.accountKey !== undefined &&
         replica.charter.keyring !== null &&
-        may(replica.charter, replica.membership.memberKey, { type: "manage" })
+        manages(replica)
     );
 }

@@ -19,9 +19,14 @@ export interface Views {
 /** What the screens read of each replica. */
 export function createViews(core: Core, replicas: Replicas): Views {
     const progress = new Map<string, Channel["rekeying"]>();
-    const viewOf = (replica: Replica): Channel => describe(core, replica, progress.get(replica.charter.id));
+    const viewOf = (replica: Replica): Channel =>
+        describe(core, replica, progress.get(replica.charter.id));
     const state = createStore(() => ({
-        byId: new Map(replicas.all().map((replica) => [replica.charter.id, viewOf(replica)])),
+        byId: new Map(
+            replicas
+                .all()
+                .map((replica) => [replica.charter.id, viewOf(replica)]),
+        ),
     }));
 
     function update(channelId: string): void {
@@ -49,7 +54,11 @@ export function createViews(core: Core, replicas: Replicas): Views {
     };
 }
 
-function describe(core: Core, replica: Replica, progress: Channel["rekeying"]): Channel {
+function describe(
+    core: Core,
+    replica: Replica,
+    progress: Channel["rekeying"],
+): Channel {
     const { accountKey, charter, ending, membership, pins } = replica;
     const { history, id, profile, settings, visibility } = charter;
     const { memberCount, memberKey, owns, standing } = membership;
@@ -59,16 +68,20 @@ function describe(core: Core, replica: Replica, progress: Channel["rekeying"]): 
 
     function can(action: Action): boolean {
         // An owner who has lost their key can still delete the channel, and cannot just leave it.
-        if (owns && !isOwner && !ending && !charter.admins[memberKey]) {
+        if (owns && !ending && rights.length === 0) {
             if (action.type === "deleteConversation") return true;
             if (action.type === "leave") return false;
         }
         return isIn ? may(charter, memberKey, action) : action.type === "leave";
     }
 
-    const offered = charter.heir === memberKey ? "offered-to-you" : "offered-to-another";
+    const offered =
+        charter.heir === memberKey ? "offered-to-you" : "offered-to-another";
     const helps = rights.length > 0 ? "admin" : "subscriber";
     return {
+        activeLinks: Object.values(charter.links).filter(
+            ({ expiresAt }) => (expiresAt ?? Infinity) > core.clock.now(),
+        ).length,
         adminCount: Object.keys(charter.admins).length,
         can,
         history,
@@ -78,7 +91,10 @@ function describe(core: Core, replica: Replica, progress: Channel["rekeying"]): 
         ownership: charter.heir && rights.length > 0 ? offered : undefined,
         pinnedIds: pins.map(({ postId }) => postId),
         profile,
-        rekeying: isIn && charter.keyring?.reseeding ? (progress ?? { done: 0, total: 0 }) : undefined,
+        rekeying:
+            isIn && charter.keyring?.reseeding
+                ? (progress ?? { done: 0, total: 0 })
+                : undefined,
         requests: rights.includes("manage") ? membership.requests : 0,
         rights,
         role: isOwner ? "owner" : helps,

@@ -29,13 +29,21 @@ interface Watcher {
     shown: readonly string[];
 }
 
-export function createWatching(core: Core, replicas: Replicas, signals: Signals): Watching {
+export function createWatching(
+    core: Core,
+    replicas: Replicas,
+    signals: Signals,
+): Watching {
     const { clock, connection, lifetime, storage } = core;
     /** The relay follows one channel for each socket: the last of these. */
     const watchers: Watcher[] = [];
 
     const request = (channelId: string, postIds: string[]) =>
-        ask(core, channelResults["channel.watch"], { channelId, postIds, type: "channel.watch" });
+        ask(core, channelResults["channel.watch"], {
+            channelId,
+            postIds,
+            type: "channel.watch",
+        });
 
     async function store(
         channelId: string,
@@ -43,23 +51,44 @@ export function createWatching(core: Core, replicas: Replicas, signals: Signals)
     ): Promise<void> {
         const replica = replicas.get(channelId);
         if (!isMember(replica)) return;
-        const { memberCount = replica.membership.memberCount, tallies } = counted;
+        const { memberCount = replica.membership.memberCount, tallies } =
+            counted;
         await storage.write(async (tx) => {
             await storeTallies(tx, channelId, tallies);
             if (memberCount === replica.membership.memberCount) return;
-            await replicas.save(tx, { ...replica, membership: { ...replica.membership, memberCount } });
+            await replicas.save(tx, {
+                ...replica,
+                membership: { ...replica.membership, memberCount },
+            });
         });
     }
 
-    async function countViews(channelId: string, postIds: readonly string[]): Promise<void> {
+    async function countViews(
+        channelId: string,
+        postIds: readonly string[],
+    ): Promise<void> {
         if (postIds.length === 0 || !isMember(replicas.get(channelId))) return;
         await storage.write(async (tx) => {
             const fresh = (await findMessages(tx, channelId, postIds))
                 .filter(isPost)
-                .filter((message) => !message.post.viewed && takesReactions(message, clock.now()));
-            await saveMessages(tx, fresh.map((message) => ({ ...message, post: { ...message.post, viewed: true } })));
+                .filter(
+                    (message) =>
+                        !message.post.viewed &&
+                        takesReactions(message, clock.now()),
+                );
+            await saveMessages(
+                tx,
+                fresh.map((message) => ({
+                    ...message,
+                    post: { ...message.post, viewed: true },
+                })),
+            );
             for (const some of chunk(fresh, CHANNEL_LIMITS.talliesPerRequest)) {
-                await signals.queueViews(tx, channelId, some.map(({ id }) => id));
+                await signals.queueViews(
+                    tx,
+                    channelId,
+                    some.map(({ id }) => id),
+                );
             }
         });
     }
@@ -68,10 +97,17 @@ export function createWatching(core: Core, replicas: Replicas, signals: Signals)
     const fetchSoon = triggerFor(core, (channelId) =>
         replicas.inTurn(channelId, async () => {
             const watcher = watchers.at(-1);
-            if (watcher?.channelId !== channelId || !isMember(replicas.get(channelId))) return;
+            if (
+                watcher?.channelId !== channelId ||
+                !isMember(replicas.get(channelId))
+            )
+                return;
             const { live } = watcher;
             const wanted = watcher.shown.filter((id) => !live.has(id));
-            for (const postIds of chunk(wanted, CHANNEL_LIMITS.talliesPerRequest)) {
+            for (const postIds of chunk(
+                wanted,
+                CHANNEL_LIMITS.talliesPerRequest,
+            )) {
                 const counted = await request(channelId, postIds);
                 await store(channelId, counted);
                 for (const { postId } of counted.tallies) live.add(postId);
@@ -99,24 +135,39 @@ export function createWatching(core: Core, replicas: Replicas, signals: Signals)
     // A post of your own is on screen before the relay has it.
     replicas.onChange(({ after, before, channelId }) => {
         const watcher = watchers.at(-1);
-        if (watcher?.channelId === channelId && after?.seq !== before?.seq) refresh(watcher);
+        if (watcher?.channelId === channelId && after?.seq !== before?.seq)
+            refresh(watcher);
     });
-    lifetime.onEnd(connection.onOpen(() => { if (watchers.length > 0) resume(); }));
+    lifetime.onEnd(
+        connection.onOpen(() => {
+            if (watchers.length > 0) resume();
+        }),
+    );
     lifetime.onEnd(
         connection.onEvent((event) => {
-            if (event.type !== "channel.tallies" && event.type !== "channel.reacted") return;
+            if (
+                event.type !== "channel.tallies" &&
+                event.type !== "channel.reacted"
+            )
+                return;
             const { channelId } = event;
             lifetime.background(() =>
                 replicas.inTurn(channelId, async () => {
-                    if (event.type === "channel.tallies") return store(channelId, event);
+                    if (event.type === "channel.tallies")
+                        return store(channelId, event);
                     // This device may have reacted since, so only the relay knows which stands.
-                    return store(channelId, { tallies: await lookUp(channelId, [event.tally.postId]) });
+                    return store(channelId, {
+                        tallies: await lookUp(channelId, [event.tally.postId]),
+                    });
                 }),
             );
         }),
     );
 
-    async function lookUp(channelId: string, postIds: string[]): Promise<OwnTally[]> {
+    async function lookUp(
+        channelId: string,
+        postIds: string[],
+    ): Promise<OwnTally[]> {
         try {
             return (await request(channelId, postIds)).tallies;
         } finally {
@@ -137,7 +188,9 @@ export function createWatching(core: Core, replicas: Replicas, signals: Signals)
                     if (index === watchers.length) resume();
                 },
                 show(postIds) {
-                    const isNews = postIds.some((id) => !watcher.shown.includes(id));
+                    const isNews = postIds.some(
+                        (id) => !watcher.shown.includes(id),
+                    );
                     watcher.shown = postIds;
                     if (isNews) refresh(watcher);
                 },

@@ -37,8 +37,17 @@ export async function findEntrance(
             type: "pass",
         });
     try {
-        const { entries, memberCount } = await fetchEntries(core, conversationId, pass);
-        const charter = await foldEntries(crypto, conversationId, undefined, entries);
+        const { entries, memberCount } = await fetchEntries(
+            core,
+            conversationId,
+            pass,
+        );
+        const charter = await foldEntries(
+            crypto,
+            conversationId,
+            undefined,
+            entries,
+        );
         const link = keys && charter.links[toBase64(keys.signing.publicKey)];
         return { charter, invite: link && { keys, link }, memberCount };
     } catch (error) {

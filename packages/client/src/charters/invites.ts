@@ -33,7 +33,10 @@ export function createInvites(core: Core, host: CharterHost): Invites {
         async create(id, { approval, expiresAt, maxUses, name: typed }) {
             const name = parseInput(linkNameSchema, typed);
             const createdAt = clock.now();
-            demand((expiresAt ?? Infinity) > createdAt, "expiresAt: In the past");
+            demand(
+                (expiresAt ?? Infinity) > createdAt,
+                "expiresAt: In the past",
+            );
             const terms = { approval, expiresAt, maxUses };
             const nonce = randomId(crypto);
             return host.act(id, MANAGE, async (acting) => {
@@ -43,15 +46,26 @@ export function createInvites(core: Core, host: CharterHost): Invites {
                 if (!(key in acting.charter.links)) {
                     await makeRoom(acting);
                     const sealingKey = toBase64(sealing.publicKey);
-                    const epochKey = approval ? null : await host.keyForLink(acting, sealingKey);
+                    const epochKey = approval
+                        ? null
+                        : await host.keyForLink(acting, sealingKey);
                     const link = { ...terms, epochKey, nonce, sealingKey };
                     await acting.append({ key, link, type: "link" }, name);
                 }
                 const url = linkTo(core, id, secret);
-                return { ...terms, createdAt, key, name, status: "active", url, uses: 0 };
+                return {
+                    ...terms,
+                    createdAt,
+                    key,
+                    name,
+                    status: "active",
+                    url,
+                    uses: 0,
+                };
             });
         },
-        list: (id) => host.act(id, MANAGE, (acting) => listInvites(core, acting)),
+        list: (id) =>
+            host.act(id, MANAGE, (acting) => listInvites(core, acting)),
         revoke: (id, key) =>
             host.act(id, MANAGE, async (acting) => {
                 if (!(key in acting.charter.links)) return;

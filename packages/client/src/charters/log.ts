@@ -23,7 +23,9 @@ export async function readLog(
         http.call(charterRoutes.deeds, { before: from?.deed, conversationId }),
         fetchEntries(core, conversationId),
     ]);
-    const profiles = new Map(admins.map((admin) => [admin.memberKey, admin.profile]));
+    const profiles = new Map(
+        admins.map((admin) => [admin.memberKey, admin.profile]),
+    );
     const profileOf: ProfileOf = (memberKey) => profiles.get(memberKey) ?? null;
     const oldest = more ? deeds.at(-1) : undefined;
     const next = oldest && { at: oldest.at, deed: oldest.id };
@@ -82,7 +84,11 @@ function eventOf(change: Change, profileOf: ProfileOf): LogEvent | undefined {
             // The epoch that ends it tells the story.
             return undefined;
         case "role":
-            return { rights: change.rights, subject: profileOf(change.member), type: "role" };
+            return {
+                rights: change.rights,
+                subject: profileOf(change.member),
+                type: "role",
+            };
         case "settings":
             return change;
     }

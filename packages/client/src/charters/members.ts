@@ -37,7 +37,9 @@ export function createMembers(core: Core, directory: Directory): Members {
     const { crypto, http, storage } = core;
 
     function cardOf(charter: Charter, row: MemberRow): Card | undefined {
-        const card = unlessRefused(() => openCard(crypto, charter.id, row.card));
+        const card = unlessRefused(() =>
+            openCard(crypto, charter.id, row.card),
+        );
         return card?.userId === row.profile.id ? card : undefined;
     }
 
@@ -86,7 +88,9 @@ export function createMembers(core: Core, directory: Directory): Members {
                 throw new ClientError("safety_number_changed");
             }
             if (former) {
-                await storage.write((tx) => directory.accept(tx, userId, accountKey));
+                await storage.write((tx) =>
+                    directory.accept(tx, userId, accountKey),
+                );
             }
             return card;
         },

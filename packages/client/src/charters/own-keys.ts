@@ -22,7 +22,10 @@ export function ownMember(
 // Entries die with the account key that they came from.
 const derived = new WeakMap<Uint8Array, Map<string, OwnMember>>();
 
-export function memberFor({ crypto, identity }: Core, scope: string): OwnMember {
+export function memberFor(
+    { crypto, identity }: Core,
+    scope: string,
+): OwnMember {
     const { secretKey } = identity.get().account;
     const byScope = derived.get(secretKey) ?? new Map<string, OwnMember>();
     derived.set(secretKey, byScope);

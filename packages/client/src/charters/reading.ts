@@ -42,6 +42,7 @@ export async function foldEntries(
     } catch (cause) {
         throw new ClientError("untrusted_reply", { cause });
     }
-    if (charter?.id !== conversationId) throw new ClientError("untrusted_reply");
+    if (charter?.id !== conversationId)
+        throw new ClientError("untrusted_reply");
     return charter;
 }

@@ -64,63 +64,109 @@ export function createRoles(
                 await acting.append({ type: "accept" });
             }),
         admins: (conversationId) =>
-            host.act(conversationId, { type: "readLog" }, async ({ charter, me }) => {
-                const { admins } = await http.call(charterRoutes.admins, {
-                    conversationId,
-                });
-                const summaries = Object.entries(charter.admins).map(
-                    ([memberKey, { rights }]) => ({
-                        isHeir: memberKey === charter.heir,
-                        isOwner: memberKey === charter.owner,
-                        isYou: memberKey === me.memberKey,
-                        memberKey,
-                        profile:
-                            admins.find((admin) => admin.memberKey === memberKey)
-                                ?.profile ?? null,
-                        rights,
-                    }),
-                );
-                return sortBy(summaries, [
-                    ({ isOwner }) => Number(!isOwner),
-                    ({ profile }) => profile?.handle,
-                ]);
-            }),
+            host.act(
+                conversationId,
+                { type: "readLog" },
+                async ({ charter, me }) => {
+                    const { admins } = await http.call(charterRoutes.admins, {
+                        conversationId,
+                    });
+                    const summaries = Object.entries(charter.admins).map(
+                        ([memberKey, { rights }]) => ({
+                            isHeir: memberKey === charter.heir,
+                            isOwner: memberKey === charter.owner,
+                            isYou: memberKey === me.memberKey,
+                            memberKey,
+                            profile:
+                                admins.find(
+                                    (admin) => admin.memberKey === memberKey,
+                                )?.profile ?? null,
+                            rights,
+                        }),
+                    );
+                    return sortBy(summaries, [
+                        ({ isOwner }) => Number(!isOwner),
+                        ({ profile }) => profile?.handle,
+                    ]);
+                },
+            ),
         appoint: (id, userId, rights, consent) =>
             host.act(id, { type: "findMember" }, async (acting) => {
-                const card = await members.verify(acting.charter, userId, "member", consent);
+                const card = await members.verify(
+                    acting.charter,
+                    userId,
+                    "member",
+                    consent,
+                );
                 await changeRole(core, host, acting, card, rights);
             }),
         findMember: (id, handle) =>
             host.act(id, { type: "findMember" }, async ({ charter }) => {
-                const profile = await http.call(profileRoutes.findByHandle, { handle });
+                const profile = await http.call(profileRoutes.findByHandle, {
+                    handle,
+                });
                 const found = await members.find(charter, profile.id);
-                demand(found?.row.standing === "member", "That person is not a member", "not_found");
+                demand(
+                    found?.row.standing === "member",
+                    "That person is not a member",
+                    "not_found",
+                );
                 return summarize(charter, found.card, found.row);
             }),
         log: (id, from) =>
-            host.act(id, { type: "readLog" }, ({ charter }) => readLog(core, charter, from)),
+            host.act(id, { type: "readLog" }, ({ charter }) =>
+                readLog(core, charter, from),
+            ),
         offerOwnership: (id, userId, consent) =>
             host.act(id, { type: "findMember" }, async (acting) => {
                 const { charter, me } = acting;
-                const card = await members.verify(charter, userId, "member", consent);
+                const card = await members.verify(
+                    charter,
+                    userId,
+                    "member",
+                    consent,
+                );
                 const heir = card.memberKey;
-                requirePermission(charter, me.memberKey, { target: heir, type: "offerOwnership" });
+                requirePermission(charter, me.memberKey, {
+                    target: heir,
+                    type: "offerOwnership",
+                });
                 await changeRole(core, host, acting, card, RIGHTS);
                 await acting.append({ heir, type: "offer" });
             }),
         setRights: (id, { memberKey, profile }, rights, consent) =>
-            host.act(id, { rights, target: memberKey, type: "setRole" }, async (acting) => {
-                const admin = acting.charter.admins[memberKey];
-                if (!admin && rights.length === 0) return;
-                demand(admin, "That person is no longer an admin", "not_found");
-                // Whose key this is came from the relay, which must not steer a promotion.
-                if (rights.some((right) => !admin.rights.includes(right))) {
-                    demand(profile, "That account is deleted", "not_found");
-                    const card = await members.verify(acting.charter, profile.id, "member", consent);
-                    if (card.memberKey !== memberKey) throw new ClientError("safety_number_changed");
-                }
-                await changeRole(core, host, acting, { ...admin, memberKey }, rights);
-            }),
+            host.act(
+                id,
+                { rights, target: memberKey, type: "setRole" },
+                async (acting) => {
+                    const admin = acting.charter.admins[memberKey];
+                    if (!admin && rights.length === 0) return;
+                    demand(
+                        admin,
+                        "That person is no longer an admin",
+                        "not_found",
+                    );
+                    // Whose key this is came from the relay, which must not steer a promotion.
+                    if (rights.some((right) => !admin.rights.includes(right))) {
+                        demand(profile, "That account is deleted", "not_found");
+                        const card = await members.verify(
+                            acting.charter,
+                            profile.id,
+                            "member",
+                            consent,
+                        );
+                        if (card.memberKey !== memberKey)
+                            throw new ClientError("safety_number_changed");
+                    }
+                    await changeRole(
+                        core,
+                        host,
+                        acting,
+                        { ...admin, memberKey },
+                        rights,
+                    );
+                },
+            ),
         withdrawOffer: (id) =>
             host.act(id, undefined, async (acting) => {
                 if (acting.charter.heir === null) return;

@@ -42,6 +42,7 @@ export function foundKeyring(
         epochs: [{ commitment: keys.epochCommitment, previous: null }],
         keyedLinks: [],
         rekeyedAt: at,
+        rekeyedSeats: 0,
         reseeding: false,
         seats: EMPTY_CHAIN,
         seed: {
@@ -85,6 +86,7 @@ export function startEpoch(
             epochs: [...keyring.epochs, { commitment, previous }],
             keyedLinks,
             rekeyedAt: at,
+            rekeyedSeats: seats.length,
             reseeding: false,
             seats: advanced(keyring.seats, seats),
         },

@@ -49,6 +49,8 @@ export interface Keyring {
     /** The links that were given the current epoch key, revoked ones too. */
     keyedLinks: string[];
     rekeyedAt: number;
+    /** The seat log's length at that time. */
+    rekeyedSeats: number;
     reseeding: boolean;
     /** The seat log is final up to here. Past it, only present managers' entries count. */
     seats: Mark;
