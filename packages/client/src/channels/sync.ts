@@ -114,7 +114,8 @@ export function followRelay(
     replicas.onChange(({ after, before }) => {
         if (after?.seq !== before?.seq) acknowledge(after);
         // Only a manager is told how many join requests wait.
-        if (after && before && manages(after) && !manages(before)) catchUpSoon(after.charter.id);
+        if (after && before && manages(after) && !manages(before))
+            catchUpSoon(after.charter.id);
     });
     lifetime.onEnd(
         connection.onOpen(() => {
@@ -127,7 +128,10 @@ export function followRelay(
                 receive(event.channelId, event);
             if (event.type === "charter.entry")
                 receive(event.conversationId, event);
-            if (event.type === "membership.changed" || event.type === "members.changed")
+            if (
+                event.type === "membership.changed" ||
+                event.type === "members.changed"
+            )
                 catchUpSoon(event.conversationId);
         }),
     );

@@ -95,11 +95,14 @@ describe("posting", () => {
 
     it("does not repeat a post whose answer was lost", async () => {
         const { ann, bob, id } = await channelWith(["bob"]);
-        ann.onIncoming = () => [];
+        ann.onOutgoing = (event) => {
+            if (event.type === "channel.publish") ann.onIncoming = () => [];
+            return [event];
+        };
         await channelsOf(ann).posts.sendText(id, "once");
         await expectTexts(bob, id, ["once"]);
         await goOffline(ann);
-        ann.onIncoming = undefined;
+        ann.onIncoming = ann.onOutgoing = undefined;
         await goOnline(ann);
         await post(ann, id, "next");
         await expectTexts(bob, id, ["once", "next"]);

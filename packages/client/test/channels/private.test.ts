@@ -177,8 +177,11 @@ describe("removal", () => {
         await appoint(ann, id, dan, ROLE_PRESETS.poster);
         await goOffline(cat);
         // Ann's device is lost just after the removal, before any seat has its new keys.
-        relay.refuse = ({ body, path }) => path.endsWith("/seats") && body && !body.seatEntry;
-        expect(await refusal(channelsOf(ann).subscribers.remove(id, bob.id))).toBe("internal");
+        relay.refuse = ({ body, path }) =>
+            path.endsWith("/seats") && body && !body.seatEntry;
+        expect(
+            await refusal(channelsOf(ann).subscribers.remove(id, bob.id)),
+        ).toBe("internal");
         await ann.client.close();
         relay.refuse = undefined;
 

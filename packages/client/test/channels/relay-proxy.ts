@@ -32,7 +32,10 @@ export async function startRelayProxy(serverUrl: string) {
         }
         const response = await fetch(serverUrl + incoming.url, {
             body: sent || undefined,
-            headers: { ...(authorization && { authorization }), ...(type && { "content-type": type }) },
+            headers: {
+                ...(authorization && { authorization }),
+                ...(type && { "content-type": type }),
+            },
             method: incoming.method,
         });
         const truth = await response.json();
@@ -43,17 +46,31 @@ export async function startRelayProxy(serverUrl: string) {
 
     const server = createServer((incoming, outgoing) => {
         answer(incoming).then(
-            ([status, body]) => outgoing.writeHead(status, { "content-type": "application/json" }).end(JSON.stringify(body)),
+            ([status, body]) =>
+                outgoing
+                    .writeHead(status, { "content-type": "application/json" })
+                    .end(JSON.stringify(body)),
             () => outgoing.destroy(),
         );
     });
     server.on("connection", (socket) => sockets.add(socket));
     server.on("upgrade", (incoming, socket) => {
         const { hostname, port } = new URL(serverUrl);
-        const upstream = connect({ host: hostname, noDelay: true, port: Number(port) });
-        const headers = Object.entries(incoming.headers).map(([name, value]) => `${name}: ${value}\r\n`);
-        upstream.write(`GET ${incoming.url} HTTP/1.1\r\n${headers.join("")}\r\n`);
-        for (const [from, to] of [[socket, upstream], [upstream, socket]]) {
+        const upstream = connect({
+            host: hostname,
+            noDelay: true,
+            port: Number(port),
+        });
+        const headers = Object.entries(incoming.headers).map(
+            ([name, value]) => `${name}: ${value}\r\n`,
+        );
+        upstream.write(
+            `GET ${incoming.url} HTTP/1.1\r\n${headers.join("")}\r\n`,
+        );
+        for (const [from, to] of [
+            [socket, upstream],
+            [upstream, socket],
+        ]) {
             from.pipe(to);
             from.on("error", () => to.destroy());
             from.on("close", () => to.destroy());

@@ -36,7 +36,9 @@ export async function channelWith(
     const world = await createWorld(serverOptions);
     const relay = await startRelayProxy(world.server.url);
     const everyone = await Promise.all(
-        ["ann", ...handles].map((handle) => world.track(signUp(relay.url, handle))),
+        ["ann", ...handles].map((handle) =>
+            world.track(signUp(relay.url, handle)),
+        ),
     );
     const [ann, ...others] = everyone;
     const id = await channelsOf(ann).create({

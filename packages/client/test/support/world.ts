@@ -45,5 +45,6 @@ export async function createWorld(
         },
         person,
         server,
+        track,
     };
 }
