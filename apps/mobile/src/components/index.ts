@@ -21,6 +21,7 @@ export { useConfirm, useToast } from "./overlays/context";
 export { OverlayHost } from "./overlays/OverlayHost";
 export { Portal } from "./overlays/Portal";
 export { Sheet } from "./overlays/Sheet";
+export { ListControls, PagedList } from "./PagedList";
 export { Progress } from "./Progress";
 export { QrCode } from "./QrCode";
 export { Screen } from "./Screen";

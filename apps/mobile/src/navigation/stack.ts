@@ -2,8 +2,11 @@ import type { StaticParamList } from "@react-navigation/native";
 
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 
+import { channelRoutes } from "../screens/channels/routes";
+import { charterRoutes } from "../screens/charters/routes";
 import { chatRoutes } from "../screens/chats/routes";
 import { contactRoutes } from "../screens/contacts/routes";
+import { discoverRoutes } from "../screens/discover/routes";
 import { lockRoutes } from "../screens/lock/routes";
 import { meRoutes } from "../screens/me/routes";
 import { notificationRoutes } from "../screens/notifications/routes";
@@ -17,8 +20,11 @@ export const stack = createNativeStackNavigator({
     initialRouteName: "Tabs",
     screenOptions: { headerShown: false },
     screens: {
+        ...channelRoutes,
+        ...charterRoutes,
         ...chatRoutes,
         ...contactRoutes,
+        ...discoverRoutes,
         Tabs: TabsScreen,
         ...lockRoutes,
         ...meRoutes,

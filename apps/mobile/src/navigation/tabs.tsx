@@ -7,6 +7,7 @@ import { EmptyState, Screen } from "../components";
 import { useT } from "../i18n";
 import { ChatsScreen } from "../screens/chats/ChatsScreen";
 import { ContactsScreen } from "../screens/contacts/ContactsScreen";
+import { DiscoverScreen } from "../screens/discover/DiscoverScreen";
 import { MeScreen } from "../screens/me/MeScreen";
 
 interface Tab {
@@ -37,7 +38,7 @@ export const TABS: Tab[] = [
         icon: "compass-outline",
         label: "tabs.discover",
         name: "Discover",
-        screen: unfilled("tabs.discover", "compass-outline"),
+        screen: DiscoverScreen,
     },
     {
         activeIcon: "wallet",

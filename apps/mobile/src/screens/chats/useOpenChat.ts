@@ -11,7 +11,12 @@ export function useOpenChat(): (
 ) => void {
     const stack = useStack();
     return (chat, messageId) => {
-        stack.navigate("Conversation", { chatId: chat.id, messageId });
+        if (chat.type === "channel")
+            stack.navigate("Channel", {
+                channelId: chat.id,
+                postId: messageId,
+            });
+        else stack.navigate("Conversation", { chatId: chat.id, messageId });
     };
 }
 

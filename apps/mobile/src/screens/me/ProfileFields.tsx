@@ -4,7 +4,7 @@ import { useController, useWatch } from "react-hook-form";
 
 import type { ProfileForm } from "./useProfileForm";
 
-import { useAvatarUrl, useOwnAccount } from "../../app/hooks";
+import { useAvatarUrl, useMessenger, useOwnAccount } from "../../app/hooks";
 import { AvatarPicker, Field, Icon } from "../../components";
 import { useT } from "../../i18n";
 import { useHandleCheck } from "./useHandleCheck";
@@ -12,6 +12,7 @@ import { useHandleCheck } from "./useHandleCheck";
 export function ProfileFields({ form }: { form: ProfileForm }): ReactElement {
     const t = useT();
     const { control } = form;
+    const { profile } = useMessenger();
     const account = useOwnAccount();
     const savedAvatar = useAvatarUrl(account.avatarId);
     const { field: avatar } = useController({ control, name: "avatar" });
@@ -19,7 +20,10 @@ export function ProfileFields({ form }: { form: ProfileForm }): ReactElement {
         control,
         name: ["displayName", "handle"],
     });
-    const check = useHandleCheck(handle);
+    const check = useHandleCheck(handle, {
+        current: account.handle,
+        isFree: (wanted) => profile.isHandleFree(wanted),
+    });
 
     return (
         <>

@@ -1,11 +1,8 @@
 import { handleSchema } from "@ems/client";
 import { useQuery } from "@tanstack/react-query";
-import { useEffect, useState } from "react";
 
-import { useMessenger, useOwnAccount } from "../../app/hooks";
 import { invalidText, useT } from "../../i18n";
-
-const PAUSE_MS = 300;
+import { useSettled } from "../../lib/useSettled";
 
 interface HandleCheck {
     error?: string;
@@ -13,24 +10,23 @@ interface HandleCheck {
     free?: string;
 }
 
+interface Holder {
+    /** The handle that they have now, which needs no check. */
+    current: null | string | undefined;
+    isFree: (handle: string) => Promise<boolean>;
+}
+
 /** Judges a handle whenever the typing pauses. */
-export function useHandleCheck(typed: string): HandleCheck {
+export function useHandleCheck(typed: string, holder: Holder): HandleCheck {
     const t = useT();
-    const { profile } = useMessenger();
-    const own = useOwnAccount().handle;
-    const [settled, setSettled] = useState(typed);
-    useEffect(() => {
-        const timer = setTimeout(setSettled, PAUSE_MS, typed);
-        return () => {
-            clearTimeout(timer);
-        };
-    }, [typed]);
+    const own = holder.current;
+    const settled = useSettled(typed);
 
     const { data: handle = "", error } = handleSchema.safeParse(settled);
     const { data: isFree } = useQuery({
         enabled: handle !== "" && handle !== own,
         gcTime: 0,
-        queryFn: () => profile.isHandleFree(handle),
+        queryFn: () => holder.isFree(handle),
         queryKey: ["handle-is-free", handle],
     });
 

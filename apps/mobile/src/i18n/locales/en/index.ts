@@ -1,8 +1,11 @@
 import app from "./app.json";
 import avatar from "./avatar.json";
+import channels from "./channels.json";
+import charters from "./charters.json";
 import chats from "./chats.json";
 import common from "./common.json";
 import contacts from "./contacts.json";
+import discover from "./discover.json";
 import errors from "./errors.json";
 import invalid from "./invalid.json";
 import lock from "./lock.json";
@@ -16,9 +19,12 @@ import units from "./units.json";
 export const en = {
     app,
     avatar,
+    channels,
+    charters,
     chats,
     common,
     contacts,
+    discover,
     errors,
     invalid,
     lock,

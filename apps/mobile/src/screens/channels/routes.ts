@@ -1,0 +1,17 @@
+import { ChannelInfoScreen } from "./ChannelInfoScreen";
+import { ChannelPreviewScreen } from "./ChannelPreviewScreen";
+import { ChannelReactionsScreen } from "./ChannelReactionsScreen";
+import { ChannelScreen } from "./ChannelScreen";
+import { ChannelSearchScreen } from "./ChannelSearchScreen";
+import { EditChannelScreen } from "./EditChannelScreen";
+import { NewChannelScreen } from "./NewChannelScreen";
+
+export const channelRoutes = {
+    Channel: ChannelScreen,
+    ChannelInfo: ChannelInfoScreen,
+    ChannelPreview: ChannelPreviewScreen,
+    ChannelReactions: ChannelReactionsScreen,
+    ChannelSearch: ChannelSearchScreen,
+    EditChannel: EditChannelScreen,
+    NewChannel: NewChannelScreen,
+};

@@ -1,0 +1,3 @@
+import { ScanScreen } from "./ScanScreen";
+
+export const discoverRoutes = { Scan: ScanScreen };
