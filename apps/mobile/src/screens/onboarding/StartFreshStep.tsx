@@ -25,14 +25,6 @@ export function StartFreshStep({
     return (
         <Step
             body={t("onboarding.fresh.body")}
-            footer={
-                <Button
-                    busy={startFresh.pending}
-                    label={t("onboarding.fresh.choice")}
-                    onPress={startFresh.run}
-                    variant="danger"
-                />
-            }
             icon="warning-outline"
             onBack={onBack}
             title={t("onboarding.fresh.title")}
@@ -47,6 +39,13 @@ export function StartFreshStep({
                     />
                 ))}
             </Section>
+            {/* Not in the footer, so that a small screen scrolls past every loss to reach it. */}
+            <Button
+                busy={startFresh.pending}
+                label={t("onboarding.fresh.choice")}
+                onPress={startFresh.run}
+                variant="danger"
+            />
         </Step>
     );
 }
