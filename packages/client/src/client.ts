@@ -15,6 +15,7 @@ import type { ReadonlyStore } from "./support/store.ts";
 
 import { createLogins } from "./auth/logins.ts";
 import { createSignIn, revokeLogin } from "./auth/sign-in.ts";
+import { createBurner } from "./burn/burner.ts";
 import { failureCode } from "./errors.ts";
 import { commitToErase, openInstall } from "./lock/install.ts";
 import { createLock } from "./lock/lock.ts";
@@ -78,6 +79,7 @@ export function createClient(
     const keeper = createLock(platform, lifetime, { erase, onLock, onUnlock });
     const { lock, requireOwner } = keeper;
     const services: DeviceServices = {
+        burner: createBurner(platform, lifetime, () => database),
         connection,
         http,
         logins,
@@ -114,6 +116,7 @@ export function createClient(
     async function boot(): Promise<void> {
         if (state.getState().status === "open") return;
         database ??= await openInstall(services);
+        await services.burner.sweep();
         await logins.load();
         await notifier.load();
         const dataKey = await keeper.load();
@@ -181,8 +184,9 @@ export function createClient(
         state.setState({ status: "starting" }, true);
         if (before.status === "open") await before.messenger.close();
         connection.stop();
-        await database?.close();
+        const closing = database?.close();
         database = undefined;
+        await closing;
     }
 
     async function erase(): Promise<void> {

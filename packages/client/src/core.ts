@@ -1,6 +1,7 @@
 import type { Primitives } from "@ems/crypto";
 
 import type { Logins } from "./auth/logins.ts";
+import type { Burner } from "./burn/burner.ts";
 import type { Identity } from "./devices/identity.ts";
 import type { Connection } from "./network/connection.ts";
 import type { Http } from "./network/http.ts";
@@ -26,6 +27,7 @@ export interface Core extends DeviceServices {
 
 /** What works without the data key. */
 export interface DeviceServices {
+    burner: Burner;
     connection: Connection;
     http: Http;
     logins: Logins;

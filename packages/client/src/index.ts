@@ -1,6 +1,7 @@
 export type { AccountState } from "./auth/account.ts";
 export { serverAddressSchema } from "./auth/server-address.ts";
 export type { CodeDelivery } from "./auth/sign-in.ts";
+export { BURN_CHOICES_SEC, concealed, isUnopened } from "./burn/timers.ts";
 export {
     allowsReaction,
     postActions,
@@ -31,7 +32,7 @@ export type { Notice } from "./notifications/notices.ts";
 export type { ReadonlyStore } from "./support/store.ts";
 export type { ChatSummary } from "./timeline/chat-list.ts";
 export type { MessageContent, SentContent } from "./timeline/content.ts";
-export { textOf } from "./timeline/content.ts";
+export { isNotice, textOf } from "./timeline/content.ts";
 export type {
     Conversation,
     ConversationType,

@@ -12,6 +12,7 @@ import type { Timeline } from "./timeline/timeline.ts";
 import { createAccount } from "./auth/account.ts";
 import { loadChannels } from "./channels/channels.ts";
 import { createChats } from "./chats/chats.ts";
+import { createMessaging } from "./chats/messaging.ts";
 import { createDevices } from "./devices/devices.ts";
 import { createDirectory } from "./devices/directory.ts";
 import { loadIdentity } from "./devices/identity.ts";
@@ -59,6 +60,8 @@ export async function openMessenger(
     }
 
     try {
+        // Before anything is read, so that nothing whose time has passed is ever drawn.
+        await services.burner.sweep();
         const core: Core = {
             ...services,
             arrivals: createEmitter(),
@@ -83,7 +86,8 @@ async function assemble(core: Core): Promise<Omit<Messenger, "close">> {
     const profile = await loadOwnProfile(core);
     const timeline = await loadTimeline(core, pairwise);
     const contacts = await loadContacts(core, directory, pairwise);
-    const chats = createChats(core, directory, pairwise, profile, timeline);
+    const messaging = createMessaging(core, pairwise, profile, timeline);
+    const chats = createChats(core, directory, pairwise, profile, messaging);
     const channels = await loadChannels(core, directory, profile, timeline);
     const account = createAccount(core, directory, profile);
 

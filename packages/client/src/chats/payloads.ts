@@ -1,17 +1,31 @@
-import { emojiSchema, idSchema, timeSchema } from "@ems/protocol";
+import {
+    emojiSchema,
+    idSchema,
+    signatureSchema,
+    timeSchema,
+} from "@ems/protocol";
 import { z } from "zod";
 
-import { definePayload } from "../sessions/payloads.ts";
+import { burnAfterSchema } from "../burn/timers.ts";
+import { definePayload, OWN_DEVICES_ONLY } from "../sessions/payloads.ts";
 import { sentContentSchema } from "../timeline/content.ts";
 
 export const IDS_PER_PAYLOAD = 500;
 
-const idsSchema = z.array(idSchema).max(IDS_PER_PAYLOAD);
+/** A note goes to the author of some messages alone, over a session, in any kind of chat. */
+const noteSchema = z.object({
+    /** As the note's sender knows it. */
+    conversationId: z.string().max(64),
+    ids: z.array(idSchema).max(IDS_PER_PAYLOAD),
+});
+
+export type Note = z.infer<typeof noteSchema>;
 
 /** Its id is the envelope's. */
 export const chatMessage = definePayload(
     "message",
     z.object({
+        burnAfterSec: burnAfterSchema.optional(),
         content: sentContentSchema,
         replyTo: idSchema.optional(),
         wantsReceipt: z.boolean(),
@@ -29,11 +43,41 @@ export const reaction = definePayload(
     { audience: "both", hint: "silent", type: "message.send" },
 );
 
+export const deletion = definePayload(
+    "delete",
+    z.object({ messageId: idSchema, signature: signatureSchema }),
+    { audience: "both", hint: "silent", type: "message.delete" },
+);
+
+export const deletedHere = definePayload(
+    "delete-for-me",
+    z.object({ conversationId: z.string(), messageId: idSchema }),
+    OWN_DEVICES_ONLY,
+);
+
+export const burnDefault = definePayload(
+    "burn-default",
+    z.object({ at: timeSchema, seconds: burnAfterSchema.nullable() }),
+    { audience: "both", hint: "silent", type: "message.send" },
+);
+
 export const receipt = definePayload(
     "receipt",
-    z.object({ ids: idsSchema, state: z.enum(["delivered", "read"]) }),
+    noteSchema.extend({ state: z.enum(["delivered", "read"]) }),
     { audience: "recipient", hint: "silent", type: "message.ack" },
 );
+
+export const burnStarted = definePayload(
+    "burn-started",
+    noteSchema.extend({ at: timeSchema }),
+    { audience: "recipient", hint: "silent", type: "burn.started" },
+);
+
+export const screenshot = definePayload("screenshot", noteSchema, {
+    audience: "recipient",
+    hint: "silent",
+    type: "message.ack",
+});
 
 /** These envelopes did not open. It travels on a new session, which the answer then uses. */
 export const resendRequest = definePayload(

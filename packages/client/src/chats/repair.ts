@@ -71,6 +71,7 @@ export function repairBrokenSessions(
         const message = await findMessage(tx, chatId, id);
         if (message?.authorId !== identity.get().userId) return;
         const {
+            burnAfterSec,
             relayedAt = -Infinity,
             replyTo,
             wantsReceipt = false,
@@ -85,8 +86,8 @@ export function repairBrokenSessions(
             tx,
             chatMessage,
             chatId,
-            { content, replyTo, wantsReceipt },
-            { id, onlyDevice: envelope.fromDevice },
+            { burnAfterSec, content, replyTo, wantsReceipt },
+            { copyOf: message, id, onlyDevice: envelope.fromDevice },
         );
     }
 

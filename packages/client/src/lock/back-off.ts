@@ -1,8 +1,9 @@
 import { SECOND_MS } from "@ems/protocol";
 import { z } from "zod";
 
-import type { Platform, Uptime } from "../platform.ts";
+import type { Platform } from "../platform.ts";
 
+import { leastTimeBetween } from "../support/uptime.ts";
 import { secretSlot } from "./secret-slot.ts";
 
 /** This wrong try starts the first wait. */
@@ -66,10 +67,4 @@ export function createBackOff({ clock, secrets }: Platform): BackOff {
 export function waitAfter(wrongTries: number): number {
     const doublings = wrongTries - TRIES_BEFORE_WAIT;
     return doublings < 0 ? 0 : FIRST_WAIT_MS * 2 ** doublings;
-}
-
-/** The time that has certainly passed. After a reboot, that is the time since the reboot. */
-function leastTimeBetween(earlier: Uptime, later: Uptime): number {
-    if (earlier.source !== later.source) return 0;
-    return later.ms >= earlier.ms ? later.ms - earlier.ms : later.ms;
 }

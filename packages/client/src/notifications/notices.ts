@@ -17,6 +17,8 @@ export interface Notice {
     conversationId: string;
     /** Absent while the app is locked, or if the user turned previews off. */
     preview?: { message: Message; title: string };
+    /** The message last previewed has been deleted: take its words back, without a sound. */
+    withdraws?: boolean;
 }
 
 export interface Notifications {
@@ -80,16 +82,40 @@ export function createNotifications(
 
     return {
         follow({ timeline }) {
+            const previewed = new Map<string, string>();
+
+            async function withdrawIfGone(
+                conversationId: string,
+            ): Promise<void> {
+                const id = previewed.get(conversationId);
+                if (id === undefined) return;
+                const message = await timeline
+                    .find(conversationId, id)
+                    .catch(() => undefined);
+                const isGone = !message || message.content.kind === "deleted";
+                if (!isGone || previewed.get(conversationId) !== id) return;
+                previewed.delete(conversationId);
+                notices.emit({ conversationId, withdraws: true });
+            }
+
+            timeline.list.subscribe(({ byId }, before) => {
+                for (const id of previewed.keys()) {
+                    if (byId.has(id) && byId.get(id) !== before.byId.get(id))
+                        lifetime.background(() => withdrawIfGone(id));
+                }
+            });
             timeline.onArrival((message) => {
                 const { conversationId } = message;
-                lifetime.background(() =>
-                    announce(conversationId, () => {
+                lifetime.background(async () => {
+                    await announce(conversationId, () => {
+                        previewed.set(conversationId, message.id);
                         const chat = timeline.list
                             .getState()
                             .byId.get(conversationId);
                         return chat && { message, title: chat.title };
-                    }),
-                );
+                    });
+                    await withdrawIfGone(conversationId);
+                });
             });
         },
         async load() {

@@ -1,7 +1,9 @@
 import { context } from "@ems/crypto";
 
 import type { FailureCode } from "../errors.ts";
+import type { Sql } from "../storage/database.ts";
 import type { Reader, Transaction } from "../storage/storage.ts";
+import type { MessageKey } from "../timeline/messages.ts";
 
 import { updateMessages } from "../timeline/messages.ts";
 
@@ -14,6 +16,8 @@ export interface Job<Payload = unknown> extends NewJob<Payload> {
 export interface NewJob<Payload = unknown> {
     /** Jobs of one conversation go out in order; conversations do not wait for each other. */
     conversationId: string;
+    /** A message that this job sends again. The job goes when the message does. */
+    copyOf?: MessageKey | undefined;
     /** The timeline message whose state follows this job. */
     messageId?: string | undefined;
     payload: Payload;
@@ -28,6 +32,7 @@ export async function addJob(
         .insertInto("outbox")
         .values({
             conversation_id: conversationId,
+            copy_of: job.copyOf ? nameOf(job.copyOf) : null,
             courier,
             message_id: job.messageId ?? null,
             queued_at: job.queuedAt,
@@ -122,10 +127,30 @@ export async function readWaitingConversations({
     return rows.map((row) => row.conversation_id);
 }
 
+/** Removes every job that holds this message's content. It needs no key. */
+export async function removeCopies(sql: Sql, key: MessageKey): Promise<void> {
+    await sql
+        .deleteFrom("outbox")
+        .where((job) =>
+            job.or([
+                job.and({
+                    conversation_id: key.conversationId,
+                    message_id: key.id,
+                }),
+                job("copy_of", "=", nameOf(key)),
+            ]),
+        )
+        .execute();
+}
+
 export async function removeJobs(
     { sql }: Transaction,
     jobs: readonly Job[],
 ): Promise<void> {
     const numbers = jobs.map(({ number }) => number);
     await sql.deleteFrom("outbox").where("number", "in", numbers).execute();
+}
+
+function nameOf({ conversationId, id }: MessageKey): string {
+    return `${conversationId}/${id}`;
 }

@@ -6,6 +6,7 @@ import { z } from "zod";
 import type { Core } from "../core.ts";
 import type { Directory, KnownPerson } from "../devices/directory.ts";
 import type { Transaction } from "../storage/storage.ts";
+import type { MessageKey } from "../timeline/messages.ts";
 import type { Parcel } from "./courier.ts";
 import type { OpenedEnvelope } from "./mailbox.ts";
 import type { PayloadKind } from "./payloads.ts";
@@ -52,6 +53,8 @@ type Handler<Body> = (
 ) => Promise<void>;
 
 interface QueueOptions extends Pick<Parcel, "freshSession" | "onlyDevice"> {
+    /** The message that this sends again. */
+    copyOf?: MessageKey;
     /** The envelope's id, where it must stay the same. */
     id?: string;
     /** The timeline message with that id is waiting on this. */
@@ -96,10 +99,11 @@ export async function openPairwise(
 
     const queue: Pairwise["queue"] = (tx, kind, to, body, options = {}) => {
         const { audience, hint, name, type } = kind;
-        const { id = randomId(crypto), tracked, ...routing } = options;
+        const { copyOf, id = randomId(crypto), tracked, ...routing } = options;
         const plaintext = pack([name, body]);
         return enqueue(tx, {
             conversationId: to,
+            copyOf,
             messageId: tracked ? id : undefined,
             payload: { ...routing, audience, hint, id, plaintext, to, type },
         });

@@ -8,18 +8,24 @@ import { createSerial } from "../support/serial.ts";
 import { platformDialect } from "./dialect.ts";
 import { migrations } from "./migrations/index.ts";
 
+const SCRUB = "wal_checkpoint(TRUNCATE)";
+
 const PRAGMAS = [
     "journal_mode = WAL",
     // Ratchet state must outlive a power cut, or a message key could be used twice.
     "synchronous = FULL",
     "secure_delete = ON",
     "foreign_keys = ON",
+    // An earlier run may have died between removing something and scrubbing.
+    SCRUB,
 ];
 
 /** The database without its key, which is all that a locked app has. Work takes turns. */
 export interface Database {
     close(): Promise<void>;
     read<T>(work: (sql: Sql) => Promise<T>): Promise<T>;
+    /** Empties the write-ahead log, which holds earlier versions of rows. */
+    scrub(): Promise<void>;
     /** All or nothing, and on disk when it resolves. */
     write<T>(work: (sql: Sql) => Promise<T>): Promise<T>;
 }
@@ -55,6 +61,10 @@ export async function openDatabase(file: SqliteFile): Promise<Database> {
                 open = false;
             }),
         read,
+        scrub: () =>
+            inTurn(async () => {
+                if (open) await connection.query(`PRAGMA ${SCRUB}`, []);
+            }),
         write: (work) => read(() => transact(connection, () => work(sql))),
     };
 }

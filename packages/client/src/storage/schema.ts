@@ -2,6 +2,13 @@ import type { Generated } from "kysely";
 
 /** Ids, order, times and states are readable. Whatever a person wrote, and every key, is sealed. */
 export interface Schema {
+    /** The clocks as last read while a burn timer ran, to notice one being set back. */
+    clock_reading: {
+        at: number;
+        id: number;
+        uptime_ms: number;
+        uptime_source: string;
+    };
     conversations: {
         active_at: number;
         id: string;
@@ -26,6 +33,7 @@ export interface Schema {
     };
     outbox: {
         conversation_id: string;
+        copy_of: null | string;
         courier: string;
         failed: Generated<number>;
         message_id: null | string;
@@ -34,4 +42,12 @@ export interface Schema {
         sealed: Uint8Array;
     };
     records: { id: string; kind: string; sealed: Uint8Array };
+    tombstones: {
+        at: number;
+        conversation_id: string;
+        /** `hidden` is deleted for this account alone. */
+        fate: "deleted" | "hidden" | "opened";
+        message_id: string;
+        user_id: string;
+    };
 }

@@ -32,6 +32,8 @@ export interface Storage extends Sealer {
 
 export interface Transaction extends Reader {
     afterCommit(effect: () => void): void;
+    /** Something private was removed: once committed, no earlier copy may stay in the files. */
+    scrub(): void;
     /** Tells the chat list and any open timeline to read this again. */
     touch(conversationId: string, messageId?: string): void;
 }
@@ -72,10 +74,12 @@ export function createStorage(
         async write(work) {
             const effects: (() => void)[] = [];
             const changes = new Map<string, Set<string>>();
+            const followUp = { scrub: false };
             const result = await database.write((sql) =>
                 work({
                     ...readerOf(sql),
                     afterCommit: (effect) => effects.push(effect),
+                    scrub: () => (followUp.scrub = true),
                     touch(conversationId, messageId) {
                         const ids = changes.get(conversationId) ?? new Set();
                         if (messageId !== undefined) ids.add(messageId);
@@ -85,6 +89,7 @@ export function createStorage(
             );
             for (const effect of effects) effect();
             if (changes.size > 0) changed.emit(changes);
+            if (followUp.scrub) await database.scrub();
             return result;
         },
     };

@@ -7,6 +7,7 @@ import type { ReadonlyStore } from "../support/store.ts";
 import type { Conversation } from "./conversations.ts";
 import type { Message } from "./messages.ts";
 
+import { concealed } from "../burn/timers.ts";
 import { openConversation } from "./conversations.ts";
 import { openMessage } from "./messages.ts";
 
@@ -91,7 +92,7 @@ async function readSummaries(
     const lastOf = new Map(
         lastMessages.map((row) => [
             row.conversation_id,
-            openMessage(reader, row),
+            concealed(openMessage(reader, row)),
         ]),
     );
     return conversations.map((row) => ({

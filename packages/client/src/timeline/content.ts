@@ -11,14 +11,30 @@ export const sentContentSchema = z.discriminatedUnion("kind", [
     }),
 ]);
 
-export type MessageContent = Notice | SentContent;
+export type MessageContent = Notice | SentContent | StandIn;
 
 export type SentContent = z.infer<typeof sentContentSchema>;
 
 /** Lines that only this device writes. */
 type Notice =
+    | { kind: "burn-default"; seconds: null | number }
+    | { kind: "burned" }
     | { kind: "deleted" }
     | { kind: "safety-number-changed" }
+    | { kind: "screenshot" };
+
+const NOTICES: readonly string[] = [
+    "burn-default",
+    "burned",
+    "deleted",
+    "safety-number-changed",
+    "screenshot",
+] satisfies Notice["kind"][];
+
+/** In the place of a message that cannot be shown. */
+type StandIn =
+    /** It burns, so it shows in its own row and nowhere else. */
+    | { kind: "concealed" }
     /** Its sender has been asked for it again. */
     | { kind: "undecryptable" }
     /** It opened, but was written by a newer app. */
@@ -31,6 +47,11 @@ export function cleanText(typed: string): string {
         throw new ClientError("message_too_long");
     }
     return text;
+}
+
+/** Whether it is a line of this device's own, which nobody can react to or delete from afar. */
+export function isNotice({ kind }: MessageContent): boolean {
+    return NOTICES.includes(kind);
 }
 
 /** The words in a message, for search, previews and copying. */

@@ -8,9 +8,18 @@ import type { Reader, Transaction } from "../storage/storage.ts";
 /** A `mutedUntil` that never comes. */
 export const MUTED_FOR_GOOD = 8.64e15;
 
+export interface BurnDefault {
+    /** When it was chosen. */
+    at: number;
+    seconds: null | number;
+}
+
 export interface Conversation {
+    /** The other person deleted their account. */
+    accountDeleted?: boolean;
     activeAt: number;
     avatarId: null | string;
+    burnDefault?: BurnDefault;
     draft?: Draft | undefined;
     handle: null | string;
     /** For a direct chat, the other person's user id. */
@@ -19,6 +28,8 @@ export interface Conversation {
     pinnedAt: null | number;
     /** The other person's key changed. Nothing is sent until the user accepts the new one. */
     safetyNumberChanged?: boolean;
+    /** A preset's name, or a custom accent as #rrggbb. Only you see it. */
+    theme?: null | string;
     title: string;
     type: ConversationType;
 }

@@ -11,8 +11,14 @@ import type { MessageContent } from "./content.ts";
 
 const IDS_PER_QUERY = 500;
 
+/** What is stored for a burned message, which a locked app can write without the key. */
+export const BURNED_BODY = new Uint8Array();
+
 export interface Message {
     authorId: string;
+    /** It burns this long after it is opened. */
+    burnAfterSec?: number | undefined;
+    /** Set once its timer runs. */
     burnAt?: number | undefined;
     content: MessageContent;
     conversationId: string;
@@ -35,6 +41,8 @@ export interface Message {
     /** Its author had read receipts on. */
     wantsReceipt?: boolean;
 }
+
+export type MessageKey = Pick<Message, "conversationId" | "id">;
 
 export type MessageRow = Omit<Selectable<Schema["messages"]>, "number">;
 
@@ -106,8 +114,12 @@ export function openMessage(reader: Reader, row: MessageRow): Message {
         row.id,
         row.author_id,
     );
+    const secret =
+        row.sealed.length === BURNED_BODY.length
+            ? { content: { kind: "burned" } }
+            : reader.open(place, row.sealed);
     return {
-        ...(reader.open(place, row.sealed) as Pick<Message, "content">),
+        ...(secret as Pick<Message, "content">),
         authorId: row.author_id,
         burnAt: row.burn_at ?? undefined,
         conversationId: row.conversation_id,
@@ -130,6 +142,7 @@ export async function removeMessage(
         .where("id", "=", id)
         .execute();
     tx.touch(conversationId, id);
+    tx.scrub();
 }
 
 /** Inserts each message, or overwrites the one with its id. */

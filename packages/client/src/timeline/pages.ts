@@ -3,6 +3,7 @@ import { sql } from "kysely";
 import type { Reader } from "../storage/storage.ts";
 import type { Message } from "./messages.ts";
 
+import { concealed } from "../burn/timers.ts";
 import { findMessages, openMessage } from "./messages.ts";
 
 const PAGE_SIZE = 50;
@@ -62,7 +63,9 @@ export async function withQuotes(
 ): Promise<TimelineMessage[]> {
     const ids = messages.flatMap(({ replyTo }) => replyTo ?? []);
     const originals = await findMessages(reader, conversationId, ids);
-    const byId = new Map(originals.map((message) => [message.id, message]));
+    const byId = new Map(
+        originals.map((message) => [message.id, concealed(message)]),
+    );
     return messages.map((message) =>
         message.replyTo
             ? { ...message, quoted: byId.get(message.replyTo) }

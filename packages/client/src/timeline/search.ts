@@ -4,6 +4,7 @@ import { delay } from "es-toolkit";
 import type { Storage } from "../storage/storage.ts";
 import type { Message } from "./messages.ts";
 
+import { concealed } from "../burn/timers.ts";
 import { textOf } from "./content.ts";
 import { openMessage } from "./messages.ts";
 
@@ -54,7 +55,7 @@ export async function searchMessages(
                 .limit(ROWS_PER_STEP)
                 .execute();
             const hits = rows
-                .map((row) => openMessage(reader, row))
+                .map((row) => concealed(openMessage(reader, row)))
                 .filter(({ content }) => matches(textOf(content)));
             return { hits, next: rows[ROWS_PER_STEP - 1]?.[order] };
         });

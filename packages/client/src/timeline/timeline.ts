@@ -52,9 +52,12 @@ export interface Timeline {
     retry(conversationId: string, messageId: string): Promise<void>;
     saveDraft(conversationId: string, draft: Draft): Promise<void>;
     search(query: string, options?: SearchOptions): Promise<Message[]>;
+    setTheme(conversationId: string, theme: null | string): Promise<void>;
 }
 
-type Arrangement = Partial<Pick<Conversation, "mutedUntil" | "pinnedAt">>;
+type Arrangement = Partial<
+    Pick<Conversation, "mutedUntil" | "pinnedAt" | "theme">
+>;
 
 type MuteListener = (
     tx: Transaction,
@@ -80,6 +83,7 @@ const arrangedElsewhere = definePayload(
         change: z.object({
             mutedUntil: timeSchema.nullable().exactOptional(),
             pinnedAt: timeSchema.nullable().exactOptional(),
+            theme: z.string().max(32).nullable().exactOptional(),
         }),
         conversationId: z.string(),
     }),
@@ -178,5 +182,6 @@ export async function loadTimeline(
                 }),
             ),
         search: (query, options) => searchMessages(storage, query, options),
+        setTheme: (conversationId, theme) => arrange(conversationId, { theme }),
     };
 }

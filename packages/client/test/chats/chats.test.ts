@@ -124,6 +124,7 @@ describe("a direct chat", () => {
 
     test("drops what a blocked person sends, and sends them nothing", async () => {
         const { ann, bob } = await (await createWorld()).pair();
+        await bob.messenger.chats.open(ann.id);
         await bob.messenger.profile.setBlocked(ann.id, true);
         await ann.messenger.chats.sendText(bob.id, "unwanted");
         await expect.poll(() => statesOf(ann, bob.id)).toEqual(["sent"]);

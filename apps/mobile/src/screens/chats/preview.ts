@@ -1,4 +1,9 @@
-import { foldText, type Message } from "@ems/client";
+import {
+    concealed,
+    foldText,
+    isNotice as isNoticeContent,
+    type Message,
+} from "@ems/client";
 
 import type { Translate } from "../../i18n";
 
@@ -18,9 +23,7 @@ export function excerpt(text: string, query: string): string {
 
 /** Whether it is drawn as a `Notice`, and not as something that a person sent. */
 export function isNotice({ content }: Message): boolean {
-    return (
-        content.kind === "deleted" || content.kind === "safety-number-changed"
-    );
+    return isNoticeContent(content);
 }
 
 export function oneLine(text: string): string {
@@ -30,12 +33,21 @@ export function oneLine(text: string): string {
 }
 
 /** A message in one line, for lists, quotes and notifications. */
-export function previewOf(t: Translate, { content }: Message): string {
+export function previewOf(t: Translate, message: Message): string {
+    const { content } = concealed(message);
     switch (content.kind) {
+        case "burn-default":
+            return t("chats.content.burnDefault");
+        case "burned":
+            return t("chats.content.burned");
+        case "concealed":
+            return t("chats.content.concealed");
         case "deleted":
             return t("chats.content.deleted");
         case "safety-number-changed":
             return t("chats.content.safetyNumberChanged");
+        case "screenshot":
+            return t("chats.content.screenshot");
         case "text":
             return oneLine(content.text);
         case "undecryptable":

@@ -51,7 +51,8 @@ export function announceMessages(client: Client, push: Push): void {
     }
 
     push.onMessage((notice) => {
-        show(notice);
+        if (!notice.withdraws) show(notice);
+        else if (previewed.has(notice.conversationId)) show(notice, true);
     });
     client.state.subscribe(tidy);
     presence.subscribe(tidy);

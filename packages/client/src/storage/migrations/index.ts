@@ -1,4 +1,5 @@
 import { foundation } from "./001-foundation.ts";
+import { erasure } from "./erasure.ts";
 
 /** The database's version is how many of these it has run. A released one never changes. */
-export const migrations: readonly (readonly string[])[] = [foundation];
+export const migrations: readonly (readonly string[])[] = [foundation, erasure];

@@ -1,0 +1,85 @@
+import type { Core } from "../core.ts";
+import type { Directory } from "../devices/directory.ts";
+import type { OwnProfile } from "../profiles/own-profile.ts";
+import type { Origin, Pairwise } from "../sessions/pairwise.ts";
+import type { Transaction } from "../storage/storage.ts";
+import type { Source, Transport } from "./transport.ts";
+
+import { senderDevice } from "../devices/directory.ts";
+import { ClientError } from "../errors.ts";
+import { findConversation } from "../timeline/conversations.ts";
+import { ensureDirectChat } from "./direct-chat.ts";
+import { burnDefault, chatMessage } from "./payloads.ts";
+
+/** The payloads that leave a line in the timeline, and so begin a chat. */
+const OPENERS = [chatMessage.name, burnDefault.name];
+
+/** Two people, over their sessions. Either may delete anything. */
+export function createDirectTransport(
+    { identity, lifetime }: Core,
+    directory: Directory,
+    pairwise: Pairwise,
+    profile: OwnProfile,
+): Transport {
+    const hasBlocked = (userId: string): boolean =>
+        profile.state.getState().blocked.some(({ id }) => id === userId);
+
+    async function admit(
+        tx: Transaction,
+        { envelope, isOwn, peerId, sender }: Origin,
+        opensChat: boolean,
+    ): Promise<Source | undefined> {
+        const { from, fromDevice, id, sentAt, to } = envelope;
+        if (peerId === identity.get().userId) return;
+        if (!isOwn && hasBlocked(peerId)) return;
+        const chat = await findConversation(tx, peerId);
+        if (chat && chat.type !== "direct") return;
+        if (!chat && opensChat) {
+            const person = await directory.find(tx, peerId);
+            await ensureDirectChat(tx, peerId, person, 0);
+            tx.afterCommit(() => {
+                if (!person)
+                    lifetime.background(() => directory.refresh(peerId));
+            });
+        }
+        const signingKey = senderDevice(sender, fromDevice)?.signingKey;
+        return { conversationId: peerId, from, id, sentAt, signingKey, to };
+    }
+
+    return {
+        afterBatch(listener) {
+            pairwise.afterBatch(listener);
+        },
+        broadcast: (tx, kind, userId, body, id) =>
+            pairwise.queue(
+                tx,
+                kind,
+                userId,
+                body,
+                id ? { id, tracked: true } : {},
+            ),
+        checkCanWrite: (_reader, userId) =>
+            hasBlocked(userId)
+                ? Promise.reject(new ClientError("blocked"))
+                : Promise.resolve(),
+        hasReceipts: () => Promise.resolve(true),
+        moderates: () => Promise.resolve(true),
+        on(kind, receiver) {
+            pairwise.on(kind, async (tx, body, origin) => {
+                const source = await admit(
+                    tx,
+                    origin,
+                    OPENERS.includes(kind.name),
+                );
+                if (source) await receiver(tx, body, source);
+            });
+        },
+        onUnreadable(receiver) {
+            pairwise.onUnreadable(async (tx, reason, origin) => {
+                if (origin.envelope.hint !== "notify") return;
+                const source = await admit(tx, origin, true);
+                if (source) await receiver(tx, reason, source);
+            });
+        },
+    };
+}
