@@ -40,6 +40,7 @@ catalog:
     "@react-navigation/native": ^7.4.0
     "@react-navigation/native-stack": ^7.20.0
     "@scure/base": ^2.4.0
+    "@sentry/react-native": ~8.28.1
     "@shopify/flash-list": ~2.3.2
     "@signalapp/libsignal-client": ^0.109.0
     "@tanstack/query-async-storage-persister": ^5.105.0
@@ -66,6 +67,7 @@ catalog:
     expo-camera: ~58.0.0
     expo-clipboard: ~58.0.0
     expo-constants: ~58.0.0
+    expo-contacts: ~58.0.0
     expo-crypto: ~58.0.0
     expo-dev-client: ~58.0.0
     expo-device: ~58.0.0
