@@ -4,6 +4,7 @@ import { fromBase64, seatPath, unlessRefused } from "@ems/crypto";
 import {
     CHANNEL_LIMITS,
     channelRoutes,
+    may,
     openCard,
     openVoucher,
     requireKeyring,
@@ -108,13 +109,13 @@ export function createSeating(
         return cards.filter((card) => card !== undefined);
     }
 
-    /** A seat gives nothing away to someone whose link already had the key, or to an admin. */
+    /** A seat gives nothing away to someone whose link already had the key, or to a manager. */
     function isAdmitted(
         charter: Charter,
         card: Card,
         admission: null | Uint8Array,
     ): boolean {
-        if (card.memberKey in charter.admins) return true;
+        if (may(charter, card.memberKey, { type: "manage" })) return true;
         const voucher = {
             conversationId: charter.id,
             subject: card.hash,

@@ -11,7 +11,7 @@ import { onTestFinished } from "vitest";
 export async function startRelayProxy(serverUrl: string) {
     const sockets = new Set();
     const relay = {
-        /** Every JSON answer, with the token that asked for it. */
+        /** Every JSON answer that it gave. */
         answers: [],
         /** Given a request, whether to fail it as a broken server would. */
         refuse: undefined,
@@ -40,7 +40,7 @@ export async function startRelayProxy(serverUrl: string) {
         });
         const truth = await response.json();
         const told = response.ok && (await relay.rewrite?.(request, truth));
-        relay.answers.push({ authorization, body: told || truth });
+        relay.answers.push(told || truth);
         return [response.status, told || truth];
     }
 
