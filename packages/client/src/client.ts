@@ -117,9 +117,9 @@ export function createClient(
         if (state.getState().status === "open") return;
         database ??= await openInstall(services);
         await services.burner.sweep();
+        const dataKey = await keeper.load();
         await logins.load();
         await notifier.load();
-        const dataKey = await keeper.load();
         if (dataKey) await open(dataKey);
         else standBy();
     }

@@ -49,7 +49,13 @@ export function useDestinations(
 
     useEffect(() => {
         if (!destination || !navigation) return;
-        if (type && "conversationId" in destination) {
+        if ("link" in destination) {
+            open(navigation, "ChannelPreview", { target: destination.link });
+        } else if (type === "channel") {
+            open(navigation, "Channel", {
+                channelId: destination.conversationId,
+            });
+        } else if (type) {
             open(navigation, "Conversation", {
                 chatId: destination.conversationId,
             });

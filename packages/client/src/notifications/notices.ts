@@ -64,11 +64,12 @@ export function createNotifications(
         conversationId: string,
         preview?: () => Notice["preview"],
     ): Promise<void> {
-        if (await isMuted(conversationId)) return;
         const isLocked = await sources.isLocked();
         if (!isLocked && presence.getState().visibility === "foreground")
             return;
-        const shown = !isLocked && state.getState().previews && preview?.();
+        if (await isMuted(conversationId)) return;
+        const shown =
+            !(await sources.isLocked()) && state.getState().previews && preview?.();
         notices.emit({ conversationId, ...(shown && { preview: shown }) });
     }
 
@@ -106,16 +107,20 @@ export function createNotifications(
             });
             timeline.onArrival((message) => {
                 const { conversationId } = message;
-                lifetime.background(async () => {
-                    await announce(conversationId, () => {
-                        previewed.set(conversationId, message.id);
-                        const chat = timeline.list
-                            .getState()
-                            .byId.get(conversationId);
-                        return chat && { message, title: chat.title };
-                    });
-                    await withdrawIfGone(conversationId);
-                });
+                // A first message arrives a moment before its chat is listed.
+                const stop = timeline.list.subscribe(announceIfListed);
+                function announceIfListed(): void {
+                    const chat = timeline.list
+                        .getState()
+                        .byId.get(conversationId);
+                    if (!chat) return;
+                    stop();
+lifetime.background(async () => {
+await announce(conversationId, () => { previewed.set(conversationId, message.id); return { message, title: chat.title }; });
+await withdrawIfGone(conversationId);
+});
+                }
+                announceIfListed();
             });
         },
         async load() {
