@@ -11,7 +11,7 @@ import { sweepRows } from "../database/sweep-rows.ts";
 import { hasBlocked } from "../profiles/blocks.ts";
 import { accountTopic } from "../socket/signals.ts";
 import { startDelivery } from "./delivery.ts";
-import { resumeMailbox } from "./mailbox.ts";
+import { resumeMailbox, waitingSenders } from "./mailbox.ts";
 import { sendEnvelopes } from "./sending.ts";
 
 export function createChats(services: Services): Feature {
@@ -29,6 +29,21 @@ export function createChats(services: Services): Feature {
             close(connection) {
                 deliveries.get(connection)?.stop();
                 deliveries.delete(connection);
+            },
+            async greet(connection) {
+                const { deviceId, isLocked, userId } = connection;
+                if (!isLocked) return;
+                const senders = await waitingSenders(database.read, {
+                    deviceId,
+                    userId,
+                });
+                for (const { from } of senders)
+                    connection.send({
+                        conversationId: from,
+                        hint: "notify",
+                        type: "alert",
+                        waiting: true,
+                    });
             },
             handlers: {
                 "burn.started": envelopes,

@@ -87,6 +87,19 @@ export const readPage = prepared(
             .limit(PAGE_SIZE),
 );
 
+/** Who has sent this device something that deserves a notification. */
+export const waitingSenders = prepared(
+    (sql, { deviceId, userId }: { deviceId: string; userId: string }) =>
+        sql
+            .selectFrom("mailbox")
+            .select("from")
+            .distinct()
+            .where("deviceId", "=", deviceId)
+            .where("hint", "=", "notify")
+            .where("from", "!=", userId)
+            .limit(PAGE_SIZE),
+);
+
 export const dropThrough = prepared((sql, { deviceId, seq }: Position) =>
     sql
         .deleteFrom("mailbox")

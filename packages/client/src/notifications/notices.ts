@@ -44,6 +44,8 @@ export function createNotifications(
 } {
     const { clock, preferences, presence } = platform;
     const notices = createEmitter<Notice>();
+    /** Since the last unlock. Each new socket is told again of what still waits. */
+    const alerted = new Set<string>();
     const state = createStore(() => ({ previews: true }));
 
     /** Mute times are stored readable, for this. */
@@ -69,20 +71,28 @@ export function createNotifications(
             return;
         if (await isMuted(conversationId)) return;
         const shown =
-            !(await sources.isLocked()) && state.getState().previews && preview?.();
+            !(await sources.isLocked()) &&
+            state.getState().previews &&
+            preview?.();
         notices.emit({ conversationId, ...(shown && { preview: shown }) });
     }
 
     lifetime.onEnd(
         connection.onEvent((event) => {
-            if (event.type === "alert" && event.hint === "notify") {
-                lifetime.background(() => announce(event.conversationId));
-            }
+            if (event.type !== "alert" || event.hint !== "notify") return;
+            const { conversationId, waiting } = event;
+            const isOldNews =
+                waiting &&
+                (alerted.has(conversationId) ||
+                    presence.getState().visibility === "foreground");
+            alerted.add(conversationId);
+            if (!isOldNews) lifetime.background(() => announce(conversationId));
         }),
     );
 
     return {
         follow({ timeline }) {
+            alerted.clear();
             const previewed = new Map<string, string>();
 
             async function withdrawIfGone(
@@ -115,10 +125,13 @@ export function createNotifications(
                         .byId.get(conversationId);
                     if (!chat) return;
                     stop();
-lifetime.background(async () => {
-await announce(conversationId, () => { previewed.set(conversationId, message.id); return { message, title: chat.title }; });
-await withdrawIfGone(conversationId);
-});
+                    lifetime.background(async () => {
+                        await announce(conversationId, () => {
+                            previewed.set(conversationId, message.id);
+                            return { message, title: chat.title };
+                        });
+                        await withdrawIfGone(conversationId);
+                    });
                 }
                 announceIfListed();
             });

@@ -93,6 +93,28 @@ describe("notices", () => {
         expect(notices).toEqual([{ conversationId: bob.id }]);
     });
 
+    test("tell a locked app, once, of what came while its socket was down", async () => {
+        const { ann, bob, cat, noticesOf, phone, relaunch, send } =
+            await setUp();
+        await relaunch();
+        phone.show("background");
+
+        const notices = await noticesOf(async () => {
+            for (const sender of [cat, bob]) {
+                ann.setOnline(false);
+                await send(sender, "missed");
+                const heard = new Promise(ann.client.notifications.onNotice);
+                ann.setOnline(true);
+                await heard;
+            }
+        });
+
+        expect(notices).toEqual([
+            { conversationId: cat.id },
+            { conversationId: bob.id },
+        ]);
+    });
+
     test("say nothing of them once the lock is overdue, though its timer was frozen", async () => {
         const { bob, noticesOf, phone, send } = await setUp();
         phone.show("background");

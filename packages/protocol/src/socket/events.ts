@@ -50,6 +50,8 @@ export const serverEventSchema = z.discriminatedUnion("type", [
         conversationId: z.string(),
         hint: hintSchema,
         type: z.literal("alert"),
+        /** It came before this socket opened, so an earlier socket may have heard of it. */
+        waiting: z.literal(true).optional(),
     }),
     /** Your profile, blocks, devices or approvals changed: fetch them again. */
     z.object({ type: z.literal("account.changed") }),
