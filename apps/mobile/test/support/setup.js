@@ -1,5 +1,8 @@
 require("react-native-gesture-handler/jestSetup");
 
+jest.mock("@notifee/react-native", () =>
+    require("@notifee/react-native/jest-mock"),
+);
 jest.mock("@react-native-async-storage/async-storage", () =>
     require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
