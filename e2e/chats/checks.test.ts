@@ -31,7 +31,7 @@ test("check 2: a message arrives, turns read once opened, and is unreadable on t
 
     await bob.page.goto(server.url);
     await expect(chatRow(bob.page, "Ann")).toHaveAccessibleName(
-        /1 unread, hello/,
+        /hello, .*, 1 unread/,
     );
     await expect(tick(ann.page, "hello")).toHaveAccessibleName("Delivered");
 

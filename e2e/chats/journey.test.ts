@@ -2,7 +2,6 @@ import type { Page } from "@playwright/test";
 
 import { AxeBuilder } from "@axe-core/playwright";
 import {
-    messagesOf,
     reachStage,
     signIn,
     startDevice,
@@ -42,6 +41,7 @@ test("adds a contact, then replies, reacts, drafts, pins, mutes and blocks", asy
     ]);
     const annId = await reach(bob, "ann");
     const composer = field(page, "Message");
+    let questionId = "";
 
     await test.step("finds a person by handle, however it is typed", async () => {
         await press(page, "Start a chat");
@@ -86,7 +86,10 @@ test("adds a contact, then replies, reacts, drafts, pins, mutes and blocks", asy
         await expect(
             page.getByRole("button", { name: "Bob Typing…" }),
         ).toBeVisible();
-        await bob.messenger.chats.sendText(annId, "Eight o'clock?");
+        questionId = await bob.messenger.chats.sendText(
+            annId,
+            "Eight o'clock?",
+        );
         await choose(page, "Eight o'clock?", "Reply");
         await expect(composer).toBeFocused();
         await say(page, "Yes");
@@ -107,7 +110,9 @@ test("adds a contact, then replies, reacts, drafts, pins, mutes and blocks", asy
         await expectAccessible(page);
         await press(page, "ferry");
         const annsReaction = async () =>
-            (await messagesOf(bob, annId))[1].reactions?.[annId]?.emoji;
+            (await bob.messenger.timeline.find(annId, questionId))?.reactions?.[
+                annId
+            ]?.emoji;
         await expect.poll(annsReaction).toBe("⛴️");
         await press(page, "⛴️, 1 reaction");
         await expect.poll(annsReaction).toBeNull();
@@ -215,8 +220,11 @@ test("opens a long chat at the first unread, pages it, and jumps about", async (
     await scrollTo("Stop 90.", -400);
     await press(page, "Back");
 
-    await page.getByRole("searchbox").fill("STOP ４２");
+    await page.getByRole("searchbox").fill("STOP ４２.");
     await page.getByRole("button", { name: "Stop 42." }).click();
+    await expect(message(page, "Stop 42.")).toBeInViewport();
+    await press(page, "Chat info");
+    await press(page, "Back");
     await expect(message(page, "Stop 42.")).toBeInViewport();
 });
 

@@ -19,6 +19,8 @@ interface Props extends Omit<
     /** A long press, a right click or the keyboard's menu key. */
     onMenu?: (() => void) | undefined;
     onPress?: (() => void) | undefined;
+    /** How far above and below itself it can be pressed, for a control drawn smaller than a thumb. */
+    reach?: number | undefined;
     style?: ViewProps["style"];
 }
 
@@ -28,6 +30,7 @@ export function Touchable({
     disabled,
     onMenu,
     onPress,
+    reach = 0,
     role = "button",
     style,
     ...rest
@@ -57,7 +60,12 @@ export function Touchable({
         <Pressable
             {...rest}
             {...browserHandlers}
+            {...(onMenu && {
+                accessibilityActions: [{ name: "longpress" }],
+                onAccessibilityAction: onMenu,
+            })}
             disabled={disabled}
+            hitSlop={{ bottom: reach, top: reach }}
             onHoverIn={() => {
                 setHovered(true);
             }}
@@ -79,6 +87,14 @@ export function Touchable({
                 disabled && styles.disabled,
             ]}
         >
+            {Platform.OS === "web" && reach > 0 && (
+                <View
+                    style={[
+                        StyleSheet.absoluteFill,
+                        { bottom: -reach, top: -reach },
+                    ]}
+                />
+            )}
             {children}
             {hovered && !disabled && (
                 <View style={[styles.hover, { borderRadius }]} />

@@ -14,7 +14,7 @@ import { useStore } from "zustand";
 
 import { useMessenger } from "../app/hooks";
 import { Badge, Column, Icon, Text, Touchable } from "../components";
-import { useT } from "../i18n";
+import { useFormat, useT } from "../i18n";
 import { isMuted } from "../screens/chats/Mute";
 import { palette, size } from "../theme";
 import { type TabRoutes, TABS } from "./tabs";
@@ -40,6 +40,7 @@ function TabBar({
     state,
 }: BottomTabBarProps): ReactElement {
     const t = useT();
+    const format = useFormat();
     const unread = useStore(useMessenger().timeline.list, ({ chats }) =>
         sumBy(chats, (chat) => (isMuted(chat) ? 0 : chat.unreadCount)),
     );
@@ -57,7 +58,7 @@ function TabBar({
                         <Touchable
                             aria-label={
                                 count > 0
-                                    ? `${t(label)}, ${t("chats.unread", { count })}`
+                                    ? `${t(label)}, ${t("chats.unread", { count, total: format.count(count) })}`
                                     : t(label)
                             }
                             aria-selected={active}

@@ -13,9 +13,12 @@ const FONT_FILES = {
     SpaceGrotesk_700Bold,
 };
 
-/** Phones find missing scripts by themselves. A browser would fall back to a serif. */
+/** Phones find missing characters by themselves. A browser may pick a serif, or emoji with no colour. */
+const WEB_FALLBACKS =
+    '"Apple Color Emoji", "Segoe UI Emoji", "Noto Color Emoji", system-ui, sans-serif';
+
 function family(name: keyof typeof FONT_FILES): string {
-    return Platform.OS === "web" ? `${name}, system-ui, sans-serif` : name;
+    return Platform.OS === "web" ? `${name}, ${WEB_FALLBACKS}` : name;
 }
 
 export const fonts = {

@@ -46,6 +46,7 @@ export function ActionSheet({
                     .filter((action) => action !== false)
                     .map(({ danger, disabled, icon, label, onPress }) => (
                         <Touchable
+                            aria-label={label}
                             disabled={disabled}
                             key={label}
                             onPress={() => {

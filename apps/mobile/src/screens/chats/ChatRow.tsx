@@ -42,12 +42,17 @@ export function ChatRow({
     const { lastMessage, unreadCount } = chat;
     const muted = isMuted(chat);
     const time = format.recent(chat.activeAt);
+    // In the order drawn, so that voice control can match what is on screen.
     const spoken = [
         avatar.name,
-        unreadCount > 0 && t("chats.unread", { count: unreadCount }),
-        muted && t("chats.mute.muted"),
         subtitle,
         time,
+        unreadCount > 0 &&
+            t("chats.unread", {
+                count: unreadCount,
+                total: format.count(unreadCount),
+            }),
+        muted && t("chats.mute.muted"),
     ];
 
     return (

@@ -8,7 +8,7 @@ import { useT } from "../../i18n";
 import { ChatMessage, type Thread } from "./ChatMessage";
 import { ChatMessageMenu } from "./ChatMessageMenu";
 import { History, type HistoryHandle } from "./History";
-import { previewOf } from "./preview";
+import { isNotice, previewOf } from "./preview";
 import { Composer, ComposerContext, type ComposerHandle } from "./timeline";
 import { useDraft } from "./useDraft";
 import { useMessage } from "./useMessage";
@@ -68,7 +68,12 @@ export function ChatThread({
     async function send(text: string): Promise<void> {
         replyTo(undefined);
         history.current?.showLatest();
-        await sendText(text, replyId);
+        try {
+            await sendText(text, replyId);
+        } catch (error) {
+            replyTo(replyId);
+            throw error;
+        }
     }
 
     return (
@@ -114,7 +119,7 @@ export function ChatThread({
                     ref={composer}
                 />
             </View>
-            {menuMessage && (
+            {menuMessage && !isNotice(menuMessage) && (
                 <ChatMessageMenu
                     message={menuMessage}
                     onClose={() => {

@@ -16,7 +16,10 @@ export function excerpt(text: string, query: string): string {
     const characters = Array.from(text);
     const folded = characters.map(foldText);
     let ahead = folded.join("").indexOf(word);
-    const matchAt = folded.findIndex(({ length }) => (ahead -= length) < 0);
+    const matchAt = folded.findIndex(({ length }) => {
+        ahead -= length;
+        return ahead < 0;
+    });
     if (matchAt <= 2 * LEAD_IN) return oneLine(text);
     return `…${oneLine(characters.slice(matchAt - LEAD_IN).join(""))}`;
 }

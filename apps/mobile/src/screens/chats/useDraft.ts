@@ -1,7 +1,7 @@
 import type { Draft } from "@ems/client";
 
 import { debounce, noop } from "es-toolkit";
-import { useEffect, useMemo, useRef, useState } from "react";
+import { useLayoutEffect, useMemo, useRef, useState } from "react";
 import { AppState } from "react-native";
 
 import { useMessenger } from "../../app/hooks";
@@ -32,7 +32,8 @@ export function useDraft(chatId: string): DraftKeeper {
         [chatId, timeline],
     );
 
-    useEffect(() => {
+    // A layout effect, since the lock closes the storage right after unmounting the screen.
+    useLayoutEffect(() => {
         const leaving = AppState.addEventListener("change", save.flush);
         return () => {
             leaving.remove();

@@ -6,7 +6,6 @@ import { Loaded, SearchField, Sheet, Text } from "../../../components";
 import { useT } from "../../../i18n";
 import { useLoad } from "../../../lib/useLoad";
 import { space } from "../../../theme";
-import { loadEmoji, searchEmoji } from "./catalog";
 import { EmojiButton } from "./EmojiButton";
 
 interface Props {
@@ -16,6 +15,9 @@ interface Props {
 
 const CELL = 48;
 const MOST_COLUMNS = 9;
+
+// On first use, since it is most of a megabyte.
+const loadCatalog = () => import("./catalog");
 
 export function EmojiSheet({ onClose, onPick }: Props): ReactElement {
     const t = useT();
@@ -33,7 +35,7 @@ export function EmojiSheet({ onClose, onPick }: Props): ReactElement {
 function EmojiGrid({ onPick }: Pick<Props, "onPick">): ReactElement {
     const t = useT();
     const [query, setQuery] = useState("");
-    const catalog = useLoad(loadEmoji);
+    const catalog = useLoad(loadCatalog);
     const columns = Math.min(
         MOST_COLUMNS,
         Math.floor((useWindowDimensions().width - space.xxl) / CELL),
@@ -50,10 +52,10 @@ function EmojiGrid({ onPick }: Pick<Props, "onPick">): ReactElement {
                 />
             </View>
             <Loaded query={catalog}>
-                {(all) => (
+                {({ searchEmoji }) => (
                     <FlashList
                         contentContainerStyle={styles.grid}
-                        data={searchEmoji(all, query)}
+                        data={searchEmoji(query)}
                         key={query}
                         keyboardShouldPersistTaps="handled"
                         keyExtractor={({ emoji }) => emoji}

@@ -184,7 +184,7 @@ export function Composer({
                         icon="arrow-up"
                         label={t("timeline.send")}
                         onPress={send.run}
-                        variant="filled"
+                        variant={canSend ? "filled" : "outline"}
                     />
                 )}
             </View>

@@ -100,7 +100,7 @@ export function MessageRow({
                         >
                             {mine ? t("common.you") : author.name}
                         </Text>
-                        <Text variant="detail">
+                        <Text style={styles.time} variant="detail">
                             {note === undefined
                                 ? format.time(at)
                                 : `${format.time(at)} · ${note}`}
@@ -184,4 +184,5 @@ const styles = StyleSheet.create({
         paddingHorizontal: space.md,
         paddingVertical: 2,
     },
+    time: { flexShrink: 0 },
 });

@@ -20,7 +20,7 @@ export function Quote({ onPress, text }: Props): ReactElement {
     );
     if (!onPress) return <View style={styles.quote}>{line}</View>;
     return (
-        <Touchable hitSlop={space.md} onPress={onPress} style={styles.quote}>
+        <Touchable onPress={onPress} reach={space.md} style={styles.quote}>
             {line}
         </Touchable>
     );

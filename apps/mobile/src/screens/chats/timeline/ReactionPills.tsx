@@ -5,7 +5,7 @@ import { Platform, StyleSheet, View } from "react-native";
 import { Icon, Text, Touchable } from "../../../components";
 import { useFormat, useT } from "../../../i18n";
 import { feel } from "../../../lib/haptics";
-import { palette, radius, space } from "../../../theme";
+import { palette, radius, size, space } from "../../../theme";
 
 export interface ReactionTotal {
     count: number;
@@ -23,7 +23,8 @@ interface Props {
     trailing?: ReactNode;
 }
 
-const SLOP = { bottom: 8, top: 8 };
+const PILL_HEIGHT = 28;
+const REACH = (size.target - PILL_HEIGHT) / 2;
 
 export function ReactionPills({
     onAdd,
@@ -39,24 +40,23 @@ export function ReactionPills({
         <View style={styles.row}>
             {reactions.map((reaction) => {
                 const { count, emoji, mine } = reaction;
-                const label = t("timeline.reaction", { count, emoji });
+                const total = format.count(count);
+                const label = t("timeline.reaction", { count, emoji, total });
                 const style = [styles.pill, mine && styles.mine];
-                const total = (
-                    <Text variant="small">{`${emoji} ${format.count(count)}`}</Text>
-                );
+                const face = <Text variant="small">{`${emoji} ${total}`}</Text>;
                 return onToggle ? (
                     <Touchable
                         aria-label={label}
                         {...toggled(mine)}
-                        hitSlop={SLOP}
                         key={emoji}
                         onPress={() => {
                             feel("key");
                             onToggle(reaction);
                         }}
+                        reach={REACH}
                         style={style}
                     >
-                        {total}
+                        {face}
                     </Touchable>
                 ) : (
                     <View
@@ -66,15 +66,15 @@ export function ReactionPills({
                         role="img"
                         style={style}
                     >
-                        {total}
+                        {face}
                     </View>
                 );
             })}
             {onAdd && (
                 <Touchable
                     aria-label={t("timeline.addReaction")}
-                    hitSlop={SLOP}
                     onPress={onAdd}
+                    reach={REACH}
                     style={styles.pill}
                 >
                     <Icon name="happy-outline" size={16} />
@@ -102,8 +102,8 @@ const styles = StyleSheet.create({
         borderRadius: radius.round,
         borderWidth: 1,
         justifyContent: "center",
-        minHeight: 28,
-        minWidth: 44,
+        minHeight: PILL_HEIGHT,
+        minWidth: size.target,
         paddingHorizontal: 9,
     },
     row: {
