@@ -23,6 +23,8 @@ interface Props {
     trailing?: ReactNode;
 }
 
+const LEADING_WIDTH = 52;
+
 export function ListRow({
     accessibleName,
     action,
@@ -35,9 +37,9 @@ export function ListRow({
     titleIcon,
     trailing,
 }: Props): ReactElement {
+    const main = [styles.main, leading ? styles.underLeading : null];
     const content = (
         <>
-            {leading}
             <View style={styles.text}>
                 <View style={styles.titleLine}>
                     {titleIcon && (
@@ -58,17 +60,19 @@ export function ListRow({
     );
     return (
         <View style={[styles.card, highlighted && styles.highlighted]}>
+            {/* Over the button and not in it, where an initial would count as part of its label. */}
+            {leading ? <View style={styles.leading}>{leading}</View> : null}
             {onPress ? (
                 <Touchable
                     aria-label={accessibleName}
                     onMenu={onMenu}
                     onPress={onPress}
-                    style={styles.main}
+                    style={main}
                 >
                     {content}
                 </Touchable>
             ) : (
-                <View style={styles.main}>{content}</View>
+                <View style={main}>{content}</View>
             )}
             {action ? <View style={styles.action}>{action}</View> : null}
         </View>
@@ -93,6 +97,15 @@ const styles = StyleSheet.create({
         backgroundColor: palette.accentWash,
         borderColor: palette.accentEdge,
     },
+    leading: {
+        alignItems: "center",
+        justifyContent: "center",
+        minWidth: LEADING_WIDTH,
+        paddingLeft: 10,
+        paddingVertical: 10,
+        pointerEvents: "none",
+        zIndex: 1,
+    },
     main: {
         alignItems: "center",
         flex: 1,
@@ -104,4 +117,8 @@ const styles = StyleSheet.create({
     text: { flex: 1, gap: 1 },
     title: { flexShrink: 1 },
     titleLine: { alignItems: "center", flexDirection: "row", gap: 6 },
+    underLeading: {
+        marginLeft: -LEADING_WIDTH,
+        paddingLeft: LEADING_WIDTH + space.md,
+    },
 });

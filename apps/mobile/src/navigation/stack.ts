@@ -10,6 +10,7 @@ import { discoverRoutes } from "../screens/discover/routes";
 import { lockRoutes } from "../screens/lock/routes";
 import { meRoutes } from "../screens/me/routes";
 import { notificationRoutes } from "../screens/notifications/routes";
+import { LAYER_OPTIONS, layerScreen } from "./ScreenLayer";
 import { TabsScreen } from "./TabsScreen";
 
 /**
@@ -18,7 +19,8 @@ import { TabsScreen } from "./TabsScreen";
  */
 export const stack = createNativeStackNavigator({
     initialRouteName: "Tabs",
-    screenOptions: { headerShown: false },
+    screenLayout: layerScreen,
+    screenOptions: { ...LAYER_OPTIONS, headerShown: false },
     screens: {
         ...channelRoutes,
         ...charterRoutes,
