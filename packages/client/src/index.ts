@@ -15,6 +15,7 @@ export type { OpenApproval } from "./devices/approval.ts";
 export { approvalCodeSchema } from "./devices/approval.ts";
 export type { PendingApproval } from "./devices/devices.ts";
 export * from "./errors.ts";
+export * from "./formatting/plain-text.ts";
 export * from "./formatting/spans.ts";
 export {
     TRIES_BEFORE_ERASE,

@@ -5,7 +5,7 @@ import type { Storage } from "../storage/storage.ts";
 import type { Message } from "./messages.ts";
 
 import { concealed } from "../burn/timers.ts";
-import { textOf } from "./content.ts";
+import { plainTextOf } from "../formatting/plain-text.ts";
 import { openMessage } from "./messages.ts";
 
 const ROWS_PER_STEP = 1000;
@@ -56,7 +56,7 @@ export async function searchMessages(
                 .execute();
             const hits = rows
                 .map((row) => concealed(openMessage(reader, row)))
-                .filter(({ content }) => matches(textOf(content)));
+                .filter((message) => matches(plainTextOf(message)));
             return { hits, next: rows[ROWS_PER_STEP - 1]?.[order] };
         });
         if (step.hits.length > 0) {

@@ -1,10 +1,8 @@
 import type { Channel } from "@ems/client";
 
-import { noop } from "es-toolkit";
-import { type ReactElement, useEffect } from "react";
+import { type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import { useMessenger } from "../../app/hooks";
 import {
     Button,
     EmptyState,
@@ -16,7 +14,6 @@ import {
     Touchable,
 } from "../../components";
 import { useT } from "../../i18n";
-import { useIsWatched } from "../../lib/useIsWatched";
 import { useStack } from "../../navigation/useStack";
 import { size } from "../../theme";
 import { Status } from "../charters/Status";
@@ -63,14 +60,7 @@ function OpenedChannel({
 }: Arrival & OpenChannel): ReactElement {
     const t = useT();
     const stack = useStack();
-    const { channels } = useMessenger();
     const { id: channelId, standing } = channel;
-    const isWatched = useIsWatched();
-
-    // For the subscriber count. Offline, the stored one will do.
-    useEffect(() => {
-        if (isWatched) channels.refresh(channelId).catch(noop);
-    }, [channelId, channels, isWatched]);
 
     if (standing !== "member" && !chat.lastMessage)
         return <ShutOut channel={channel} standing={standing} />;

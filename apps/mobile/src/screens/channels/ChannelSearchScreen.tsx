@@ -1,4 +1,4 @@
-import { textOf, withoutMarks } from "@ems/client";
+import { plainTextOf } from "@ems/client";
 import { FlashList } from "@shopify/flash-list";
 import { type ReactElement, useState } from "react";
 import { StyleSheet } from "react-native";
@@ -59,10 +59,7 @@ export function ChannelSearchScreen({
                                     postId: item.id,
                                 });
                             }}
-                            text={excerpt(
-                                withoutMarks(textOf(item.content)),
-                                query,
-                            )}
+                            text={excerpt(plainTextOf(item), query)}
                         />
                     )}
                 />

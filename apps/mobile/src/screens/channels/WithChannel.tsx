@@ -1,10 +1,14 @@
 import type { Channel, ChatSummary } from "@ems/client";
-import type { ReactElement } from "react";
+
+import { noop } from "es-toolkit";
+import { type ReactElement, useEffect } from "react";
 
 import type { Charter } from "../charters/useCharter";
 
+import { useMessenger } from "../../app/hooks";
 import { EmptyState, Screen } from "../../components";
 import { useT } from "../../i18n";
+import { useIsWatched } from "../../lib/useIsWatched";
 import { useCharter } from "../charters/useCharter";
 import { WithCharter } from "../charters/WithCharter";
 import { useChat } from "../chats/useChat";
@@ -28,6 +32,14 @@ export function WithChannel({ channelId, children }: Props): ReactElement {
     const channel = useChannel(channelId);
     const charter = useCharter(channelId);
     const chat = useChat(channelId);
+    const { channels } = useMessenger();
+    const isWatched = useIsWatched();
+
+    // For the subscriber count. Offline, the stored one will do.
+    useEffect(() => {
+        if (isWatched) channels.refresh(channelId).catch(noop);
+    }, [channelId, channels, isWatched]);
+
     if (channel && charter && chat) return children({ channel, charter, chat });
     return (
         <Screen>

@@ -1,6 +1,5 @@
 import type { InviteLink } from "@ems/client";
 
-import { useQuery } from "@tanstack/react-query";
 import { partition } from "es-toolkit";
 import { type ReactElement } from "react";
 
@@ -18,7 +17,7 @@ import {
 } from "../../components";
 import { useFormat, useT } from "../../i18n";
 import { useStack } from "../../navigation/useStack";
-import { charterKey, useCharterAction } from "./queries";
+import { useCharterAction, useLinks } from "./queries";
 import { ShareLink } from "./ShareLink";
 import { Status } from "./Status";
 import { type Charter, type CharterScreenProps } from "./useCharter";
@@ -46,11 +45,8 @@ function InviteLinks({
 }: Shown & { charter: Charter }): ReactElement {
     const t = useT();
     const stack = useStack();
-    const { id, invites } = charter;
-    const links = useQuery({
-        queryFn: () => invites.list(id),
-        queryKey: charterKey(id, "links"),
-    });
+    const { id } = charter;
+    const links = useLinks(charter);
     const [active, ended] = partition(
         links.data ?? [],
         ({ status }) => status === "active",

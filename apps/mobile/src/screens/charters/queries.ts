@@ -1,5 +1,6 @@
 import type {
     AdminSummary,
+    InviteLink,
     KeyConsent,
     MemberPage,
     MemberQuery,
@@ -78,6 +79,16 @@ export function useKeyConsent(): (
         if (acceptNewKey) await work({ acceptNewKey });
         return acceptNewKey;
     };
+}
+
+export function useLinks({
+    id,
+    invites,
+}: Charter): UseQueryResult<InviteLink[]> {
+    return useQuery({
+        queryFn: () => invites.list(id),
+        queryKey: charterKey(id, "links"),
+    });
 }
 
 export function useMembers(

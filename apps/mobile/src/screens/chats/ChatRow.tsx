@@ -1,7 +1,7 @@
 import type { ChatSummary, ConversationType, Message } from "@ems/client";
 import type { ReactElement } from "react";
 
-import { textOf } from "@ems/client";
+import { plainTextOf } from "@ems/client";
 import { StyleSheet, View } from "react-native";
 
 import {
@@ -108,7 +108,7 @@ export function HitRow({
             onPress={() => {
                 openChat(chat, message.id);
             }}
-            subtitle={excerpt(textOf(message.content), query)}
+            subtitle={excerpt(plainTextOf(message), query)}
             title={avatar.name}
             titleIcon={TYPE_ICONS[chat.type]}
             trailing={

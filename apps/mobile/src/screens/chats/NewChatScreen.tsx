@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 
 import { Screen } from "../../components";
 import { useT } from "../../i18n";
+import { NewChannelRow } from "../channels/NewChannelRow";
 import { AddByHandleRow, ContactList } from "../contacts/ContactList";
 
 export function NewChatScreen(): ReactElement {
@@ -10,6 +11,7 @@ export function NewChatScreen(): ReactElement {
         <Screen scroll={false} title={t("chats.new")}>
             <ContactList>
                 <AddByHandleRow />
+                <NewChannelRow />
             </ContactList>
         </Screen>
     );

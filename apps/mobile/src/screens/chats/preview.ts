@@ -3,6 +3,7 @@ import {
     foldText,
     isNotice as isNoticeContent,
     type Message,
+    plainTextOf,
 } from "@ems/client";
 
 import type { Translate } from "../../i18n";
@@ -52,7 +53,7 @@ export function previewOf(t: Translate, message: Message): string {
         case "screenshot":
             return t("chats.content.screenshot");
         case "text":
-            return oneLine(content.text);
+            return oneLine(plainTextOf(message));
         case "undecryptable":
             return t("chats.content.undecryptable");
         case "unsupported":

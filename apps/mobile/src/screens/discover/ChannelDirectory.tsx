@@ -76,7 +76,13 @@ export function ChannelDirectory(): ReactElement {
     );
 }
 
-function ListingRow({ listing }: { listing: Listing }): ReactElement {
+function ListingRow({
+    listing,
+    onJoined,
+}: {
+    listing: Listing;
+    onJoined: () => void;
+}): ReactElement {
     const t = useT();
     const stack = useStack();
     const format = useFormat();
@@ -85,7 +91,10 @@ function ListingRow({ listing }: { listing: Listing }): ReactElement {
     const channel = useChannel(id);
     const isIn = isCurrent(channel);
     const avatar = useChannelAvatar(id, listing);
-    const join = useAction(() => channels.join(id));
+    const join = useAction(async () => {
+        await channels.join(id);
+        onJoined();
+    });
     return (
         <ListRow
             action={
@@ -150,7 +159,11 @@ function Listings({ query }: { query: string }): ReactElement {
             label={t(`discover.${scope}.label`)}
             query={listings}
             renderItem={(listing) => (
-                <ListingRow key={listing.id} listing={listing} />
+                <ListingRow
+                    key={listing.id}
+                    listing={listing}
+                    onJoined={() => void listings.refetch()}
+                />
             )}
         />
     );

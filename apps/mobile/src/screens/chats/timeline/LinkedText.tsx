@@ -1,8 +1,10 @@
+import { parseInvite } from "@ems/client";
 import { openURL } from "expo-linking";
 import { type ReactElement, type ReactNode, useMemo } from "react";
 import { Platform, StyleSheet, Text } from "react-native";
 
 import { useAction } from "../../../lib/useAction";
+import { useStack } from "../../../navigation/useStack";
 import { palette } from "../../../theme";
 import { splitLinks } from "./links";
 
@@ -35,11 +37,26 @@ export function LinkedText({ text }: { text: string }): ReactNode {
     return spans.map((span, index) =>
         span.url === undefined ? (
             span.text
+        ) : parseInvite(span.url) ? (
+            <InviteLink key={index} url={span.url} />
         ) : (
             <Link key={index} url={span.url}>
                 {span.text}
             </Link>
         ),
+    );
+}
+
+/** An invite opens inside the app, so its secret is handed to no other. */
+function InviteLink({ url }: { url: string }): ReactElement {
+    const stack = useStack();
+    const open = () => {
+        stack.push("ChannelPreview", { target: url });
+    };
+    return (
+        <Text onPress={open} role="link" style={styles.link}>
+            {url}
+        </Text>
     );
 }
 

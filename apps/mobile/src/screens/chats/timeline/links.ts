@@ -5,11 +5,17 @@ export interface Span {
     url?: string;
 }
 
+const INVITE_TAIL = /^\/\/join\/[\w/-]{43,87}\?server=[\w%.~-]{0,500}[\w~-]/;
+
 const linkify = new LinkifyIt({ fuzzyLink: true })
+    .add("ems:", {
+        validate: (text, start) =>
+            INVITE_TAIL.exec(text.slice(start))?.[0].length ?? 0,
+    })
     .add("ftp:", null)
     .add("//", null);
 
-/** Cuts text at its web and mail links. No other scheme becomes one. */
+/** Cuts text at its web, mail and invite links. No other scheme becomes one. */
 export function splitLinks(text: string): Span[] {
     const spans: Span[] = [];
     let end = 0;
