@@ -1,2 +1,3 @@
 export * from "./device.ts";
+export * from "./history.ts";
 export * from "./people.ts";
