@@ -201,6 +201,7 @@ test("opens a long chat at the first unread, pages it, and jumps about", async (
         }).toPass({ intervals: [0] });
 
     await expect(chatRow(page, "Bob")).toHaveAccessibleName(/161 unread/);
+    await expectAccessible(page);
     await chatRow(page, "Bob").click();
     await expect(page.getByText("161 new messages")).toBeInViewport();
     await scrollTo("Stop 70.", 400);

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { useFormat } from "../i18n";
 import { palette, radius, type Tone, tones } from "../theme";
 import { Text } from "./Text";
+import { WordGap } from "./WordGap";
 
 /** A count of things that wait. It draws nothing at zero. */
 export function Badge({
@@ -18,6 +19,7 @@ export function Badge({
     if (count === 0) return null;
     return (
         <View style={[styles.badge, quiet && styles.quiet]}>
+            <WordGap />
             <Text
                 maxFontSizeMultiplier={1.4}
                 style={styles.count}

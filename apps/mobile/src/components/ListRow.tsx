@@ -6,6 +6,7 @@ import { palette, space } from "../theme";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
+import { WordGap } from "./WordGap";
 
 interface Props {
     /** Read in place of the row's text, where that leaves something out. */
@@ -49,12 +50,14 @@ export function ListRow({
                         {title}
                     </Text>
                 </View>
+                <WordGap />
                 {subtitle ? (
                     <Text numberOfLines={1} variant="preview">
                         {subtitle}
                     </Text>
                 ) : null}
             </View>
+            <WordGap />
             {trailing}
         </>
     );
