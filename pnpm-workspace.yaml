@@ -91,6 +91,7 @@ catalog:
     expo-video: ~58.0.0
     fast-check: ^5.0.0
     fastify: ^5.12.0
+    hash-wasm: 4.13.0
     i18n-js: ^4.5.3
     jest: ^30.4.0
     jest-expo: 58.0.16

@@ -12,11 +12,11 @@ export const launchOptions = {
         "--disable-sync",
         "--no-first-run",
     ],
-    executablePath: process.env.EMS_CHROMIUM ?? findOnPath(),
+    executablePath: process.env["EMS_CHROMIUM"] ?? findOnPath(),
 };
 
 function findOnPath(): string {
-    const found = (process.env.PATH ?? "")
+    const found = (process.env["PATH"] ?? "")
         .split(path.delimiter)
         .flatMap((folder) => NAMES.map((name) => path.join(folder, name)))
         .find((file) => existsSync(file));
