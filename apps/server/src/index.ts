@@ -11,6 +11,7 @@ import { createCharters } from "./charters/index.ts";
 import { createChats } from "./chats/index.ts";
 import { createDevices } from "./devices/index.ts";
 import { createApp } from "./http/app.ts";
+import { createMedia } from "./media/index.ts";
 import { createProfiles } from "./profiles/index.ts";
 import { openServices } from "./services.ts";
 import { createRelay } from "./socket/relay.ts";
@@ -46,6 +47,7 @@ export async function startServer(
         createChats(services),
         createCharters(services),
         createChannels(services),
+        createMedia(services, tokens),
     ];
     const app = await createApp(services, tokens, features);
     const relay = createRelay(services, tokens, features, app.server);

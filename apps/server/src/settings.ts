@@ -14,6 +14,7 @@ const settingsSchema = z
             .enum(["debug", "info", "warn", "error", "silent"])
             .default("info"),
         EMS_MAIL_FROM: z.string().optional(),
+        EMS_MEDIA_QUOTA_MIB: count.default(4096),
         EMS_REQUESTS_PER_IP_MINUTE: count.default(6000),
         EMS_SECRET: z.string().min(32).optional(),
         EMS_SMS_TOKEN: z.string().optional(),

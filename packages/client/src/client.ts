@@ -115,6 +115,8 @@ export function createClient(
 
     async function boot(): Promise<void> {
         if (state.getState().status === "open") return;
+        // Whatever was on show when the app was killed.
+        await platform.files.clearPlaintext().catch(report);
         database ??= await openInstall(services);
         await services.burner.sweep();
         const dataKey = await keeper.load();

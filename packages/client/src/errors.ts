@@ -8,9 +8,13 @@ export type FailureCode = ErrorCode | LocalErrorCode;
 type LocalErrorCode =
     | "approval_code_wrong"
     | "blocked"
+    | "cancelled"
     | "closed"
     | "data_key_missing"
+    | "file_too_large"
+    | "file_unreadable"
     | "link_invalid"
+    | "media_damaged"
     | "message_too_long"
     | "no_devices"
     | "no_lock"

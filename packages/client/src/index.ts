@@ -27,13 +27,16 @@ export * from "./lock/passcodes.ts";
 export type { LockSettings } from "./lock/settings.ts";
 export { LOCK_TIMEOUTS_MS } from "./lock/settings.ts";
 export type { LockState } from "./lock/state.ts";
+export type { Attachment } from "./media/attachment.ts";
+export { blobNameOf, fileNameOf } from "./media/attachment.ts";
+export type { NewAttachment } from "./media/drafts.ts";
 export type { Messenger } from "./messenger.ts";
 export type { ConnectionStatus } from "./network/connection.ts";
 export type { Notice } from "./notifications/notices.ts";
 export type { ReadonlyStore } from "./support/store.ts";
 export type { ChatSummary } from "./timeline/chat-list.ts";
 export type { MessageContent, SentContent } from "./timeline/content.ts";
-export { isNotice, textOf } from "./timeline/content.ts";
+export { cleanText, isNotice, textOf } from "./timeline/content.ts";
 export type {
     Conversation,
     ConversationType,
@@ -72,6 +75,7 @@ export {
     HOUR_MS,
     LIMITS,
     linkNameSchema,
+    MEDIA_LIMITS,
     MINUTE_MS,
     normalizeTyped,
     parseInvite,

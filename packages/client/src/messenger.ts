@@ -3,6 +3,7 @@ import type { Channels } from "./channels/types.ts";
 import type { Chats } from "./chats/chats.ts";
 import type { Core, DeviceServices } from "./core.ts";
 import type { Devices } from "./devices/devices.ts";
+import type { Media } from "./media/media.ts";
 import type { Contacts } from "./profiles/contacts.ts";
 import type { OwnProfile } from "./profiles/own-profile.ts";
 import type { Database } from "./storage/database.ts";
@@ -17,6 +18,7 @@ import { createDevices } from "./devices/devices.ts";
 import { createDirectory } from "./devices/directory.ts";
 import { loadIdentity } from "./devices/identity.ts";
 import { keepPreKeysStocked } from "./devices/prekeys.ts";
+import { loadMedia } from "./media/media.ts";
 import { createOutbox } from "./outbox/outbox.ts";
 import { loadContacts } from "./profiles/contacts.ts";
 import { loadOwnProfile } from "./profiles/own-profile.ts";
@@ -37,6 +39,7 @@ export interface Messenger {
     close(): Promise<void>;
     contacts: Contacts;
     devices: Devices;
+    media: Media;
     profile: OwnProfile;
     /** Resolves when every send in flight has finished or stalled. */
     sendsSettled(): Promise<void>;
@@ -57,6 +60,7 @@ export async function openMessenger(
     async function close(): Promise<void> {
         lifetime.end();
         await storage.close();
+        await platform.files.clearPlaintext().catch(report);
     }
 
     try {
@@ -89,6 +93,7 @@ async function assemble(core: Core): Promise<Omit<Messenger, "close">> {
     const messaging = createMessaging(core, pairwise, profile, timeline);
     const chats = createChats(core, directory, pairwise, profile, messaging);
     const channels = await loadChannels(core, directory, profile, timeline);
+    const media = await loadMedia(core);
     const account = createAccount(core, directory, profile);
 
     keepPreKeysStocked(core);
@@ -115,6 +120,7 @@ async function assemble(core: Core): Promise<Omit<Messenger, "close">> {
         chats,
         contacts,
         devices: createDevices(core, directory),
+        media,
         profile,
         sendsSettled: () => outbox.idle(),
         timeline,

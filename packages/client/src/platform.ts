@@ -1,5 +1,8 @@
 import type { Primitives } from "@ems/crypto";
 
+import type { Files } from "./media/files.ts";
+
+export type { ByteSource, Files } from "./media/files.ts";
 import type { ReadonlyStore } from "./support/store.ts";
 
 export type { NodeCryptoApi, Primitives } from "@ems/crypto";
@@ -54,6 +57,7 @@ export interface Platform {
     crypto: Primitives;
     /** How this device is named in its owner's list, such as "Pixel 9" or "Chrome on Linux". */
     deviceName: string;
+    files: Files;
     network: Network;
     openSocket(url: string, listener: SocketListener): Socket;
     /** Not secret, and gone after an uninstall. Whatever is private is sealed before it goes here. */

@@ -9,6 +9,7 @@ export * from "./charters/member-keys.ts";
 export * from "./context.ts";
 export * from "./errors.ts";
 export * from "./keys.ts";
+export * from "./media/chunks.ts";
 export * from "./padding.ts";
 export * from "./primitives/noble.ts";
 export type * from "./primitives/node-api.ts";

@@ -18,6 +18,8 @@ export const ERROR_STATUS = {
     invite_expired: 410,
     invite_revoked: 410,
     invite_used_up: 410,
+    media_gone: 410,
+    media_quota: 403,
     not_found: 404,
     owner_cannot_leave: 409,
     post_deleted: 410,

@@ -22,6 +22,7 @@ export * from "./devices/device-list.ts";
 export * from "./devices/routes.ts";
 export * from "./errors.ts";
 export * from "./limits.ts";
+export * from "./media/routes.ts";
 export * from "./profiles/routes.ts";
 export * from "./routes.ts";
 export * from "./socket/events.ts";
@@ -32,6 +33,8 @@ export * from "./values.ts";
 // All the cryptography that the relay needs: it checks signatures and makes ids, and opens nothing.
 export type { Primitives } from "@ems/crypto";
 export {
+    chunkCount,
+    chunkLength,
     createNodePrimitives,
     equalBytes,
     fromBase64,

@@ -31,6 +31,16 @@ const SIZE_UNITS = [
     ["kilobytes", 2 ** 10],
 ] as const;
 
+export function clock(ms: number): string {
+    const seconds = Math.max(0, Math.ceil(ms / 1000));
+    const minutes = Math.floor(seconds / 60);
+    const hours = Math.floor(minutes / 60);
+    const padded = (value: number) => String(value % 60).padStart(2, "0");
+    return hours > 0
+        ? `${hours}:${padded(minutes)}:${padded(seconds)}`
+        : `${minutes}:${padded(seconds)}`;
+}
+
 export function createFormat(
     t: Translate,
     locale: string,
@@ -100,16 +110,6 @@ export function createFormat(
 /** The local midnight that began this moment's day. */
 export function startOfDay(at: number): number {
     return new Date(at).setHours(0, 0, 0, 0);
-}
-
-function clock(ms: number): string {
-    const seconds = Math.max(0, Math.ceil(ms / 1000));
-    const minutes = Math.floor(seconds / 60);
-    const hours = Math.floor(minutes / 60);
-    const padded = (value: number) => String(value % 60).padStart(2, "0");
-    return hours > 0
-        ? `${hours}:${padded(minutes)}:${padded(seconds)}`
-        : `${minutes}:${padded(seconds)}`;
 }
 
 function daysAgo(at: number): number {

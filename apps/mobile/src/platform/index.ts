@@ -2,6 +2,7 @@ import type { Platform } from "@ems/client/platform";
 
 import { biometrics } from "./biometrics";
 import { deviceName } from "./device-name";
+import { files } from "./files";
 import { network } from "./network";
 import { preferences } from "./preferences";
 import { presence } from "./presence";
@@ -16,6 +17,7 @@ export const platform: Platform = {
     clock: { now: () => Date.now(), uptime },
     crypto: primitives,
     deviceName,
+    files,
     network,
     openSocket,
     preferences,

@@ -10,6 +10,7 @@ import { requireMember, requireOwnSignature } from "../charters/access.ts";
 import { editConversation, recordDeed } from "../charters/editing.ts";
 import { lastRecordOf } from "../charters/roster.ts";
 import { RATES } from "../limits/rates.ts";
+import { expireBlobs } from "../media/purging.ts";
 import { findPost } from "./tallies.ts";
 
 /** Stores every record or none. Nothing here depends on the size of the audience. */
@@ -71,11 +72,15 @@ async function revisePost(
             .where("body", "is not", null)
             .execute();
     }
-    if (kind === "delete")
-        await sql
-            .deleteFrom("reactionCounts")
-            .where("postId", "=", postId)
-            .execute();
+    if (kind !== "delete") return;
+    await sql
+        .deleteFrom("reactionCounts")
+        .where("postId", "=", postId)
+        .execute();
+    await expireBlobs(sql, {
+        conversationId: conversation.id,
+        messageId: postId,
+    });
 }
 
 async function store(

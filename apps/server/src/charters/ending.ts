@@ -6,6 +6,7 @@ import type { Conversation } from "./tables.ts";
 
 import { purgeChannel } from "../channels/retention.ts";
 import { sweepRows } from "../database/sweep-rows.ts";
+import { expireBlobs } from "../media/purging.ts";
 import { setAvatar } from "../profiles/avatars.ts";
 import { setHandle } from "../profiles/handles.ts";
 
@@ -27,6 +28,7 @@ export async function endConversation(
         .where("id", "=", id)
         .execute();
     await setAvatar(sql, id, null);
+    await expireBlobs(sql, { conversationId: id });
     // The handle of one that was taken down stays taken, or it would be back in a minute.
     if (ending === "deleted") await setHandle(sql, id, null);
 }

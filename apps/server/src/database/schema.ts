@@ -7,6 +7,7 @@ import type { ChannelTables } from "../channels/tables.ts";
 import type { CharterTables } from "../charters/tables.ts";
 import type { ChatTables } from "../chats/tables.ts";
 import type { DeviceTables } from "../devices/tables.ts";
+import type { MediaTables } from "../media/tables.ts";
 import type { ProfileTables } from "../profiles/tables.ts";
 import type { Sql } from "./database.ts";
 
@@ -15,6 +16,7 @@ import { createChannelTables } from "../channels/tables.ts";
 import { createCharterTables } from "../charters/tables.ts";
 import { createChatTables } from "../chats/tables.ts";
 import { createDeviceTables } from "../devices/tables.ts";
+import { createMediaTables } from "../media/tables.ts";
 import { createProfileTables } from "../profiles/tables.ts";
 
 export type Tables = AuthTables &
@@ -22,6 +24,7 @@ export type Tables = AuthTables &
     CharterTables &
     ChatTables &
     DeviceTables &
+    MediaTables &
     ProfileTables;
 
 /** Run in the order of their names. One that has been released never changes. */
@@ -32,6 +35,7 @@ const MIGRATIONS: Record<string, Migration> = {
     "004-chats": { up: createChatTables },
     "005-charters": { up: createCharterTables },
     "006-channels": { up: createChannelTables },
+    "007-media": { up: createMediaTables },
 };
 
 export async function migrate(sql: Sql): Promise<void> {

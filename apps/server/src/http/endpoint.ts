@@ -36,6 +36,10 @@ type Handler<R extends Route> = (
     ? Promise<void>
     : Promise<RouteOutput<R>>;
 
+export function bearerToken({ headers }: FastifyRequest): string {
+    return /^Bearer +(\S+)$/i.exec(headers.authorization ?? "")?.[1] ?? "";
+}
+
 export function endpoint<R extends Route>(
     route: R,
     handle: Handler<R>,
@@ -99,10 +103,6 @@ export function serveEndpoints(
             url: route.path,
         });
     }
-}
-
-function bearerToken({ headers }: FastifyRequest): string {
-    return /^Bearer +(\S+)$/i.exec(headers.authorization ?? "")?.[1] ?? "";
 }
 
 function gatherInput(

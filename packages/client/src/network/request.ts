@@ -1,5 +1,5 @@
 import type { Route, RouteInput, RouteOutput } from "@ems/protocol";
-import type { AxiosResponse } from "axios";
+import type { AxiosRequestConfig, AxiosResponse } from "axios";
 
 import {
     errorBodySchema,
@@ -19,6 +19,13 @@ export interface Destination {
     accessToken?: string;
     serverUrl: string;
     timeoutMs: number;
+}
+
+export function refusalOf(status: number, body: unknown): Error {
+    const refusal = errorBodySchema.safeParse(body);
+    if (refusal.success) return ProtocolError.from(refusal.data.error);
+    // Not our server's words: a proxy answering for it, or something else at that address.
+    return new ClientError(status >= 500 ? "offline" : "untrusted_reply");
 }
 
 /** Calls one route, trying again with back-off while the server cannot be reached. */
@@ -41,6 +48,24 @@ export async function requestRoute<R extends Route>(
     }
 }
 
+/** Any status is an answer. It throws only when there is none. */
+export async function sendRequest(
+    request: AxiosRequestConfig,
+): Promise<AxiosResponse<unknown>> {
+    try {
+        return await axios.request({
+            ...request,
+            maxRedirects: 0,
+            proxy: false,
+            validateStatus: null,
+        });
+    } catch (error) {
+        // Never kept as the cause: an axios error holds the token and the body.
+        const timedOut = isAxiosError(error) && error.code === "ECONNABORTED";
+        throw new ClientError(timedOut ? "timeout" : "offline");
+    }
+}
+
 function encodeInput(route: Route, input: object): Record<string, unknown> {
     const encoded = route.input.safeEncode(input);
     if (encoded.success) return encoded.data as Record<string, unknown>;
@@ -58,13 +83,10 @@ function readReply<R extends Route>(
         if (output.success) return output.data as RouteOutput<R>;
         throw new ClientError("untrusted_reply", { cause: output.error });
     }
-    const refusal = errorBodySchema.safeParse(data);
-    if (refusal.success) throw ProtocolError.from(refusal.data.error);
-    // Not our server's words: a proxy answering for it, or something else at that address.
-    throw new ClientError(status >= 500 ? "offline" : "untrusted_reply");
+    throw refusalOf(status, data);
 }
 
-async function send(
+function send(
     { accessToken, serverUrl, timeoutMs }: Destination,
     route: Route,
     fields: Record<string, unknown>,
@@ -74,22 +96,11 @@ async function send(
         inPath.push(name);
         return encodeURIComponent(String(fields[name]));
     });
-    try {
-        return await axios.request({
-            [hasBody(route) ? "data" : "params"]: omit(fields, inPath),
-            headers: accessToken
-                ? { authorization: `Bearer ${accessToken}` }
-                : {},
-            maxRedirects: 0,
-            method: route.method,
-            proxy: false,
-            timeout: timeoutMs,
-            url: serverUrl + path,
-            validateStatus: null,
-        });
-    } catch (error) {
-        // Never kept as the cause: an axios error holds the token and the body.
-        const timedOut = isAxiosError(error) && error.code === "ECONNABORTED";
-        throw new ClientError(timedOut ? "timeout" : "offline");
-    }
+    return sendRequest({
+        [hasBody(route) ? "data" : "params"]: omit(fields, inPath),
+        headers: accessToken ? { authorization: `Bearer ${accessToken}` } : {},
+        method: route.method,
+        timeout: timeoutMs,
+        url: serverUrl + path,
+    });
 }

@@ -7,9 +7,11 @@ import { createStore } from "zustand/vanilla";
 import type { BiometricResult, Platform, Presence } from "../platform.ts";
 
 import { nodePrimitives } from "./crypto.ts";
+import { nodeFiles } from "./files.ts";
 import { folderStore } from "./folder-store.ts";
 import { nodeSqliteFile } from "./sqlite.ts";
 
+export { fileSource } from "./files.ts";
 export { nodePrimitives };
 
 const noSensor = (): Promise<BiometricResult> =>
@@ -34,6 +36,7 @@ export function createNodePlatform(
         },
         crypto: nodePrimitives,
         deviceName,
+        files: nodeFiles(folder),
         network: { watch: () => () => undefined },
         openSocket(url, listener) {
             const socket = new WebSocket(url);

@@ -8,6 +8,8 @@ import type { MessageKey } from "../timeline/messages.ts";
 import { updateMessages } from "../timeline/messages.ts";
 
 export interface Job<Payload = unknown> extends NewJob<Payload> {
+    /** The blob of its message, which has to be uploaded first. */
+    blob?: string | undefined;
     courier: string;
     number: number;
     queuedAt: number;
@@ -90,7 +92,23 @@ export async function readJobs(
 ): Promise<Job[]> {
     const { conversationId, failed, limit, messageId, messagesQueuedBy } =
         filter;
-    let query = reader.sql.selectFrom("outbox").selectAll().orderBy("number");
+    let query = reader.sql
+        .selectFrom("outbox")
+        .selectAll()
+        .select((job) =>
+            job
+                .selectFrom("messages")
+                .select("blob")
+                .whereRef(
+                    "messages.conversation_id",
+                    "=",
+                    "outbox.conversation_id",
+                )
+                .whereRef("messages.id", "=", "outbox.message_id")
+                .where("state", "=", "sending")
+                .as("blob"),
+        )
+        .orderBy("number");
     if (conversationId)
         query = query.where("conversation_id", "=", conversationId);
     if (failed !== undefined)
@@ -103,6 +121,7 @@ export async function readJobs(
     }
     const rows = await (limit ? query.limit(limit) : query).execute();
     return rows.map((row) => ({
+        blob: row.blob ?? undefined,
         conversationId: row.conversation_id,
         courier: row.courier,
         messageId: row.message_id ?? undefined,

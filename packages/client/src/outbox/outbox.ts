@@ -41,6 +41,8 @@ export interface Outbox {
     retry(conversationId: string, messageId: string): Promise<void>;
     /** Call once every courier is registered. */
     start(): void;
+    /** Sets what puts a message's blob on the server, just before each try at sending the message. */
+    uploadWith(upload: Upload): void;
     wake(conversationId: string): void;
 }
 
@@ -56,6 +58,11 @@ interface Lane {
     wakes: number;
 }
 
+type Upload = (
+    blob: string,
+    message: { conversationId: string; messageId: string },
+) => Promise<void>;
+
 export function createOutbox(
     storage: Storage,
     connection: Connection,
@@ -65,6 +72,7 @@ export function createOutbox(
     const couriers = new Map<string, Courier<unknown>>();
     const lanes = new Map<string, Lane>();
     const laneStopped = createEmitter();
+    let upload: undefined | Upload;
 
     async function fail(
         tx: Transaction,
@@ -87,6 +95,19 @@ export function createOutbox(
         });
     }
 
+    /** False if the message was discarded meanwhile. */
+    async function uploadFor({
+        blob,
+        conversationId,
+        messageId,
+    }: Job): Promise<boolean> {
+        if (!blob || !messageId) return true;
+        const message = { conversationId, messageId };
+        await upload?.(blob, message);
+        const jobs = await storage.read((reader) => readJobs(reader, message));
+        return jobs.length > 0;
+    }
+
     /** False when there is nothing more to do for now. */
     async function deliverNext(conversationId: string): Promise<boolean> {
         const [first, ...rest] = await storage.read((reader) =>
@@ -105,8 +126,13 @@ export function createOutbox(
             await failOverdue();
             return true;
         }
-        const more = takeWhile(rest, (job) => job.courier === first.courier);
+        // What was read before an upload may have been discarded by its end.
+        const more = takeWhile(
+            rest,
+            (job) => job.courier === first.courier && !job.blob && !first.blob,
+        );
         try {
+            if (!(await uploadFor(first))) return true;
             const delivery = await courier.deliver([first, ...more]);
             if (delivery === "held") return false;
             const done = [first, ...more].slice(0, delivery.count);
@@ -236,6 +262,9 @@ export function createOutbox(
                     lifetime.background(wakeAll);
                 }),
             );
+        },
+        uploadWith(given) {
+            upload = given;
         },
         wake,
     };

@@ -2,6 +2,20 @@ import type { Generated } from "kysely";
 
 /** Ids, order, times and states are readable. Whatever a person wrote, and every key, is sealed. */
 export interface Schema {
+    blobs: {
+        /** What is due, worked out from the rest of the row. */
+        chore: Generated<"drop" | "fetch" | "tell" | null>;
+        /** The conversation whose composer holds it. `sealed` is then its attachment. */
+        draft_of: null | string;
+        folder: Generated<string>;
+        name: string;
+        /** What the server is to be told once this device is done with it. */
+        owed: "release" | "withdraw" | null;
+        sealed: null | Uint8Array;
+        state: "absent" | "dropped" | "stored" | "wanted";
+        /** How many messages have it. */
+        uses: Generated<number>;
+    };
     /** The clocks as last read while a burn timer ran, to notice one being set back. */
     clock_reading: {
         at: number;
@@ -19,6 +33,8 @@ export interface Schema {
     };
     messages: {
         author_id: string;
+        /** Its attachment in `blobs`. Clearing this, or deleting the row, deletes the file. */
+        blob: null | string;
         /** Readable, so that it is kept while the app is locked. */
         burn_at: null | number;
         conversation_id: string;

@@ -2,12 +2,24 @@ import { LIMITS } from "@ems/protocol";
 import { z } from "zod";
 
 import { ClientError } from "../errors.ts";
+import { attachmentSchema } from "../media/attachment.ts";
 
 /** What one person can send another, in any kind of conversation. */
 export const sentContentSchema = z.discriminatedUnion("kind", [
     z.object({
         kind: z.literal("text"),
         text: z.string().min(1).max(LIMITS.messageLength),
+    }),
+    z.object({
+        attachment: attachmentSchema,
+        kind: z.literal("attachment"),
+        /** The caption, which may be empty. */
+        text: z.string().max(LIMITS.messageLength),
+    }),
+    z.object({
+        kind: z.literal("sticker"),
+        /** Its name in the app's own pack. No picture travels. */
+        sticker: z.string().regex(/^[a-z-]{1,32}$/),
     }),
 ]);
 

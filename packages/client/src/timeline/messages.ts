@@ -9,6 +9,8 @@ import type { Schema } from "../storage/schema.ts";
 import type { Reader, Transaction } from "../storage/storage.ts";
 import type { MessageContent } from "./content.ts";
 
+import { blobNameOf } from "../media/attachment.ts";
+
 const IDS_PER_QUERY = 500;
 
 /** What is stored for a burned message, which a locked app can write without the key. */
@@ -159,6 +161,7 @@ export async function saveMessages(
                     .columns(["conversation_id", "id"])
                     .doUpdateSet((row) => ({
                         author_id: row.ref("excluded.author_id"),
+                        blob: row.ref("excluded.blob"),
                         burn_at: row.ref("excluded.burn_at"),
                         position: row.ref("excluded.position"),
                         sealed: row.ref("excluded.sealed"),
@@ -201,6 +204,10 @@ function toRow(tx: Transaction, message: Message): MessageRow {
     } = message;
     return {
         author_id: authorId,
+        blob:
+            secret.content.kind === "attachment"
+                ? blobNameOf(secret.content.attachment)
+                : null,
         burn_at: burnAt ?? null,
         conversation_id: conversationId,
         id,

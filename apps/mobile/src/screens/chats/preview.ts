@@ -8,6 +8,8 @@ import {
 
 import type { Translate } from "../../i18n";
 
+import { describeMedia } from "../media/describe";
+
 const PREVIEW_LENGTH = 200;
 const LEAD_IN = 10;
 
@@ -40,6 +42,9 @@ export function oneLine(text: string): string {
 export function previewOf(t: Translate, message: Message): string {
     const { content } = concealed(message);
     switch (content.kind) {
+        case "attachment":
+        case "sticker":
+            return oneLine(describeMedia(t, content));
         case "burn-default":
             return t("chats.content.burnDefault");
         case "burned":

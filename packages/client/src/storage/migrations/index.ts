@@ -1,5 +1,10 @@
 import { foundation } from "./001-foundation.ts";
+import { media } from "./002-media.ts";
 import { erasure } from "./erasure.ts";
 
 /** The database's version is how many of these it has run. A released one never changes. */
-export const migrations: readonly (readonly string[])[] = [foundation, erasure];
+export const migrations: readonly (readonly string[])[] = [
+    foundation,
+    erasure,
+    media,
+];

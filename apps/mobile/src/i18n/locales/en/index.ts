@@ -10,6 +10,7 @@ import errors from "./errors.json";
 import invalid from "./invalid.json";
 import lock from "./lock.json";
 import me from "./me.json";
+import media from "./media.json";
 import notifications from "./notifications.json";
 import onboarding from "./onboarding.json";
 import tabs from "./tabs.json";
@@ -29,6 +30,7 @@ export const en = {
     invalid,
     lock,
     me,
+    media,
     notifications,
     onboarding,
     tabs,
