@@ -7,7 +7,6 @@ import type { Core } from "../core.ts";
 import type { Replicas } from "./replicas.ts";
 
 import { ownMember } from "../charters/own-keys.ts";
-import { ClientError } from "../errors.ts";
 import { committedKey, openGrant } from "./sealed-keys.ts";
 
 /** The key that posts are sealed under now, fetched only when it is first needed. Call it in turn. */
@@ -27,7 +26,7 @@ export async function currentKey(
         conversationId: id,
     });
     demand(epoch <= number, "There is a newer epoch", "charter_changed");
-    if (!replica || !grant) throw new ClientError("untrusted_reply");
+    demand(replica && grant, "The membership has just ended", "seats_changed");
     const key = committedKey(
         crypto,
         keyring?.epochs[number]?.commitment,

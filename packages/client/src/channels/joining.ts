@@ -145,8 +145,8 @@ async function newestPosts(
         { key: fromBase64(publishedKey), number: 0 },
         records,
     );
-    const reader = { channelId, memberKey: undefined, readSeq: Infinity };
-    const posts = replayRecords(reader, [], records, bodies).slice(
+    const viewer = { channelId, memberKey: undefined, readSeq: Infinity };
+    const posts = replayRecords(viewer, [], records, bodies).slice(
         -CHANNEL_LIMITS.talliesPerRequest,
     );
     const tallies = await watching.lookUp(

@@ -30,10 +30,10 @@ export function postActions(
 ): Record<"delete" | "edit" | "pin" | "react", boolean> {
     const own = message.authorId === memberKey;
     const published = isPublished(message);
-    const readable = published && message.post?.reactionKey !== undefined;
+    const hasText = published && "text" in message.content;
     return {
         delete: published && can({ own, type: "deletePost" }),
-        edit: readable && can({ own, type: "editPost" }),
+        edit: hasText && can({ own, type: "editPost" }),
         pin: published && can({ type: "pin" }),
         react: takesReactions(message, now) && can({ type: "react" }),
     };

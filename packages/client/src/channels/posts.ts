@@ -1,17 +1,10 @@
 import type { Action, ChannelRecord } from "@ems/protocol";
 
 import { randomId, randomKey } from "@ems/crypto";
-import {
-    CHANNEL_LIMITS,
-    demand,
-    parseInput,
-    postIdOf,
-    requirePermission,
-} from "@ems/protocol";
+import { demand, parseInput, postIdOf, requirePermission } from "@ems/protocol";
 
 import type { CharterHost } from "../charters/host.ts";
 import type { Core } from "../core.ts";
-import type { Courier } from "../outbox/courier.ts";
 import type { OwnProfile } from "../profiles/own-profile.ts";
 import type { SentContent } from "../timeline/content.ts";
 import type { Post, Publish } from "./publishing.ts";
@@ -23,10 +16,10 @@ import { clearDraft } from "../timeline/conversations.ts";
 import {
     appendMessage,
     findMessage,
-    findMessages,
     saveMessages,
 } from "../timeline/messages.ts";
 import { requireMember } from "./host.ts";
+import { createPostCourier } from "./post-courier.ts";
 import { isPost } from "./publishing.ts";
 import { NO_TALLY } from "./replay.ts";
 
@@ -42,11 +35,10 @@ interface PostParts {
 
 export function createPosts(
     core: Core,
-    parts: PostParts,
+    { host, profile, publish, replicas }: PostParts,
 ): Omit<Posts, "react"> {
     const { clock, crypto, outbox, storage } = core;
-    const { host, profile, publish, replicas } = parts;
-    const enqueue = outbox.register(postCourier(core, parts));
+    const enqueue = outbox.register(createPostCourier(core, host, publish));
 
     replicas.onChange(({ after, before, channelId }) => {
         const wasHeld = before?.charter.keyring?.reseeding;
@@ -164,40 +156,5 @@ export function createPosts(
                 options,
                 true,
             ),
-    };
-}
-
-/** A job is only the post's id: it is sealed when it goes, for whichever epoch is current then. */
-function postCourier(
-    { storage }: Core,
-    { host, publish }: PostParts,
-): Courier<null> {
-    return {
-        deliver(jobs) {
-            const channelId = jobs[0].conversationId;
-            const ids = jobs
-                .slice(0, CHANNEL_LIMITS.recordsPerPublish)
-                .map(({ messageId = "" }) => messageId);
-            return host.act(channelId, undefined, async (acting) => {
-                const { charter, me } = acting;
-                const found = await storage.read((reader) =>
-                    findMessages(reader, channelId, ids),
-                );
-                // After a lost reply, catching up has already brought some of them back.
-                const waiting = found
-                    .filter(isPost)
-                    .filter(({ post }) => post.chainLength === undefined)
-                    .sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
-                const [first] = waiting;
-                if (!first) return { count: ids.length };
-                if (first.id !== ids[0])
-                    return { count: ids.indexOf(first.id) };
-                requirePermission(charter, me.memberKey, { type: "post" });
-                if (charter.keyring?.reseeding) return "held";
-                await publish(acting, "post", waiting);
-                return { count: ids.length };
-            });
-        },
-        name: "channel-post",
     };
 }

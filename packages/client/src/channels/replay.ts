@@ -8,7 +8,7 @@ export const NO_TALLY: PostDetails["tally"] = {
     views: 0,
 };
 
-export interface Reader {
+interface Viewer {
     channelId: string;
     memberKey: string | undefined;
     readSeq: number;
@@ -26,7 +26,7 @@ export function awaitsBody(records: readonly ReceivedRecord[]): boolean {
 
 /** The posts that these vetted records add or change, given those that the device has. */
 export function replayRecords(
-    reader: Reader,
+    viewer: Viewer,
     known: readonly Message[],
     records: readonly ReceivedRecord[],
     bodies: ReadonlyMap<ReceivedRecord, PostBody>,
@@ -38,7 +38,7 @@ export function replayRecords(
         const body = bodies.get(record);
         const next =
             record.kind === "post"
-                ? published(reader, post, record, body)
+                ? published(viewer, post, record, body)
                 : post && revised(post, record, body);
         if (next) changed.set(record.postId, next);
     }
@@ -49,7 +49,7 @@ export function replayRecords(
 }
 
 function published(
-    { channelId, memberKey, readSeq }: Reader,
+    { channelId, memberKey, readSeq }: Viewer,
     queued: Message | undefined,
     record: ReceivedRecord,
     body: PostBody | undefined,

@@ -4,6 +4,7 @@ import { fromBase64, seatPath, unlessRefused } from "@ems/crypto";
 import {
     CHANNEL_LIMITS,
     channelRoutes,
+    demand,
     may,
     openCard,
     openVoucher,
@@ -16,7 +17,6 @@ import type { Core } from "../core.ts";
 import type { Replicas } from "./replicas.ts";
 import type { Roster, Rosters } from "./roster.ts";
 
-import { ClientError } from "../errors.ts";
 import { mapInSteps } from "../support/steps.ts";
 import { currentKey } from "./epoch-keys.ts";
 import { seedOf } from "./host.ts";
@@ -159,7 +159,7 @@ export function createSeating(
                 stale,
                 ({ hash, userId }) => seats.get(userId)?.card === hash,
             );
-            if (cards.length === 0) throw new ClientError("untrusted_reply");
+            demand(cards.length > 0, "Those seats have ended", "seats_changed");
             await upload(
                 acting,
                 cards.flatMap((card) => {

@@ -29,12 +29,12 @@ export async function dropPosts(
     channelId: string,
 ): Promise<void> {
     const rows = await tx.sql
-        .deleteFrom("messages")
+        .selectFrom("messages")
+        .select("id")
         .where("conversation_id", "=", channelId)
         .where("state", "in", ["received", "sent"])
-        .returning("id")
         .execute();
-    for (const { id } of rows) tx.touch(channelId, id);
+    for (const { id } of rows) await removeMessage(tx, channelId, id);
 }
 
 /** A relay that held a demotion back may have passed on posts from after it. */
@@ -111,8 +111,8 @@ export async function storeRecords(
     const channelId = replica.charter.id;
     const ids = new Set(records.map(({ postId }) => postId));
     const known = await findMessages(tx, channelId, [...ids]);
-    const reader = { ...replica.membership, channelId };
-    const posts = replayRecords(reader, known, records, bodies);
+    const viewer = { ...replica.membership, channelId };
+    const posts = replayRecords(viewer, known, records, bodies);
     await saveMessages(tx, posts);
 
     const changedIds = new Set(posts.map(({ id }) => id));

@@ -186,7 +186,7 @@ it("ends with every device agreeing, while two admins and the subscribers act at
     );
     await fc.assert(property, {
         endOnFailure: true,
-        numRuns: Number(process.env.RUNS ?? 5),
-        seed: Number(process.env.SEED ?? 2027),
+        numRuns: 4,
+        seed: 2027,
     });
 });

@@ -134,6 +134,63 @@ describe("posting", () => {
         await expectTexts(ann, id, ["in time", "next", "too late"]);
     });
 
+    it("fails only the post at fault when several go together", async () => {
+        const { ann, bob, id } = await channelWith(["bob"]);
+        await goOffline(ann);
+        for (const text of ["one", "long".repeat(500), "three"])
+            await channelsOf(ann).posts.sendText(id, text);
+        const spoilLong = (record) =>
+            record.body.length > 1000
+                ? { ...record, body: record.body.subarray(1) }
+                : record;
+        ann.onOutgoing = (event) => [
+            event.records
+                ? { ...event, records: event.records.map(spoilLong) }
+                : event,
+        ];
+        await goOnline(ann);
+        await expectTexts(bob, id, ["one", "three"]);
+        await expect
+            .poll(async () =>
+                (await messagesOf(ann, id)).map(({ state }) => state),
+            )
+            .toEqual(["sent", "sent", "failed"]);
+    });
+
+    it("does not keep a direct message waiting", async () => {
+        const { ann, bob, id, relay } = await channelWith(["bob"]);
+        await goOffline(bob);
+        await post(ann, id, "needs a key");
+        const stuck = Promise.withResolvers();
+        const freed = Promise.withResolvers();
+        relay.rewrite = ({ path }) =>
+            path.endsWith("/keys") && (stuck.resolve(), freed.promise);
+        await goOnline(bob);
+        await stuck.promise;
+        await ann.messenger.chats.open(bob.id);
+        await ann.messenger.chats.sendText(bob.id, "hello");
+        await expectTexts(bob, ann.id, ["hello"]);
+        freed.resolve();
+        await expectTexts(bob, id, ["needs a key"]);
+    });
+
+    it("keeps a former admin's posts and edits when the backlog spans pages", async () => {
+        const { ann, bob, id, link, world } = await channelWith(["bob"]);
+        await appoint(ann, id, bob, ROLE_PRESETS.poster);
+        const first = await post(bob, id, "first");
+        const texts = Array.from({ length: 30 }, (_, index) =>
+            `${index}`.padEnd(8000, "文"),
+        );
+        for (const text of texts)
+            await channelsOf(bob).posts.sendText(id, text);
+        await bob.messenger.sendsSettled();
+        await channelsOf(bob).posts.edit(id, first, "edited");
+        await channelsOf(ann).roles.appoint(id, bob.id, []);
+        const cat = await world.person("cat");
+        await channelsOf(cat).join(link);
+        await expectTexts(cat, id, ["edited", ...texts]);
+    });
+
     it("works from two devices of one admin at once", async () => {
         const { ann, bob, id, world } = await channelWith(["bob"]);
         const tablet = await world.addDevice(ann);

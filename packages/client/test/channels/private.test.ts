@@ -2,7 +2,13 @@ import { DAY_MS, HOUR_MS } from "@ems/protocol";
 import { describe, expect, it } from "vitest";
 
 import { RIGHTS, ROLE_PRESETS } from "../../src/index.ts";
-import { reachStage, signIn, textsOf, whenReady } from "../support/people.ts";
+import {
+    reachStage,
+    signIn,
+    signUp,
+    textsOf,
+    whenReady,
+} from "../support/people.ts";
 import {
     appoint,
     channelsOf,
@@ -43,6 +49,19 @@ describe("invites", () => {
         });
         await expectTexts(bob, id, ["welcome"]);
         await expectTexts(await world.addDevice(bob), id, ["welcome"]);
+    });
+
+    it("survive the relay taking the grant away while the joiner asks for it", async () => {
+        const { ann, id, link, relay, world } = await channelWith([]);
+        await post(ann, id, "welcome");
+        const bob = await world.track(signUp(relay.url, "bob"));
+        relay.rewrite = ({ path }, truth) => {
+            if (!path.endsWith("/keys")) return truth;
+            relay.rewrite = undefined;
+            return { ...truth, grant: null };
+        };
+        await channelsOf(bob).join(link);
+        expect(await textsOf(bob, id)).toEqual(["welcome"]);
     });
 
     it("say whether they are expired, used up, revoked or not links at all", async () => {
