@@ -1,13 +1,16 @@
 // Everything of a phone build that needs neither Apple's nor Google's SDK. Run by `node --test`.
 import assert from "node:assert/strict";
+import { execFileSync } from "node:child_process";
 import {
     cpSync,
     globSync,
     mkdtempSync,
     readFileSync,
     rmSync,
+    statSync,
     symlinkSync,
 } from "node:fs";
+import { createRequire } from "node:module";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import { after, before, describe, test } from "node:test";
@@ -103,26 +106,41 @@ describe("the generated projects", () => {
     });
 });
 
-test("the app compiles to Hermes bytecode for iOS and Android", () => {
+// Expo would run the compiler with its optimiser, which takes seven times as long and proves no more.
+test("the app compiles to Hermes bytecode for iOS and Android", (context) => {
     // Expo writes an export only inside the project.
     const output = path.join(APP_ROOT, ".expo/phone-bundles");
-    try {
-        runExpo([
-            "export",
-            "-p",
-            "ios",
-            "-p",
-            "android",
-            "--output-dir",
-            output,
-        ]);
+    context.after(() => rmSync(output, { force: true, recursive: true }));
 
-        assert.equal(
-            globSync("_expo/static/js/{android,ios}/*.hbc", { cwd: output })
-                .length,
-            2,
+    runExpo([
+        "export",
+        "--platform=ios",
+        "--platform=android",
+        "--no-bytecode",
+        "--no-minify",
+        `--output-dir=${output}`,
+    ]);
+
+    for (const platform of ["android", "ios"]) {
+        const [bundle] = globSync(`_expo/static/js/${platform}/*.js`, {
+            cwd: output,
+        });
+        execFileSync(
+            hermesCompiler(),
+            ["-emit-binary", "-O0", "-w", "-out=app.hbc", bundle],
+            { cwd: output },
         );
-    } finally {
-        rmSync(output, { force: true, recursive: true });
+        assert.ok(statSync(path.join(output, "app.hbc")).size > 0);
     }
 });
+
+function hermesCompiler() {
+    const reactNative = import.meta.resolve("react-native/package.json");
+    const manifest = createRequire(reactNative).resolve(
+        "hermes-compiler/package.json",
+    );
+    const system = { darwin: "osx", linux: "linux64", win32: "win64" }[
+        process.platform
+    ];
+    return path.join(manifest, `../hermesc/${system}-bin/hermesc`);
+}
