@@ -82,7 +82,9 @@ function SafetyNumber({ chat }: { chat: ChatSummary }): ReactElement {
                             onPress={() => {
                                 copy(data.groups.join(" "));
                             }}
-                            variant="outline"
+                            variant={
+                                chat.safetyNumberChanged ? "quiet" : "outline"
+                            }
                         />
                     </>
                 )
