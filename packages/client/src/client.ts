@@ -23,6 +23,7 @@ import { openMessenger } from "./messenger.ts";
 import { createConnection } from "./network/connection.ts";
 import { createHttp } from "./network/http.ts";
 import { createNotifications } from "./notifications/notices.ts";
+import { keepCompacted } from "./storage/compaction.ts";
 import { createLifetime } from "./support/lifetime.ts";
 import { createSerial } from "./support/serial.ts";
 
@@ -117,7 +118,10 @@ export function createClient(
         if (state.getState().status === "open") return;
         // Whatever was on show when the app was killed.
         await platform.files.clearPlaintext().catch(report);
-        database ??= await openInstall(services);
+        if (!database) {
+            database = await openInstall(services);
+            keepCompacted(database, lifetime);
+        }
         await services.burner.sweep();
         const dataKey = await keeper.load();
         await logins.load();

@@ -1,9 +1,11 @@
 import { Kysely } from "kysely";
 
 import type { SqliteConnection, SqliteFile } from "../platform.ts";
+import type { Subscribe } from "../support/emitter.ts";
 import type { Schema } from "./schema.ts";
 
 import { ClientError } from "../errors.ts";
+import { createEmitter } from "../support/emitter.ts";
 import { createSerial } from "../support/serial.ts";
 import { platformDialect } from "./dialect.ts";
 import { migrations } from "./migrations/index.ts";
@@ -16,6 +18,7 @@ const PRAGMAS = [
     "synchronous = FULL",
     "secure_delete = ON",
     "foreign_keys = ON",
+    "temp_store = MEMORY",
     // An earlier run may have died between removing something and scrubbing.
     SCRUB,
 ];
@@ -23,6 +26,11 @@ const PRAGMAS = [
 /** The database without its key, which is all that a locked app has. Work takes turns. */
 export interface Database {
     close(): Promise<void>;
+    /** Writes the file afresh, with only what it holds now. */
+    compact(): Promise<void>;
+    onScrub: Subscribe<void>;
+    /** The size of the file if it has been scrubbed since it was last compacted, or else 0. */
+    pagesToCompact(): Promise<number>;
     read<T>(work: (sql: Sql) => Promise<T>): Promise<T>;
     /** Empties the write-ahead log, which holds earlier versions of rows. */
     scrub(): Promise<void>;
@@ -46,6 +54,7 @@ export async function openDatabase(file: SqliteFile): Promise<Database> {
 
     const sql = new Kysely<Schema>({ dialect: platformDialect(connection) });
     const inTurn = createSerial();
+    const scrubbed = createEmitter();
     let open = true;
 
     const read: Database["read"] = (work) =>
@@ -54,17 +63,46 @@ export async function openDatabase(file: SqliteFile): Promise<Database> {
             return work(sql);
         });
 
+    const runIfOpen = (...statements: string[]): Promise<void> =>
+        inTurn(async () => {
+            for (const statement of open ? statements : [])
+                await connection.query(statement, []);
+        });
+
     return {
         close: () =>
             inTurn(async () => {
                 if (open) await connection.close();
                 open = false;
             }),
-        read,
-        scrub: () =>
+        compact: () =>
+            runIfOpen(
+                "VACUUM",
+                "DELETE FROM compaction_due",
+                `PRAGMA ${SCRUB}`,
+            ),
+        onScrub: scrubbed.on,
+        pagesToCompact: () =>
             inTurn(async () => {
-                if (open) await connection.query(`PRAGMA ${SCRUB}`, []);
+                if (!open) return 0;
+                const due = await connection.query(
+                    "SELECT id FROM compaction_due",
+                    [],
+                );
+                const rows = await connection.query("PRAGMA page_count", []);
+                const [{ page_count: pages }] = rows as [
+                    { page_count: number },
+                ];
+                return due.length > 0 ? pages : 0;
             }),
+        read,
+        async scrub() {
+            await runIfOpen(
+                "INSERT OR IGNORE INTO compaction_due VALUES (1)",
+                `PRAGMA ${SCRUB}`,
+            );
+            scrubbed.emit();
+        },
         write: (work) => read(() => transact(connection, () => work(sql))),
     };
 }

@@ -15,4 +15,5 @@ export const erasure = [
         uptime_ms REAL NOT NULL,
         uptime_source TEXT NOT NULL
     ) STRICT`,
+    `CREATE TABLE compaction_due (id INTEGER PRIMARY KEY) STRICT`,
 ];
