@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 
 import { StyleSheet, View } from "react-native";
 
-import { palette, space } from "../theme";
+import { palette, space, useAccent } from "../theme";
 import { Text } from "./Text";
 
 /** A label on a hairline, with a `+` at each end. */
@@ -19,7 +19,8 @@ export function Divider({
             +
         </Text>
     );
-    const line = <View style={[styles.line, accent && styles.accentLine]} />;
+    const accentLine = { backgroundColor: useAccent().accentEdge };
+    const line = <View style={[styles.line, accent && accentLine]} />;
     return (
         <View style={styles.divider}>
             {end}
@@ -34,7 +35,6 @@ export function Divider({
 }
 
 const styles = StyleSheet.create({
-    accentLine: { backgroundColor: palette.accentEdge },
     divider: { alignItems: "center", flexDirection: "row", gap: space.sm },
     label: { flexShrink: 1, fontSize: 11 },
     line: { backgroundColor: palette.outline, flex: 1, height: 1 },

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import Ionicons from "@expo/vector-icons/Ionicons";
 import { View } from "react-native";
 
-import { type Tone, tones } from "../theme";
+import { type Tone, useTone } from "../theme";
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -22,7 +22,7 @@ export function Icon({
     tone = "body",
 }: Props): ReactElement {
     const glyph = (
-        <Ionicons aria-hidden color={tones[tone]} name={name} size={size} />
+        <Ionicons aria-hidden color={useTone(tone)} name={name} size={size} />
     );
     if (label === undefined) return glyph;
     return (

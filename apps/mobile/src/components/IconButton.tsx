@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 
 import { StyleSheet, View } from "react-native";
 
-import { palette, radius, size, type Tone } from "../theme";
+import { palette, radius, size, type Tone, useAccent } from "../theme";
 import { Icon, type IconName } from "./Icon";
 import { Touchable } from "./Touchable";
 
@@ -12,7 +12,7 @@ interface Props {
     label: string;
     onPress: () => void;
     tone?: Tone | undefined;
-    variant?: keyof typeof faces | undefined;
+    variant?: "filled" | keyof typeof faces | undefined;
 }
 
 export function IconButton({
@@ -23,6 +23,7 @@ export function IconButton({
     tone = "title",
     variant = "plain",
 }: Props): ReactElement {
+    const fill = { backgroundColor: useAccent().accent };
     return (
         <Touchable
             aria-label={label}
@@ -30,7 +31,12 @@ export function IconButton({
             onPress={onPress}
             style={styles.target}
         >
-            <View style={[styles.face, faces[variant]]}>
+            <View
+                style={[
+                    styles.face,
+                    variant === "filled" ? fill : faces[variant],
+                ]}
+            >
                 <Icon
                     name={icon}
                     size={22}
@@ -42,7 +48,6 @@ export function IconButton({
 }
 
 const faces = StyleSheet.create({
-    filled: { backgroundColor: palette.accent },
     outline: {
         backgroundColor: palette.panel,
         borderColor: palette.outline,

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 
 import { Text as NativeText, StyleSheet, type TextProps } from "react-native";
 
-import { textStyles, type TextVariant, type Tone, tones } from "../theme";
+import { textStyles, type TextVariant, type Tone, useTone } from "../theme";
 
 interface Props extends TextProps {
     centered?: boolean | undefined;
@@ -28,7 +28,7 @@ export function Text({
     variant = "body",
     ...rest
 }: Props): ReactElement {
-    const color = tones[tone ?? DEFAULT_TONES[variant] ?? "body"];
+    const color = useTone(tone ?? DEFAULT_TONES[variant] ?? "body");
     return (
         <NativeText
             maxFontSizeMultiplier={2}

@@ -23,6 +23,16 @@ export const palette = {
     title: "#f5f5f5",
 } as const;
 
+/** The accents that a chat can take, besides one of the user's own. */
+export const THEME_COLORS = {
+    crimson: palette.accent,
+    ember: "#e8590c",
+    forest: "#12a150",
+    lagoon: "#0d9fb0",
+    ocean: "#2f6bff",
+    orchid: "#a23bec",
+} as const;
+
 /** The colours that text and icons may take. Each keeps 4.5:1 on every ground but the accent. */
 export const tones = {
     accent: palette.accentText,

@@ -17,7 +17,7 @@ const DRIFT_MS = 2 * SECOND_MS;
 const SAVE_READING_EVERY_MS = 5 * SECOND_MS;
 
 /** The row stays, with no body, so that no copy of the message can take its place. */
-const ASHES = { burn_at: null, sealed: BURNED_BODY, unread: 0 };
+const ASHES = { blob: null, burn_at: null, sealed: BURNED_BODY, unread: 0 };
 
 /** Burns messages when their time comes. It needs no key, so it also runs while the app is locked. */
 export interface Burner {

@@ -37,6 +37,8 @@ export interface Conversation {
 export type ConversationType = "channel" | "direct" | "group";
 
 export interface Draft {
+    /** Null for none. Left out, it is the chat's default. */
+    burnAfterSec?: null | number | undefined;
     replyTo?: string | undefined;
     text: string;
 }

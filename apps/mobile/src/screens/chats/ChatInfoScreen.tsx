@@ -14,7 +14,9 @@ import { useT } from "../../i18n";
 import { useAction } from "../../lib/useAction";
 import { useAvatars } from "../../lib/useAvatars";
 import { useStack } from "../../navigation/useStack";
+import { BurnDefaultRow } from "../burn/BurnChoice";
 import { ContactRow } from "../contacts/ContactRow";
+import { ThemeRow } from "../themes/ThemeRow";
 import { MuteRow } from "./Mute";
 import { PinRow } from "./PinRow";
 import { useIsBlocked } from "./useChat";
@@ -75,30 +77,39 @@ function ChatInfo({ chat }: { chat: ChatSummary }): ReactElement {
                 detail={handle === null ? undefined : `@${handle}`}
             />
             <Section label={t("chats.info.chat")}>
+                <ThemeRow chat={chat} />
+                <BurnDefaultRow chat={chat} disabled={chat.accountDeleted} />
                 <MuteRow chat={chat} />
                 <PinRow chat={chat} />
             </Section>
-            <Section label={t("chats.info.person")}>
-                <SettingsRow
-                    danger={chat.safetyNumberChanged}
-                    help={t(
-                        chat.safetyNumberChanged
-                            ? "chats.content.safetyNumberChanged"
-                            : "chats.safety.help",
-                    )}
-                    icon="shield-checkmark-outline"
-                    label={t("chats.safety.title")}
-                    onPress={() => {
-                        stack.navigate("SafetyNumber", { chatId: id });
-                    }}
-                />
-                {handle !== null && (
-                    <ContactRow
-                        person={{ avatarId, displayName: title, handle, id }}
+            {!chat.accountDeleted && (
+                <Section label={t("chats.info.person")}>
+                    <SettingsRow
+                        danger={chat.safetyNumberChanged}
+                        help={t(
+                            chat.safetyNumberChanged
+                                ? "chats.content.safetyNumberChanged"
+                                : "chats.safety.help",
+                        )}
+                        icon="shield-checkmark-outline"
+                        label={t("chats.safety.title")}
+                        onPress={() => {
+                            stack.navigate("SafetyNumber", { chatId: id });
+                        }}
                     />
-                )}
-                <BlockRow name={person.name} userId={id} />
-            </Section>
+                    {handle !== null && (
+                        <ContactRow
+                            person={{
+                                avatarId,
+                                displayName: title,
+                                handle,
+                                id,
+                            }}
+                        />
+                    )}
+                    <BlockRow name={person.name} userId={id} />
+                </Section>
+            )}
         </Screen>
     );
 }

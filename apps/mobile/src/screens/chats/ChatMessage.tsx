@@ -1,4 +1,5 @@
 import {
+    isUnopened,
     type Message,
     reactionTotals,
     type TimelineMessage,
@@ -10,11 +11,14 @@ import { useMessenger } from "../../app/hooks";
 import { type AvatarProps, Text } from "../../components";
 import { codeText, useT } from "../../i18n";
 import { useAction } from "../../lib/useAction";
+import { BurnMark } from "../burn/BurnMark";
+import { Unopened } from "../burn/Unopened";
+import { useSecondsLeft } from "../burn/useSecondsLeft";
+import { ChatNotice } from "./ChatNotice";
 import { isNotice, previewOf } from "./preview";
 import {
     LinkedText,
     MessageRow,
-    Notice,
     Quote,
     ReactionPills,
     SendFailure,
@@ -25,6 +29,8 @@ import {
 export interface Thread {
     authorOf: (message: Message) => AvatarProps;
     jumpTo: (messageId: string) => void;
+    /** Whether the user may delete other people's messages for everyone. */
+    moderates: boolean;
     openMenu: (messageId: string) => void;
     ownId: string;
     /** Left out while the user cannot react. */
@@ -53,15 +59,24 @@ export const ChatMessage = memo(function ChatMessage({
         thread.react?.(id, emoji),
     );
 
-    if (isNotice(message))
+    const secondsLeft = useSecondsLeft(message.burnAt);
+    const mine = message.authorId === thread.ownId;
+    const isClosed = isUnopened(message);
+
+    // At its deadline, without waiting for storage to say so.
+    const shown: Message =
+        secondsLeft === 0
+            ? {
+                  ...message,
+                  burnAfterSec: undefined,
+                  content: { kind: "burned" },
+              }
+            : message;
+    if (isNotice(shown))
         return (
-            <Notice
-                icon={
-                    content.kind === "safety-number-changed"
-                        ? "shield-half-outline"
-                        : undefined
-                }
-                text={previewOf(t, message)}
+            <ChatNotice
+                message={shown}
+                name={mine ? null : thread.authorOf(message).name}
             />
         );
 
@@ -89,11 +104,13 @@ export const ChatMessage = memo(function ChatMessage({
             author={thread.authorOf(message)}
             below={
                 <>
+                    {isClosed && <Unopened message={message} />}
+                    <BurnMark message={message} secondsLeft={secondsLeft} />
                     <ReactionPills
                         onToggle={
                             thread.react &&
-                            (({ emoji, mine }) => {
-                                react.run(mine ? null : emoji);
+                            ((pill) => {
+                                react.run(pill.mine ? null : pill.emoji);
                             })
                         }
                         reactions={reactionTotals(message, thread.ownId)}
@@ -106,14 +123,14 @@ export const ChatMessage = memo(function ChatMessage({
                     )}
                 </>
             }
-            mine={message.authorId === thread.ownId}
+            mine={mine}
             onMenu={() => {
                 thread.openMenu(id);
             }}
             startsRun={startsRun}
             status={state !== "received" && <Ticks state={state} />}
         >
-            {content.kind === "text" ? (
+            {isClosed ? null : content.kind === "text" ? (
                 <Text variant="message">
                     <LinkedText text={content.text} />
                 </Text>

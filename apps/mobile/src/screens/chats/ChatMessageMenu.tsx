@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 
-import { type Message, textOf } from "@ems/client";
+import { concealed, type Message, textOf } from "@ems/client";
 
 import type { Thread } from "./ChatMessage";
 
 import { useMessenger } from "../../app/hooks";
-import { useConfirm } from "../../components";
+import { type SheetAction, useConfirm } from "../../components";
 import { useT } from "../../i18n";
 import { useAction } from "../../lib/useAction";
 import { useCopy } from "../../lib/useCopy";
@@ -29,9 +29,9 @@ export function ChatMessageMenu({
     const t = useT();
     const copy = useCopy();
     const confirm = useConfirm();
-    const { timeline } = useMessenger();
+    const { chats, timeline } = useMessenger();
     const { conversationId, id, state } = message;
-    const text = textOf(message.content);
+    const text = textOf(concealed(message).content);
     const hasFailed = state === "failed";
     const react = useAction(async (emoji: null | string) =>
         thread.react?.(id, emoji),
@@ -45,6 +45,28 @@ export function ChatMessageMenu({
         });
         if (sure) await timeline.discard(conversationId, id);
     });
+    const remove = useAction(async (scope: "forEveryone" | "forMe") => {
+        const sure = await confirm({
+            action: t(`chats.delete.${scope}.action`),
+            body: t(`chats.delete.${scope}.body`),
+            danger: true,
+            title: t("chats.delete.title"),
+        });
+        if (!sure) return;
+        await (scope === "forMe"
+            ? chats.deleteForMe(conversationId, id)
+            : chats.deleteForEveryone(conversationId, id));
+    });
+    const deletion = (scope: "forEveryone" | "forMe"): SheetAction => ({
+        danger: true,
+        icon: scope === "forMe" ? "trash-outline" : "trash-bin-outline",
+        label: t(`chats.delete.${scope}.action`),
+        onPress() {
+            remove.run(scope);
+        },
+    });
+    const mayDeleteForAll =
+        thread.moderates || message.authorId === thread.ownId;
 
     return (
         <MessageMenu
@@ -62,6 +84,8 @@ export function ChatMessageMenu({
                         copy(text);
                     },
                 },
+                !hasFailed && deletion("forMe"),
+                !hasFailed && mayDeleteForAll && deletion("forEveryone"),
                 hasFailed && {
                     danger: true,
                     icon: "trash-outline",

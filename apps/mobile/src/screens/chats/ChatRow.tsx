@@ -71,9 +71,11 @@ export function ChatRow({
                 <View aria-hidden style={styles.trailing}>
                     <Text variant="detail">{time}</Text>
                     <View style={styles.marks}>
-                        {lastMessage && lastMessage.state !== "received" && (
-                            <Ticks state={lastMessage.state} />
-                        )}
+                        {lastMessage &&
+                            lastMessage.state !== "received" &&
+                            !isNotice(lastMessage) && (
+                                <Ticks state={lastMessage.state} />
+                            )}
                         {muted && (
                             <Icon
                                 name="notifications-off"

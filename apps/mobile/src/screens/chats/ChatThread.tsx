@@ -4,27 +4,32 @@ import { StyleSheet, View } from "react-native";
 
 import type { AvatarProps } from "../../components";
 
+import { useMessenger } from "../../app/hooks";
 import { useT } from "../../i18n";
+import { BurnButton, BurnStrip } from "../burn/BurnChoice";
+import { useBurnWatch } from "../burn/useBurnWatch";
+import { ChatTheme } from "../themes/ChatTheme";
 import { ChatMessage, type Thread } from "./ChatMessage";
 import { ChatMessageMenu } from "./ChatMessageMenu";
 import { History, type HistoryHandle } from "./History";
 import { isNotice, previewOf } from "./preview";
 import { Composer, ComposerContext, type ComposerHandle } from "./timeline";
+import { useChat } from "./useChat";
 import { useDraft } from "./useDraft";
 import { useMessage } from "./useMessage";
 
 interface Props {
-    /** Should keep its identity between renders, as should `react`. */
+    /** Should keep its identity between renders. */
     authorOf: (message: Message) => AvatarProps;
     /** A `BottomBar` that takes the composer's place, and stops replies and reactions. */
     barrier: ReactElement | undefined;
     chatId: string;
     empty: ReactElement;
     messageId: string | undefined;
+    /** Whether the user may delete other people's messages for everyone. */
+    moderates: boolean;
     onTyping: () => void;
     ownId: string;
-    react: (messageId: string, emoji: null | string) => Promise<void>;
-    sendText: (text: string, replyTo: string | undefined) => Promise<unknown>;
 }
 
 /** The messages and the composer of a conversation in which everyone writes. */
@@ -34,30 +39,46 @@ export function ChatThread({
     chatId,
     empty,
     messageId,
+    moderates,
     onTyping,
     ownId,
-    react,
-    sendText,
 }: Props): ReactElement {
     const t = useT();
+    const { chats } = useMessenger();
+    const chat = useChat(chatId);
+    const watchBurning = useBurnWatch(chatId);
     const history = useRef<HistoryHandle>(null);
     const composer = useRef<ComposerHandle>(null);
     const draft = useDraft(chatId);
     const [replyId, setReplyId] = useState(draft.initial.replyTo);
+    const [burnChoice, setBurnChoice] = useState(draft.initial.burnAfterSec);
     const [menuId, setMenuId] = useState<string>();
     const answered = useMessage(chatId, replyId);
     const menuMessage = useMessage(chatId, menuId);
     const canWrite = barrier === undefined;
+    const burnDefault = chat?.burnDefault?.seconds ?? null;
+    const burn = {
+        onChange(seconds: null | number) {
+            // Choosing the default goes back to following it.
+            const burnAfterSec = seconds === burnDefault ? undefined : seconds;
+            setBurnChoice(burnAfterSec);
+            draft.update({ burnAfterSec });
+        },
+        seconds: burnChoice === undefined ? burnDefault : burnChoice,
+    };
 
     const thread = useMemo<Thread>(
         () => ({
             authorOf,
             jumpTo: (id) => history.current?.jumpTo(id),
+            moderates,
             openMenu: setMenuId,
             ownId,
-            react: canWrite ? react : undefined,
+            react: canWrite
+                ? (id, emoji) => chats.react(chatId, id, emoji)
+                : undefined,
         }),
-        [authorOf, canWrite, ownId, react],
+        [authorOf, canWrite, chatId, chats, moderates, ownId],
     );
 
     function replyTo(id: string | undefined): void {
@@ -69,7 +90,10 @@ export function ChatThread({
         replyTo(undefined);
         history.current?.showLatest();
         try {
-            await sendText(text, replyId);
+            await chats.sendText(chatId, text, {
+                burnAfterSec: burn.seconds,
+                replyTo: replyId,
+            });
         } catch (error) {
             replyTo(replyId);
             throw error;
@@ -77,11 +101,12 @@ export function ChatThread({
     }
 
     return (
-        <>
+        <ChatTheme theme={chat?.theme}>
             <History
                 chatId={chatId}
                 empty={empty}
                 messageId={messageId}
+                onSeen={watchBurning}
                 ref={history}
                 renderMessage={(message, startsRun) => (
                     <ChatMessage
@@ -96,19 +121,23 @@ export function ChatThread({
             <View style={!canWrite && styles.hidden}>
                 <Composer
                     above={
-                        answered && (
-                            <ComposerContext
-                                cancelLabel={t("timeline.cancelReply")}
-                                onCancel={() => {
-                                    replyTo(undefined);
-                                }}
-                                text={previewOf(t, answered)}
-                                title={t("timeline.replyingTo", {
-                                    name: authorOf(answered).name,
-                                })}
-                            />
-                        )
+                        <>
+                            <BurnStrip {...burn} />
+                            {answered && (
+                                <ComposerContext
+                                    cancelLabel={t("timeline.cancelReply")}
+                                    onCancel={() => {
+                                        replyTo(undefined);
+                                    }}
+                                    text={previewOf(t, answered)}
+                                    title={t("timeline.replyingTo", {
+                                        name: authorOf(answered).name,
+                                    })}
+                                />
+                            )}
+                        </>
                     }
+                    accessories={<BurnButton {...burn} />}
                     initialText={draft.initial.text}
                     maxLength={LIMITS.messageLength}
                     onChangeText={(text) => {
@@ -136,7 +165,7 @@ export function ChatThread({
                     thread={thread}
                 />
             )}
-        </>
+        </ChatTheme>
     );
 }
 

@@ -78,16 +78,14 @@ function DirectChat({
             ),
         [account, avatarId, chatId, ofPerson, title],
     );
-    const react = useCallback(
-        (id: string, emoji: null | string) => chats.react(chatId, id, emoji),
-        [chatId, chats],
-    );
     const openInfo = () => {
         stack.navigate("ChatInfo", { chatId });
     };
 
     let barrier: ReactElement | undefined;
-    if (isBlocked) {
+    if (chat.accountDeleted) {
+        barrier = <BottomBar text={t("chats.deletedAccount.notice")} />;
+    } else if (isBlocked) {
         barrier = (
             <BottomBar text={t("chats.block.notice", { name })}>
                 <Button
@@ -149,14 +147,11 @@ function DirectChat({
                     />
                 }
                 messageId={messageId}
+                moderates
                 onTyping={() => {
                     chats.typing.announce(chatId);
                 }}
                 ownId={account.id}
-                react={react}
-                sendText={(text, replyTo) =>
-                    chats.sendText(chatId, text, { replyTo })
-                }
             />
         </Screen>
     );

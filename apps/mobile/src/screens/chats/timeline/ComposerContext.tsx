@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { IconButton, Text } from "../../../components";
-import { palette, space } from "../../../theme";
+import { space, useAccent } from "../../../theme";
 
 interface Props {
     cancelLabel: string;
@@ -19,9 +19,10 @@ export function ComposerContext({
     text,
     title,
 }: Props): ReactElement {
+    const { accent } = useAccent();
     return (
         <View style={styles.strip}>
-            <View style={styles.text}>
+            <View style={[styles.text, { borderLeftColor: accent }]}>
                 <Text numberOfLines={1} tone="accent" variant="small">
                     {title}
                 </Text>
@@ -48,7 +49,6 @@ const styles = StyleSheet.create({
         paddingTop: 6,
     },
     text: {
-        borderLeftColor: palette.accent,
         borderLeftWidth: 2,
         flex: 1,
         paddingLeft: space.sm,

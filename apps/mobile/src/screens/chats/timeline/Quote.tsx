@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Text, Touchable } from "../../../components";
-import { palette, space } from "../../../theme";
+import { space, useAccent } from "../../../theme";
 
 interface Props {
     /** Given while the quoted message can be jumped to. */
@@ -13,8 +13,13 @@ interface Props {
 
 /** One line of the message that a reply answers. */
 export function Quote({ onPress, text }: Props): ReactElement {
+    const { accent } = useAccent();
     const line = (
-        <Text numberOfLines={1} style={styles.line} variant="detail">
+        <Text
+            numberOfLines={1}
+            style={[styles.line, { borderLeftColor: accent }]}
+            variant="detail"
+        >
             {text}
         </Text>
     );
@@ -28,7 +33,6 @@ export function Quote({ onPress, text }: Props): ReactElement {
 
 const styles = StyleSheet.create({
     line: {
-        borderLeftColor: palette.accent,
         borderLeftWidth: 2,
         paddingLeft: space.sm,
     },

@@ -5,7 +5,7 @@ import { Platform, StyleSheet, View } from "react-native";
 import { Icon, Text, Touchable } from "../../../components";
 import { useFormat, useT } from "../../../i18n";
 import { feel } from "../../../lib/haptics";
-import { palette, radius, size, space } from "../../../theme";
+import { palette, radius, size, space, useAccent } from "../../../theme";
 
 export interface ReactionTotal {
     count: number;
@@ -34,6 +34,8 @@ export function ReactionPills({
 }: Props): null | ReactElement {
     const t = useT();
     const format = useFormat();
+    const { accentEdge, accentTint } = useAccent();
+    const tinted = { backgroundColor: accentTint, borderColor: accentEdge };
     if (reactions.length === 0 && !onAdd && !trailing) return null;
 
     return (
@@ -42,7 +44,7 @@ export function ReactionPills({
                 const { count, emoji, mine } = reaction;
                 const total = format.count(count);
                 const label = t("timeline.reaction", { count, emoji, total });
-                const style = [styles.pill, mine && styles.mine];
+                const style = [styles.pill, mine && tinted];
                 const face = <Text variant="small">{`${emoji} ${total}`}</Text>;
                 return onToggle ? (
                     <Touchable
@@ -91,10 +93,6 @@ export function toggled(isOn: boolean): Record<string, boolean> {
 }
 
 const styles = StyleSheet.create({
-    mine: {
-        backgroundColor: palette.accentTint,
-        borderColor: palette.accentEdge,
-    },
     pill: {
         alignItems: "center",
         backgroundColor: palette.panel,
