@@ -33,5 +33,5 @@ export function describeSticker(t: Translate, sticker: string): string {
         ? t("media.sticker.named", {
               name: t(`media.sticker.names.${sticker}`),
           })
-        : t("media.sticker.unknown");
+        : t("media.sticker.one");
 }

@@ -1,0 +1,2 @@
+export { MediaComposer } from "./MediaComposer";
+export { isMedia, MessageMedia } from "./MessageMedia";
