@@ -46,9 +46,11 @@ describe.each(["public", "private"])("a %s channel", (visibility) => {
             const [edited] = await messagesOf(device, id);
             expect(edited.post.editedAt).toBeGreaterThan(0);
         }
-        expect(
-            [bob, cat].map((device) => chatOf(device, id).unreadCount),
-        ).toEqual([2, 0]);
+        await expect
+            .poll(() =>
+                [bob, cat].map((device) => chatOf(device, id)?.unreadCount),
+            )
+            .toEqual([2, 0]);
         expect(await refusal(posts.edit(id, second, "back"))).toBe(
             "post_deleted",
         );
@@ -265,7 +267,7 @@ describe("a person's devices", () => {
 
     it("catch up with many channels in one round trip", async () => {
         const { ann, world } = await channelWith([], PUBLIC);
-        const tablet = await world.addDevice(ann);
+        const bob = await world.person("bob");
         const ids = [];
         for (let index = 0; index < 12; index += 1) {
             const profile = {
@@ -281,14 +283,15 @@ describe("a person's devices", () => {
                     ...PUBLIC,
                 }),
             );
-            await whenView(tablet, ids[index], Boolean);
+            await channelsOf(bob).join(ids[index]);
         }
-        await goOffline(tablet);
+        await goOffline(bob);
+        await bob.restart();
         for (const id of ids) await post(ann, id, "hello");
         const asked = [];
-        tablet.onOutgoing = (event) => (asked.push(event.type), [event]);
-        await goOnline(tablet);
-        for (const id of ids) await expectTexts(tablet, id, ["hello"]);
+        bob.onOutgoing = (event) => (asked.push(event.type), [event]);
+        await goOnline(bob);
+        for (const id of ids) await expectTexts(bob, id, ["hello"]);
         expect(asked.filter((type) => type.startsWith("channel."))).toEqual([
             "channel.sync",
         ]);
