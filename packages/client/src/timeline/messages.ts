@@ -6,7 +6,7 @@ import { chunk } from "es-toolkit";
 import type { PostDetails } from "../channels/types.ts";
 import type { FailureCode } from "../errors.ts";
 import type { Schema } from "../storage/schema.ts";
-import type { Reader, Transaction } from "../storage/storage.ts";
+import type { Reader, Sealer, Transaction } from "../storage/storage.ts";
 import type { MessageContent } from "./content.ts";
 
 import { blobNameOf } from "../media/attachment.ts";
@@ -109,7 +109,7 @@ export async function noteActivity(
         .execute();
 }
 
-export function openMessage(reader: Reader, row: MessageRow): Message {
+export function openMessage(reader: Sealer, row: MessageRow): Message {
     const place = context(
         "message",
         row.conversation_id,

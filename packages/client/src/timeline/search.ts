@@ -1,5 +1,5 @@
 import { foldText } from "@ems/protocol";
-import { delay } from "es-toolkit";
+import { delay, noop } from "es-toolkit";
 
 import type { Storage } from "../storage/storage.ts";
 import type { Message } from "./messages.ts";
@@ -37,15 +37,11 @@ export async function searchMessages(
     // Each scope has an index in its own order.
     const order = conversationId ? "position" : "number";
     let found: Message[] = [];
-    let before: number | undefined = query.trim()
-        ? Number.MAX_SAFE_INTEGER
-        : undefined;
 
-    while (before !== undefined && !signal?.aborted) {
-        const edge: number = before;
-        const step = await storage.read(async (reader) => {
-            const all = reader.sql.selectFrom("messages").selectAll();
-            const rows = await (
+    const readBefore = (edge: number) => {
+        const rows = storage.read(({ sql }) => {
+            const all = sql.selectFrom("messages").selectAll();
+            return (
                 conversationId
                     ? all.where("conversation_id", "=", conversationId)
                     : all
@@ -54,18 +50,26 @@ export async function searchMessages(
                 .orderBy(order, "desc")
                 .limit(ROWS_PER_STEP)
                 .execute();
-            const hits = rows
-                .map((row) => concealed(openMessage(reader, row)))
-                .filter((message) => matches(plainTextOf(message)));
-            return { hits, next: rows[ROWS_PER_STEP - 1]?.[order] };
         });
-        if (step.hits.length > 0) {
-            found = [...found, ...step.hits].slice(0, MOST_RESULTS);
+        // A step read ahead may never be wanted.
+        rows.catch(noop);
+        return rows;
+    };
+
+    let step = query.trim() ? readBefore(Number.MAX_SAFE_INTEGER) : undefined;
+    while (step && found.length < MOST_RESULTS && !signal?.aborted) {
+        const rows = await step;
+        const edge = rows[ROWS_PER_STEP - 1]?.[order];
+        step = edge === undefined ? undefined : readBefore(edge);
+        // Lets the screen draw, and SQLite's thread start on the next step while this one is opened.
+        await delay(0);
+        const hits = rows
+            .map((row) => concealed(openMessage(storage, row)))
+            .filter((message) => matches(plainTextOf(message)));
+        if (hits.length > 0) {
+            found = [...found, ...hits].slice(0, MOST_RESULTS);
             onProgress?.(found);
         }
-        before = found.length < MOST_RESULTS ? step.next : undefined;
-        // Lets the screen draw and take input between steps.
-        await delay(0);
     }
     return found;
 }

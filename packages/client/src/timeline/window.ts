@@ -56,12 +56,10 @@ export function openWindow(
             "before",
             position,
         );
-        const newer = await readPage(
-            reader,
-            conversationId,
-            "after",
-            position - 1,
-        );
+        const newer =
+            position === END
+                ? { hasMore: false, messages: [] }
+                : await readPage(reader, conversationId, "after", position - 1);
         state.setState({
             hasNewer: newer.hasMore,
             hasOlder: older.hasMore,
