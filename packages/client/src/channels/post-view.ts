@@ -17,11 +17,6 @@ export function allowsReaction(
     );
 }
 
-/** Whether the relay has the post, and it has not been deleted. */
-export function isPublished({ content, post }: Message): boolean {
-    return post?.chainLength !== undefined && content.kind !== "deleted";
-}
-
 /** What the user may do to a post. */
 export function postActions(
     { can, memberKey }: Channel,
@@ -80,4 +75,9 @@ export function takesReactions(message: Message, now: number): boolean {
 /** Keyboards differ on the variation selector, so ❤ and ❤️ are one reaction. */
 function bare(emoji: string): string {
     return emoji.replaceAll("\ufe0f", "");
+}
+
+/** Whether the relay has the post, and it has not been deleted. */
+function isPublished({ content, post }: Message): boolean {
+    return post?.chainLength !== undefined && content.kind !== "deleted";
 }

@@ -28,8 +28,8 @@ export const RIGHTS = [
 export type Right = (typeof RIGHTS)[number];
 
 export const conversationKindSchema = z.enum(["channel", "group"]);
-export const historySchema = z.enum(["new-posts", "last-30-days"]);
-export const visibilitySchema = z.enum(["private", "public"]);
+const historySchema = z.enum(["new-posts", "last-30-days"]);
+const visibilitySchema = z.enum(["private", "public"]);
 
 export const conversationProfileSchema = z.object({
     avatarId: idSchema.nullable(),
