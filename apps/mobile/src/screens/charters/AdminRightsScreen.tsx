@@ -144,9 +144,12 @@ function RightsForm({
         );
         if (!done) return;
         toast(t("common.saved"));
-        exit(() => {
-            stack.goBack();
-        });
+        // Resigning has already closed this screen and the list behind it.
+        if (admin?.isYou && next.length === 0) stack.pop(2);
+        else
+            exit(() => {
+                stack.goBack();
+            });
     });
 
     return (

@@ -120,21 +120,20 @@ function LinkRow({
     const format = useFormat();
     const { approval, expiresAt, maxUses, name, status, uses } = link;
     const isActive = status === "active";
-    const terms = [
+    const used =
         maxUses === null
             ? t("charters.links.uses", { count: uses })
-            : t("charters.links.usesOf", { limit: maxUses, uses }),
-        isActive && approval && t("charters.links.needsApproval"),
-        isActive &&
-            (expiresAt === null
-                ? t("charters.links.lasting")
-                : t("charters.links.expires", {
-                      time: format.dateTime(expiresAt),
-                  })),
-    ];
+            : t("charters.links.usesOf", { limit: maxUses, uses });
+    const terms = approval
+        ? `${used} · ${t("charters.links.needsApproval")}`
+        : used;
+    const expiry =
+        expiresAt === null
+            ? t("charters.links.lasting")
+            : t("charters.links.expires", { time: format.dateTime(expiresAt) });
     return (
         <SettingsRow
-            help={terms.filter(Boolean).join(" · ")}
+            help={isActive ? `${terms}\n${expiry}` : used}
             icon={isActive ? "link-outline" : "unlink-outline"}
             label={name}
             onPress={onPress}

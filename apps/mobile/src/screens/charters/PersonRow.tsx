@@ -38,7 +38,7 @@ export function PersonRow({
         .join(" · ");
     return (
         <ListRow
-            accessibleName={[avatar.name, role, subtitle]
+            accessibleName={[avatar.name, subtitle, role]
                 .filter(Boolean)
                 .join(", ")}
             action={action}

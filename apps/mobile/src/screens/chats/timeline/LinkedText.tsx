@@ -1,7 +1,12 @@
 import { parseInvite } from "@ems/client";
 import { openURL } from "expo-linking";
 import { type ReactElement, type ReactNode, useMemo } from "react";
-import { Platform, StyleSheet, Text } from "react-native";
+import {
+    type GestureResponderEvent,
+    Platform,
+    StyleSheet,
+    Text,
+} from "react-native";
 
 import { useAction } from "../../../lib/useAction";
 import { useStack } from "../../../navigation/useStack";
@@ -50,11 +55,17 @@ export function LinkedText({ text }: { text: string }): ReactNode {
 /** An invite opens inside the app, so its secret is handed to no other. */
 function InviteLink({ url }: { url: string }): ReactElement {
     const stack = useStack();
-    const open = () => {
+    const open = (event: GestureResponderEvent) => {
+        event.preventDefault();
         stack.push("ChannelPreview", { target: url });
     };
     return (
-        <Text onPress={open} role="link" style={styles.link}>
+        <Text
+            {...(Platform.OS === "web" && { href: url })}
+            onPress={open}
+            role="link"
+            style={styles.link}
+        >
             {url}
         </Text>
     );
