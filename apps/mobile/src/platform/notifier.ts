@@ -6,23 +6,19 @@ import notifee, {
     EventType,
 } from "@notifee/react-native";
 import { escape } from "es-toolkit";
-import { Linking, Platform } from "react-native";
+import { Platform } from "react-native";
 
 import type { Notifier } from "./notifier-types";
 
+import { preferences } from "./preferences";
 import { onErrand } from "./presence";
+
+const ASKED = "notifications-asked.v1";
 
 export const notifier: Notifier = {
     async ask() {
-        const { authorizationStatus } = await onErrand(() =>
-            notifee.requestPermission(),
-        );
-        // Android cannot tell "not asked yet" from "refused", and after a refusal shows no dialog.
-        if (
-            Platform.OS === "android" &&
-            authorizationStatus === AuthorizationStatus.DENIED
-        )
-            await Linking.openSettings();
+        await onErrand(() => notifee.requestPermission());
+        await preferences.set(ASKED, "yes");
     },
     dismissAll: () => notifee.cancelDisplayedNotifications(),
     onTap(listener) {
@@ -51,9 +47,11 @@ export const notifier: Notifier = {
         const { authorizationStatus } = await notifee.getNotificationSettings();
         if (authorizationStatus >= AuthorizationStatus.AUTHORIZED)
             return "granted";
+        if (authorizationStatus === AuthorizationStatus.NOT_DETERMINED)
+            return "askable";
+        // Android says "denied" before it has ever asked.
         const isRefused =
-            Platform.OS === "ios" &&
-            authorizationStatus === AuthorizationStatus.DENIED;
+            Platform.OS === "ios" || (await preferences.get(ASKED)) !== null;
         return isRefused ? "blocked" : "askable";
     },
     async show({ body, category, conversationId, quiet = false, title }) {
