@@ -15,6 +15,10 @@ import { MessengerScope } from "../../src/app/MessengerScope";
 import { MainNavigator } from "../../src/navigation/MainNavigator";
 import { startWorld } from "../support/world";
 
+jest.mock("expo-screen-capture", () => ({
+    ...jest.requireActual("expo-screen-capture"),
+    addScreenshotListener: () => ({ remove: jest.fn() }),
+}));
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
     const box = (height) => () => ({ height, width: 390, x: 0, y: 0 });
     return {
@@ -61,19 +65,11 @@ test("a phone shows a conversation, reads it only in front, and replies from a l
     await render(
         <ClientContext value={ann.client}>
             <MessengerScope messenger={ann.messenger}>
-                <MainNavigator
-                    initialState={{
-                        routes: [
-                            {
-                                name: "Conversation",
-                                params: { chatId: bob.id },
-                            },
-                        ],
-                    }}
-                />
+                <MainNavigator />
             </MessengerScope>
         </ClientContext>,
     );
+    await fireEvent.press(await screen.findByRole("button", { name: /^Bob,/ }));
     expect(await screen.findByText("1 new message")).toBeOnTheScreen();
 
     await fireEvent(screen.getByText("Eight o'clock?"), "longPress");
