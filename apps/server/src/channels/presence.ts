@@ -69,7 +69,7 @@ export function createPresence(services: Services): Presence {
         const gone = new Set(channelId ? [channelId] : channelIds);
         for (const place of places.filter(isLive)) {
             const { id, memberKey, mutedUntil } = place;
-            roomOf(place).audience.set(connection, {
+            roomOf(place).admit(connection, {
                 memberKey,
                 mutedUntil,
                 servedAfter: servedAfter(place),

@@ -52,25 +52,28 @@ export async function dropDelivered(
                     .then(row.ref("seq"))
                     .else(row.ref("joinedSeq"))
                     .end()
+                    .$notNull()
                     .as("seq"),
             )
             .where("members.conversationId", "=", id)
             .where("standing", "=", "member")
             .as("positions"),
     );
-    // In a large channel someone is nearly always behind, and this finds them without a full scan.
-    if (
-        await positions
+    // In a large channel someone is nearly always behind, and the first one found settles it.
+    const behind = await positions
+        .select("seq")
+        .where("seq", "<", conversation.lastSeq)
+        .limit(1)
+        .executeTakeFirst();
+    if (behind && behind.seq < oldest.seq) return;
+    const least =
+        behind &&
+        (await positions
             .select("seq")
-            .where("seq", "<", oldest.seq)
+            .orderBy("seq")
             .limit(1)
-            .executeTakeFirst()
-    )
-        return;
-    const { least } = await positions
-        .select(({ fn }) => fn.min<null | number>("seq").as("least"))
-        .executeTakeFirstOrThrow();
-    const through = Math.min(least ?? Infinity, conversation.lastSeq);
+            .executeTakeFirst());
+    const through = Math.min(least?.seq ?? Infinity, conversation.lastSeq);
     await sweepRows(database, "records", ["conversationId", "seq"], (row) =>
         row.and([row("conversationId", "=", id), row("seq", "<=", through)]),
     );

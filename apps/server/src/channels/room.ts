@@ -2,12 +2,11 @@ import type { ServerEvent } from "@ems/protocol";
 
 import { CHANNEL_LIMITS, may } from "@ems/protocol";
 import { chunk } from "es-toolkit";
-import { setImmediate as nextTurn } from "node:timers/promises";
 
 import type { Conversation } from "../charters/tables.ts";
 import type { Services } from "../services.ts";
 import type { Connection } from "../socket/connection.ts";
-import type { RecordRow } from "./feeds.ts";
+import type { Broadcast } from "./broadcast.ts";
 
 import { charterOf, findConversation } from "../charters/access.ts";
 import { conversationTopic } from "../charters/editing.ts";
@@ -15,23 +14,14 @@ import { pageBudget } from "../charters/paging.ts";
 import { coalesce } from "../coalesce.ts";
 import { prepared } from "../database/prepared.ts";
 import { encodeOnce } from "../socket/writer.ts";
-import { readStretch, toRecord } from "./feeds.ts";
+import { createBroadcast, inTurns } from "./broadcast.ts";
+import { readStretch } from "./feeds.ts";
 import { readTallies } from "./tallies.ts";
 
-/** Between turns the server hears others, and posts that come meanwhile share the next write. */
-const SOCKETS_PER_TURN = 500;
 const TALLIES_PER_EVENT = 50;
 
-/** How one socket follows a channel. */
-export interface Listener {
-    memberKey: string;
-    mutedUntil: null | number;
-    servedAfter: number;
-}
-
 /** One channel's sockets on this node. What they are sent is read and encoded once for all. */
-export interface Room {
-    audience: Map<Connection, Listener>;
+export interface Room extends Pick<Broadcast, "admit" | "audience"> {
     close: () => void;
     /** Whether records are dropped once acked, so that acks are worth storing. */
     needsAcks: boolean;
@@ -60,7 +50,7 @@ const selectOutsiders = prepared(
 export function openRoom(services: Services, opened: Conversation): Room {
     const { bus, database, log, now } = services;
     const { id: channelId } = opened;
-    const audience = new Map<Connection, Listener>();
+    const { admit, audience, send } = createBroadcast(channelId, now);
     const watchers = new Set<Connection>();
     const sent = {
         revision: opened.revision,
@@ -137,53 +127,9 @@ export function openRoom(services: Services, opened: Conversation): Room {
         }));
         Object.assign(sent, { seq, version: sent.version + entries.length });
         if (more) sendFeed();
-        if (entries.length === 0 && rows.length === 0) return;
-
-        const eventsFor = (served: RecordRow[]): ServerEvent[] =>
-            served.length > 0
-                ? [
-                      ...entryEvents,
-                      {
-                          channelId,
-                          records: served.map(toRecord),
-                          type: "channel.records",
-                      },
-                  ]
-                : entryEvents;
-        const forAll = encodeOnce(eventsFor(rows));
-        const firstSeq = rows[0]?.position ?? Infinity;
-        await inTurns(audience, ([connection, listener]) => {
-            if (!connection.isLocked && listener.servedAfter < firstSeq) {
-                connection.sendEncoded(forAll);
-                return;
-            }
-            const served = rows.filter(
-                ({ position }) => position > listener.servedAfter,
-            );
-            const events = connection.isLocked
-                ? alertsFor(connection, listener, served)
-                : eventsFor(served);
-            for (const event of events) connection.send(event);
-        });
+        if (entries.length + rows.length > 0)
+            send({ entries: entryEvents, rows });
     });
-
-    function alertsFor(
-        { userId }: Connection,
-        { mutedUntil }: Listener,
-        rows: RecordRow[],
-    ): ServerEvent[] {
-        if (mutedUntil !== null && mutedUntil > now()) return [];
-        return rows
-            .filter(
-                ({ announcerId }) =>
-                    announcerId !== null && announcerId !== userId,
-            )
-            .map(() => ({
-                conversationId: channelId,
-                hint: "notify",
-                type: "alert",
-            }));
-    }
 
     const sendTallies = job(async ({ memberCount }) => {
         const postIds = [...changedPosts];
@@ -237,6 +183,7 @@ export function openRoom(services: Services, opened: Conversation): Room {
     sendFeed();
 
     return {
+        admit,
         audience,
         close() {
             isOpen = false;
@@ -249,16 +196,4 @@ export function openRoom(services: Services, opened: Conversation): Room {
         },
         watchers,
     };
-}
-
-async function inTurns<Item>(
-    items: Iterable<Item>,
-    visit: (item: Item) => void,
-): Promise<void> {
-    let count = 0;
-    for (const item of items) {
-        visit(item);
-        count += 1;
-        if (count % SOCKETS_PER_TURN === 0) await nextTurn();
-    }
 }

@@ -65,7 +65,7 @@ export async function createDeviceTables({ schema }: Sql): Promise<void> {
     await schema
         .createIndex("devicesByUser")
         .on("devices")
-        .column("userId")
+        .columns(["userId", "id"])
         .execute();
     await schema
         .createTable("oneTimePreKeys")
