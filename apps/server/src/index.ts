@@ -9,6 +9,8 @@ import { createTokens } from "./auth/tokens.ts";
 import { createChannels } from "./channels/index.ts";
 import { createCharters } from "./charters/index.ts";
 import { createChats } from "./chats/index.ts";
+import { createContacts } from "./contacts/index.ts";
+import { createDeletion } from "./deletion/index.ts";
 import { createDevices } from "./devices/index.ts";
 import { createApp } from "./http/app.ts";
 import { createMedia } from "./media/index.ts";
@@ -48,7 +50,9 @@ export async function startServer(
         createCharters(services),
         createChannels(services),
         createMedia(services, tokens),
+        createContacts(services),
     ];
+    features.push(createDeletion(services, features));
     const app = await createApp(services, tokens, features);
     const relay = createRelay(services, tokens, features, app.server);
     const sweeper = startSweeper(services, features);

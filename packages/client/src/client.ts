@@ -82,6 +82,7 @@ export function createClient(
     const services: DeviceServices = {
         burner: createBurner(platform, lifetime, () => database),
         connection,
+        erase,
         http,
         logins,
         platform,

@@ -29,6 +29,8 @@ export interface Core extends DeviceServices {
 export interface DeviceServices {
     burner: Burner;
     connection: Connection;
+    /** Deletes everything on this device, and ends this core. */
+    erase: () => Promise<void>;
     http: Http;
     logins: Logins;
     platform: Platform;

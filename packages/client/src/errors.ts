@@ -6,10 +6,14 @@ import { ProtocolError } from "@ems/protocol";
 export type FailureCode = ErrorCode | LocalErrorCode;
 
 type LocalErrorCode =
+    | "address_book_too_large"
     | "approval_code_wrong"
     | "blocked"
     | "cancelled"
     | "closed"
+    | "contact_code_invalid"
+    | "contact_code_stale"
+    | "contact_code_unknown"
     | "data_key_missing"
     | "file_too_large"
     | "file_unreadable"
@@ -21,6 +25,7 @@ type LocalErrorCode =
     | "not_sent_in_time"
     | "offline"
     | "other_server"
+    | "own_code"
     | "own_handle"
     | "passcode_invalid"
     | "pin_invalid"

@@ -1,7 +1,9 @@
 import type { Account } from "./auth/account.ts";
 import type { Channels } from "./channels/types.ts";
 import type { Chats } from "./chats/chats.ts";
+import type { Finder } from "./contacts/finder.ts";
 import type { Core, DeviceServices } from "./core.ts";
+import type { Deletion } from "./deletion/deletion.ts";
 import type { Devices } from "./devices/devices.ts";
 import type { Media } from "./media/media.ts";
 import type { Contacts } from "./profiles/contacts.ts";
@@ -12,8 +14,11 @@ import type { Timeline } from "./timeline/timeline.ts";
 
 import { createAccount } from "./auth/account.ts";
 import { loadChannels } from "./channels/channels.ts";
+import { warnOfChannelRoles } from "./channels/departure.ts";
 import { createChats } from "./chats/chats.ts";
 import { createMessaging } from "./chats/messaging.ts";
+import { createFinder } from "./contacts/finder.ts";
+import { createDeletion } from "./deletion/deletion.ts";
 import { createDevices } from "./devices/devices.ts";
 import { createDirectory } from "./devices/directory.ts";
 import { loadIdentity } from "./devices/identity.ts";
@@ -38,7 +43,9 @@ export interface Messenger {
     /** Stops syncing, lets the database finish, and wipes the data key. */
     close(): Promise<void>;
     contacts: Contacts;
+    deletion: Deletion;
     devices: Devices;
+    finder: Finder;
     media: Media;
     profile: OwnProfile;
     /** Resolves when every send in flight has finished or stalled. */
@@ -95,7 +102,9 @@ async function assemble(core: Core): Promise<Omit<Messenger, "close">> {
     const channels = await loadChannels(core, directory, profile, timeline);
     const media = await loadMedia(core);
     const account = createAccount(core, directory, profile);
+    const deletion = createDeletion(core, timeline);
 
+    warnOfChannelRoles(deletion, channels);
     keepPreKeysStocked(core);
     outbox.start();
 
@@ -119,7 +128,9 @@ async function assemble(core: Core): Promise<Omit<Messenger, "close">> {
         channels,
         chats,
         contacts,
+        deletion,
         devices: createDevices(core, directory),
+        finder: createFinder(core, directory, profile),
         media,
         profile,
         sendsSettled: () => outbox.idle(),

@@ -2,6 +2,7 @@ import { z } from "zod";
 
 /** Every way the server refuses, with its HTTP status. The app has a string for each code. */
 export const ERROR_STATUS = {
+    account_deleted: 410,
     approval_ended: 410,
     bad_request: 400,
     bad_signature: 400,
@@ -29,6 +30,7 @@ export const ERROR_STATUS = {
     rekey_pending: 409,
     seats_changed: 409,
     sign_in_method_off: 400,
+    still_owner: 409,
     taken_down: 410,
     too_large: 413,
     too_many_admins: 409,

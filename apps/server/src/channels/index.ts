@@ -9,6 +9,7 @@ import type { Connection, EventHandlers } from "../socket/connection.ts";
 import { approach, requireMember } from "../charters/access.ts";
 import { RATES } from "../limits/rates.ts";
 import { createAcks } from "./acks.ts";
+import { channelDeparture } from "./departure.ts";
 import { readFeeds, readPreview } from "./feeds.ts";
 import { keyEndpoints } from "./keys.ts";
 import { createPresence } from "./presence.ts";
@@ -122,6 +123,7 @@ export function createChannels(services: Services): Feature {
     };
 
     return {
+        departure: channelDeparture(services),
         endpoints: [...keyEndpoints(services), ...seatEndpoints(services)],
         socket: {
             async catchUp(connection) {

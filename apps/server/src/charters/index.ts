@@ -7,6 +7,7 @@ import { seatHeadOf } from "../channels/seat-log.ts";
 import { endpoint } from "../http/endpoint.ts";
 import { RATES } from "../limits/rates.ts";
 import { requireVisible } from "./access.ts";
+import { charterDeparture } from "./departure.ts";
 import { discoverEndpoints } from "./discover.ts";
 import { editConversation } from "./editing.ts";
 import { endConversation, purge, sweepCharters } from "./ending.ts";
@@ -18,6 +19,7 @@ import { oversightEndpoints } from "./oversight.ts";
 export function createCharters(services: Services): Feature {
     const { crypto, limiter } = services;
     return {
+        departure: charterDeparture(services),
         endpoints: [
             ...joiningEndpoints(services),
             ...membershipEndpoints(services),

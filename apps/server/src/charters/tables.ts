@@ -163,7 +163,8 @@ async function createMembers({ schema }: Sql): Promise<void> {
     await schema
         .createTable("members")
         .addColumn("conversationId", "text", inConversation)
-        .addColumn("userId", "text", belongsTo("users.id"))
+        // Not tied to `users`: a deleted account's seat has yet to be vacated.
+        .addColumn("userId", "text", required)
         .addColumn("standing", "text", required)
         .addColumn("since", "bigint", required)
         .addColumn("revision", "bigint", required)

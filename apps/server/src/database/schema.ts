@@ -6,6 +6,7 @@ import type { AuthTables } from "../auth/tables.ts";
 import type { ChannelTables } from "../channels/tables.ts";
 import type { CharterTables } from "../charters/tables.ts";
 import type { ChatTables } from "../chats/tables.ts";
+import type { DeletionTables } from "../deletion/tables.ts";
 import type { DeviceTables } from "../devices/tables.ts";
 import type { MediaTables } from "../media/tables.ts";
 import type { ProfileTables } from "../profiles/tables.ts";
@@ -15,6 +16,7 @@ import { createAuthTables } from "../auth/tables.ts";
 import { createChannelTables } from "../channels/tables.ts";
 import { createCharterTables } from "../charters/tables.ts";
 import { createChatTables } from "../chats/tables.ts";
+import { createDeletionTables } from "../deletion/tables.ts";
 import { createDeviceTables } from "../devices/tables.ts";
 import { createMediaTables } from "../media/tables.ts";
 import { createProfileTables } from "../profiles/tables.ts";
@@ -23,6 +25,7 @@ export type Tables = AuthTables &
     ChannelTables &
     CharterTables &
     ChatTables &
+    DeletionTables &
     DeviceTables &
     MediaTables &
     ProfileTables;
@@ -36,6 +39,7 @@ const MIGRATIONS: Record<string, Migration> = {
     "005-charters": { up: createCharterTables },
     "006-channels": { up: createChannelTables },
     "007-media": { up: createMediaTables },
+    "008-deletion": { up: createDeletionTables },
 };
 
 export async function migrate(sql: Sql): Promise<void> {

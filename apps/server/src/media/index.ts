@@ -18,6 +18,7 @@ export function createMedia(services: Services, tokens: TokenService): Feature {
     const { purge, sweep } = createPurger(services, blobs);
 
     return {
+        departure: { settle: sweep },
         endpoints: [
             endpoint(
                 mediaRoutes.upload,

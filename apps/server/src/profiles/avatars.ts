@@ -88,6 +88,25 @@ export function createAvatars({
     };
 }
 
+/** Deletes the picture at once, unless something else shows it too. */
+export async function eraseAvatar(sql: Sql, ownerId: string): Promise<void> {
+    const use = await sql
+        .deleteFrom("avatarUses")
+        .where("ownerId", "=", ownerId)
+        .returning("avatarId")
+        .executeTakeFirst();
+    if (!use) return;
+    const uses = sql
+        .selectFrom("avatarUses")
+        .select("avatarId")
+        .where("avatarId", "=", use.avatarId);
+    await sql
+        .deleteFrom("avatars")
+        .where("id", "=", use.avatarId)
+        .where("id", "not in", uses)
+        .execute();
+}
+
 /** An avatar is kept for as long as a person, channel or group shows it. */
 export async function setAvatar(
     sql: Sql,

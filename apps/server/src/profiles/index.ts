@@ -1,6 +1,6 @@
 import type { OwnAccount, Profile, ProfileChange } from "@ems/protocol";
 
-import { profileRoutes } from "@ems/protocol";
+import { profileRoutes, ProtocolError } from "@ems/protocol";
 
 import type { Login } from "../auth/logins.ts";
 import type { Sql } from "../database/database.ts";
@@ -9,11 +9,12 @@ import type { Services } from "../services.ts";
 
 import { requireDevice } from "../auth/logins.ts";
 import { searchable } from "../database/search.ts";
+import { isDeletedAccount } from "../deletion/tables.ts";
 import { findDeviceList } from "../devices/lists.ts";
 import { endpoint } from "../http/endpoint.ts";
 import { RATES } from "../limits/rates.ts";
 import { announceAccountChange } from "../socket/signals.ts";
-import { createAvatars, setAvatar } from "./avatars.ts";
+import { createAvatars, eraseAvatar, setAvatar } from "./avatars.ts";
 import { blockEndpoints } from "./blocks.ts";
 import { findHandleOwner, setHandle } from "./handles.ts";
 import { lockUser, noSuchPerson, ownAccount, selectProfiles } from "./users.ts";
@@ -37,13 +38,26 @@ export function createProfiles(services: Services): Feature {
 
     return {
         ...avatars,
+        departure: {
+            async erase(sql, userId) {
+                await setHandle(sql, userId, null);
+                await eraseAvatar(sql, userId);
+            },
+        },
         endpoints: [
             ...avatars.endpoints,
             ...blockEndpoints(services),
             endpoint(profileRoutes.me, (_, { userId }) =>
                 ownAccount(database.read, userId),
             ),
-            endpoint(profileRoutes.profile, ({ userId }) => profileOf(userId)),
+            endpoint(profileRoutes.profile, async ({ userId }) => {
+                if (await isDeletedAccount(database.read, userId))
+                    throw new ProtocolError(
+                        "account_deleted",
+                        "This account was deleted",
+                    );
+                return profileOf(userId);
+            }),
 
             endpoint(profileRoutes.changeProfile, async (change, login) => {
                 const account = await database.write((sql) =>

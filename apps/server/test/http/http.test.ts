@@ -3,6 +3,8 @@ import {
     authRoutes,
     channelRoutes,
     charterRoutes,
+    contactRoutes,
+    deletionRoutes,
     deviceRoutes,
     MIB,
     PATH_PARAMETER,
@@ -23,6 +25,8 @@ const ROUTES = [
     charterRoutes,
     approvalRoutes,
     authRoutes,
+    contactRoutes,
+    deletionRoutes,
     deviceRoutes,
     profileRoutes,
 ].flatMap(Object.values);

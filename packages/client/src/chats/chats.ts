@@ -7,7 +7,7 @@ import type { SafetyNumber } from "./safety.ts";
 import type { Typing } from "./typing.ts";
 
 import { ClientError } from "../errors.ts";
-import { ensureDirectChat } from "./direct-chat.ts";
+import { ensureDirectChat, refreshPerson } from "./direct-chat.ts";
 import { createDirectTransport } from "./direct-transport.ts";
 import { repairBrokenSessions } from "./repair.ts";
 import { followPeople, readSafetyNumber } from "./safety.ts";
@@ -49,7 +49,8 @@ export function createChats(
             await storage.write((tx) =>
                 ensureDirectChat(tx, userId, person, clock.now()),
             );
-            if (known) lifetime.background(() => directory.refresh(userId));
+            if (known)
+                lifetime.background(() => refreshPerson(directory, userId));
         },
         safetyNumber: (userId) => readSafetyNumber(core, directory, userId),
         typing: createTyping(core),

@@ -1,7 +1,8 @@
-import type { KnownPerson } from "../devices/directory.ts";
+import type { Directory, KnownPerson } from "../devices/directory.ts";
 import type { Transaction } from "../storage/storage.ts";
 import type { Conversation } from "../timeline/conversations.ts";
 
+import { failureCode } from "../errors.ts";
 import {
     findConversation,
     saveConversation,
@@ -13,9 +14,10 @@ export function describePerson({
     profile,
 }: KnownPerson): Pick<
     Conversation,
-    "avatarId" | "handle" | "safetyNumberChanged" | "title"
+    "accountDeleted" | "avatarId" | "handle" | "safetyNumberChanged" | "title"
 > {
     return {
+        accountDeleted: false,
         avatarId: profile.avatarId,
         handle: profile.handle,
         safetyNumberChanged: former !== undefined,
@@ -40,5 +42,15 @@ export async function ensureDirectChat(
         mutedUntil: null,
         pinnedAt: null,
         type: "direct",
+    });
+}
+
+/** For keeping a chat current, where finding that the person has left is no failure. */
+export async function refreshPerson(
+    directory: Directory,
+    userId: string,
+): Promise<void> {
+    await directory.refresh(userId).catch((error: unknown) => {
+        if (failureCode(error) !== "no_devices") throw error;
     });
 }

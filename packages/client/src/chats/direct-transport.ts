@@ -1,3 +1,5 @@
+import { ProtocolError } from "@ems/protocol";
+
 import type { Core } from "../core.ts";
 import type { Directory } from "../devices/directory.ts";
 import type { OwnProfile } from "../profiles/own-profile.ts";
@@ -8,7 +10,7 @@ import type { Source, Transport } from "./transport.ts";
 import { senderDevice } from "../devices/directory.ts";
 import { ClientError } from "../errors.ts";
 import { findConversation } from "../timeline/conversations.ts";
-import { ensureDirectChat } from "./direct-chat.ts";
+import { ensureDirectChat, refreshPerson } from "./direct-chat.ts";
 import { burnDefault, chatMessage } from "./payloads.ts";
 
 /** The payloads that leave a line in the timeline, and so begin a chat. */
@@ -39,7 +41,7 @@ export function createDirectTransport(
             await ensureDirectChat(tx, peerId, person, 0);
             tx.afterCommit(() => {
                 if (!person)
-                    lifetime.background(() => directory.refresh(peerId));
+                    lifetime.background(() => refreshPerson(directory, peerId));
             });
         }
         const signingKey = senderDevice(sender, fromDevice)?.signingKey;
@@ -58,10 +60,11 @@ export function createDirectTransport(
                 body,
                 id ? { id, tracked: true } : {},
             ),
-        checkCanWrite: (_reader, userId) =>
-            hasBlocked(userId)
-                ? Promise.reject(new ClientError("blocked"))
-                : Promise.resolve(),
+        async checkCanWrite(reader, userId) {
+            if (hasBlocked(userId)) throw new ClientError("blocked");
+            if ((await findConversation(reader, userId))?.accountDeleted)
+                throw new ProtocolError("account_deleted", "Nobody is there");
+        },
         hasReceipts: () => Promise.resolve(true),
         moderates: () => Promise.resolve(true),
         on(kind, receiver) {

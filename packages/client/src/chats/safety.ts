@@ -6,6 +6,7 @@ import type { Directory } from "../devices/directory.ts";
 import {
     findConversation,
     saveConversation,
+    updateConversation,
 } from "../timeline/conversations.ts";
 import { appendMessage } from "../timeline/messages.ts";
 import { describePerson } from "./direct-chat.ts";
@@ -17,11 +18,20 @@ export interface SafetyNumber {
     groups: string[];
 }
 
-/** Keeps each direct chat's name current, and marks it when the person's key changes. */
+/** Keeps each direct chat's name current, and marks it when the person's key changes or they leave. */
 export function followPeople(
     { clock, crypto }: Core,
     directory: Directory,
 ): void {
+    directory.onDeleted((tx, userId) =>
+        updateConversation(tx, userId, {
+            accountDeleted: true,
+            avatarId: null,
+            handle: null,
+            safetyNumberChanged: false,
+            title: "",
+        }),
+    );
     directory.onUpdate(async (tx, person, keyChanged) => {
         const userId = person.profile.id;
         const chat = await findConversation(tx, userId);

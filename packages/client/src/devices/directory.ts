@@ -6,7 +6,7 @@ import { deviceRoutes, openDeviceList, profileRoutes } from "@ems/protocol";
 import type { Core } from "../core.ts";
 import type { Reader, Transaction } from "../storage/storage.ts";
 
-import { ClientError } from "../errors.ts";
+import { ClientError, failureCode } from "../errors.ts";
 import { defineRecords } from "../storage/records.ts";
 
 /** People's keys and devices, pinned at first use. The relay can withhold news, but not forge it. */
@@ -20,6 +20,8 @@ export interface Directory {
     find(reader: Reader, userId: string): Promise<KnownPerson | undefined>;
     /** What is pinned, fetching it only if nothing is. */
     get(userId: string): Promise<KnownPerson>;
+    /** Runs when a refresh finds the account deleted. The refresh then fails with `no_devices`. */
+    onDeleted(listener: DeletionListener): void;
     /** Runs in the transaction that stores each fetched or accepted entry. */
     onUpdate(listener: UpdateListener): void;
     refresh(userId: string): Promise<KnownPerson>;
@@ -35,6 +37,8 @@ export interface KnownPerson {
     profile: Profile;
 }
 
+type DeletionListener = (tx: Transaction, userId: string) => Promise<void>;
+
 type UpdateListener = (
     tx: Transaction,
     person: KnownPerson,
@@ -46,6 +50,21 @@ const people = defineRecords<KnownPerson>("person");
 export function createDirectory(core: Core): Directory {
     const { clock, crypto, http, identity, storage } = core;
     const listeners: UpdateListener[] = [];
+    const deletionListeners: DeletionListener[] = [];
+
+    async function fetchProfile(userId: string): Promise<Profile> {
+        try {
+            return await http.call(profileRoutes.profile, { userId });
+        } catch (error) {
+            if (failureCode(error) !== "account_deleted") throw error;
+        }
+        // The key stays pinned: only the relay's word says that they are gone.
+        await storage.write(async (tx) => {
+            for (const listener of deletionListeners)
+                await listener(tx, userId);
+        });
+        throw new ClientError("no_devices");
+    }
 
     async function save(
         tx: Transaction,
@@ -61,7 +80,7 @@ export function createDirectory(core: Core): Directory {
     async function refresh(userId: string): Promise<KnownPerson> {
         const [{ deviceList }, profile] = await Promise.all([
             http.call(deviceRoutes.deviceList, { userId }),
-            http.call(profileRoutes.profile, { userId }),
+            fetchProfile(userId),
         ]);
         if (!deviceList) throw new ClientError("no_devices");
         const { accountKey } = deviceList;
@@ -109,6 +128,7 @@ export function createDirectory(core: Core): Directory {
         get: async (userId) =>
             (await storage.read((reader) => people.get(reader, userId))) ??
             refresh(userId),
+        onDeleted: (listener) => deletionListeners.push(listener),
         onUpdate: (listener) => listeners.push(listener),
         refresh,
     };

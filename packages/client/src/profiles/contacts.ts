@@ -81,6 +81,9 @@ export async function loadContacts(
             });
         }
     });
+    directory.onDeleted((tx, userId) =>
+        apply(tx, { added: [], removed: [userId] }),
+    );
     directory.onUpdate(async (tx, { profile }) => {
         if (await stored.get(tx, profile.id)) {
             await apply(tx, { added: [profile], removed: [] });

@@ -18,6 +18,9 @@ import { startSessions } from "./starting.ts";
 // One more envelope, at its largest and for twenty devices, still fits in the frame.
 const BATCH_BYTES = 256 * KIB;
 
+/** Refusals that a fresh look at the person may cure, or explain. */
+const STALE_DIRECTORY = ["devices_changed", "no_devices", "not_found"];
+
 export interface Parcel extends Handling {
     /** Start a new session first, because the present one is broken. */
     freshSession?: boolean | undefined;
@@ -145,9 +148,7 @@ export function createSessionCourier(
                     false,
                 );
             } catch (error) {
-                const code = failureCode(error);
-                if (code !== "devices_changed" && code !== "no_devices")
-                    throw error;
+                if (!STALE_DIRECTORY.includes(failureCode(error))) throw error;
                 return send(
                     [first, ...alike],
                     (id) => directory.refresh(id),

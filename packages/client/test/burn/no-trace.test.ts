@@ -1,6 +1,7 @@
 import { describe, expect, test } from "vitest";
 
 import { HOUR_MS } from "../../src/index.ts";
+import { filesUnder, newFile } from "../media/support.ts";
 import { deliver, expectTexts } from "../support/chatting.ts";
 import { textsOf } from "../support/index.ts";
 import { readWithKey, traceSecret } from "../support/traces.ts";
@@ -97,6 +98,41 @@ describe.each(Object.entries(ENDINGS))(
                 .toEqual([]);
             expect((await server.storedBytes()).includes(SECRET)).toBe(false);
             expect(server.logs()).not.toContain(SECRET);
+        });
+
+        test("takes its file with it", async () => {
+            const { ann, bob, server } = await watchedPair();
+            const attachment = await ann.messenger.media.attach(
+                bob.id,
+                newFile(Buffer.from(SECRET)),
+            );
+            const id = await ann.messenger.chats.send(
+                bob.id,
+                { attachment, kind: "attachment", text: "" },
+                { burnAfterSec: 3600 },
+            );
+            await expect
+                .poll(() => bob.messenger.media.isStored(attachment))
+                .toBe(true);
+            const mediaOf = async ({ folder }) =>
+                (await filesUnder(folder)).filter(
+                    (path) => !/secrets|preferences|messages\.db/.test(path),
+                );
+            await bob.messenger.media.open(attachment).uri;
+            expect(await mediaOf(bob)).toHaveLength(2);
+
+            await end(bob, ann.id, [id]);
+            if (ending === "deleted for me") await end(ann, bob.id, [id]);
+            ann.clockOffsetMs = bob.clockOffsetMs;
+            for (const device of [ann, bob]) {
+                await expect.poll(() => mediaOf(device)).toEqual([]);
+                expect(
+                    (await readWithKey(device)).includes(attachment.key),
+                ).toBe(false);
+            }
+            await expect
+                .poll(() => filesUnder(server.dataDir, "media"))
+                .toEqual([]);
         });
 
         test("does not come back when its sender repeats it", async () => {
