@@ -16,3 +16,8 @@ jest.mock(
 jest.mock("react-native-worklets", () =>
     require("react-native-worklets/src/mock"),
 );
+jest.mock("expo-audio", () => ({
+    RecordingPresets: {},
+    useAudioRecorder: () => ({}),
+}));
+jest.mock("expo-video", () => ({}));

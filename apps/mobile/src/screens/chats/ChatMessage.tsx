@@ -2,6 +2,7 @@ import {
     isUnopened,
     type Message,
     reactionTotals,
+    textOf,
     type TimelineMessage,
 } from "@ems/client";
 import { memo, type ReactElement } from "react";
@@ -14,6 +15,7 @@ import { useAction } from "../../lib/useAction";
 import { BurnMark } from "../burn/BurnMark";
 import { Unopened } from "../burn/Unopened";
 import { useSecondsLeft } from "../burn/useSecondsLeft";
+import { isMedia, MessageMedia } from "../media";
 import { ChatNotice } from "./ChatNotice";
 import { isNotice, previewOf } from "./preview";
 import {
@@ -97,9 +99,21 @@ export const ChatMessage = memo(function ChatMessage({
         <Quote text={t("chats.quote.missing")} />
     );
 
+    const text = textOf(content);
+    const openMenu = () => {
+        thread.openMenu(id);
+    };
+
     return (
         <MessageRow
-            above={replyTo !== undefined && quote}
+            above={
+                <>
+                    {replyTo !== undefined && quote}
+                    {!isClosed && (
+                        <MessageMedia message={message} onMenu={openMenu} />
+                    )}
+                </>
+            }
             at={message.sentAt}
             author={thread.authorOf(message)}
             below={
@@ -124,15 +138,13 @@ export const ChatMessage = memo(function ChatMessage({
                 </>
             }
             mine={mine}
-            onMenu={() => {
-                thread.openMenu(id);
-            }}
+            onMenu={openMenu}
             startsRun={startsRun}
             status={state !== "received" && <Ticks state={state} />}
         >
-            {isClosed ? null : content.kind === "text" ? (
+            {isClosed || (isMedia(content) && !text) ? null : text ? (
                 <Text variant="message">
-                    <LinkedText text={content.text} />
+                    <LinkedText text={text} />
                 </Text>
             ) : (
                 <Text style={styles.unreadable} variant="preview">

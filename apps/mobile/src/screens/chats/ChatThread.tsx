@@ -1,4 +1,4 @@
-import { LIMITS, type Message } from "@ems/client";
+import { LIMITS, type Message, type SentContent } from "@ems/client";
 import { type ReactElement, useMemo, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -8,12 +8,13 @@ import { useMessenger } from "../../app/hooks";
 import { useT } from "../../i18n";
 import { BurnButton, BurnStrip } from "../burn/BurnChoice";
 import { useBurnWatch } from "../burn/useBurnWatch";
+import { MediaComposer } from "../media";
 import { ChatTheme } from "../themes/ChatTheme";
 import { ChatMessage, type Thread } from "./ChatMessage";
 import { ChatMessageMenu } from "./ChatMessageMenu";
 import { History, type HistoryHandle } from "./History";
 import { isNotice, previewOf } from "./preview";
-import { Composer, ComposerContext, type ComposerHandle } from "./timeline";
+import { ComposerContext, type ComposerHandle } from "./timeline";
 import { useChat } from "./useChat";
 import { useDraft } from "./useDraft";
 import { useMessage } from "./useMessage";
@@ -86,12 +87,13 @@ export function ChatThread({
         draft.update({ replyTo: id });
     }
 
-    async function send(text: string): Promise<void> {
+    async function send(content: SentContent): Promise<void> {
         replyTo(undefined);
         history.current?.showLatest();
         try {
-            await chats.sendText(chatId, text, {
+            await chats.send(chatId, content, {
                 burnAfterSec: burn.seconds,
+                fromDraft: content.kind !== "sticker",
                 replyTo: replyId,
             });
         } catch (error) {
@@ -119,7 +121,7 @@ export function ChatThread({
             {barrier}
             {/* Hidden and not removed, so that what was typed is still there afterwards. */}
             <View style={!canWrite && styles.hidden}>
-                <Composer
+                <MediaComposer
                     above={
                         <>
                             <BurnStrip {...burn} />
@@ -138,6 +140,7 @@ export function ChatThread({
                         </>
                     }
                     accessories={<BurnButton {...burn} />}
+                    conversationId={chatId}
                     initialText={draft.initial.text}
                     maxLength={LIMITS.messageLength}
                     onChangeText={(text) => {

@@ -24,7 +24,7 @@ export function DraftStrip({
     return (
         <Strip onRemove={onRemove}>
             {attachment.type === "voice" ? (
-                <VoiceNote attachment={attachment} />
+                <VoiceNote attachment={attachment} canSave={false} />
             ) : (
                 <View style={styles.row}>
                     <View style={styles.thumbnail}>

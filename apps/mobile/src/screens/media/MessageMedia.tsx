@@ -19,7 +19,12 @@ const STICKER_SIZE = 128;
 interface Props {
     message: Pick<
         Message,
-        "content" | "conversationId" | "id" | "sentAt" | "state"
+        | "burnAfterSec"
+        | "content"
+        | "conversationId"
+        | "id"
+        | "sentAt"
+        | "state"
     >;
     onMenu?: (() => void) | undefined;
 }
@@ -36,7 +41,11 @@ export function MessageMedia({ message, onMenu }: Props): null | ReactElement {
         const { attachment } = content;
         return (
             <View key={attachment.blobId + attachment.key} style={styles.media}>
-                <Face attachment={attachment} onMenu={onMenu} />
+                <Face
+                    attachment={attachment}
+                    canSave={message.burnAfterSec === undefined}
+                    onMenu={onMenu}
+                />
                 <Transfer attachment={attachment} message={message} />
             </View>
         );
@@ -54,14 +63,29 @@ export function MessageMedia({ message, onMenu }: Props): null | ReactElement {
 
 function Face({
     attachment: latest,
+    canSave,
     onMenu,
-}: Pick<Props, "onMenu"> & { attachment: Attachment }): ReactElement {
+}: Pick<Props, "onMenu"> & {
+    attachment: Attachment;
+    canSave: boolean;
+}): ReactElement {
     // Each tick or reaction reads the message afresh, which must not open its file again.
     const [attachment] = useState(latest);
-    if (attachment.type === "voice")
-        return <VoiceNote attachment={attachment} />;
-    const Shown = attachment.type === "file" ? FileCard : Tile;
-    return <Shown attachment={attachment} onMenu={onMenu} />;
+    switch (attachment.type) {
+        // Saving is the only way to read a file, so even one that burns allows it.
+        case "file":
+            return <FileCard attachment={attachment} onMenu={onMenu} />;
+        case "voice":
+            return <VoiceNote attachment={attachment} canSave={canSave} />;
+        default:
+            return (
+                <Tile
+                    attachment={attachment}
+                    canSave={canSave}
+                    onMenu={onMenu}
+                />
+            );
+    }
 }
 
 const styles = StyleSheet.create({

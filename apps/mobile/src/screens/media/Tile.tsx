@@ -18,11 +18,12 @@ const SHOWN_AT_ONCE_BYTES = 10 * 2 ** 20;
 
 interface Props {
     attachment: Attachment;
+    canSave: boolean;
     onMenu: (() => void) | undefined;
 }
 
 /** A photo, GIF or video in a timeline. A tap opens it over the whole screen. */
-export function Tile({ attachment, onMenu }: Props): ReactElement {
+export function Tile({ attachment, canSave, onMenu }: Props): ReactElement {
     const t = useT();
     const format = useFormat();
     const { durationMs, height = 3, size: bytes, type, width = 4 } = attachment;
@@ -93,6 +94,7 @@ export function Tile({ attachment, onMenu }: Props): ReactElement {
             {isViewing && uri && (
                 <Viewer
                     attachment={attachment}
+                    canSave={canSave}
                     onClose={() => {
                         setViewing(false);
                     }}

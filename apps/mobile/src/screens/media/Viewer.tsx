@@ -12,12 +12,13 @@ import { useT } from "../../i18n";
 import { palette, size, space } from "../../theme";
 import { describeAttachment } from "./describe";
 import { Picture } from "./Picture";
-import { useSave } from "./useSave";
+import { SaveButton } from "./SaveButton";
 
 const ZOOM = 2.5;
 
 interface Props {
     attachment: Attachment;
+    canSave: boolean;
     onClose: () => void;
     uri: string;
 }
@@ -54,7 +55,7 @@ function Photo({
     attachment,
     isZoomed,
     uri,
-}: Omit<Props, "onClose"> & { isZoomed: boolean }): ReactElement {
+}: Omit<Props, "canSave" | "onClose"> & { isZoomed: boolean }): ReactElement {
     const [frame, setFrame] = useState({ height: 0, width: 0 });
     const [hasFailed, setFailed] = useState(false);
     if (hasFailed) return <Unplayable />;
@@ -91,11 +92,10 @@ function Photo({
     );
 }
 
-function Stage({ attachment, onClose, uri }: Props): ReactElement {
+function Stage({ attachment, canSave, onClose, uri }: Props): ReactElement {
     const t = useT();
     const id = useId();
     const { bottom, left, right, top } = useSafeAreaInsets();
-    const save = useSave(attachment);
     const [isZoomed, setZoomed] = useState(false);
     const title = describeAttachment(t, attachment);
     const isVideo = attachment.type === "video";
@@ -137,12 +137,7 @@ function Stage({ attachment, onClose, uri }: Props): ReactElement {
                         }}
                     />
                 )}
-                <IconButton
-                    disabled={save.pending}
-                    icon="download-outline"
-                    label={t("media.save")}
-                    onPress={save.run}
-                />
+                {canSave && <SaveButton attachment={attachment} />}
             </View>
             {isVideo ? (
                 <Movie uri={uri} />

@@ -9,15 +9,14 @@ import { IconButton, Progress, Text } from "../../components";
 import { errorText, useFormat, useT } from "../../i18n";
 import { palette, space } from "../../theme";
 import { describeAttachment } from "./describe";
+import { SaveButton } from "./SaveButton";
 import { MEDIA_WIDTH } from "./Tile";
-import { useSave } from "./useSave";
 import { useViewing } from "./useViewing";
 
 /** The note that was started last. Any other one pauses. */
 const speaker = createStore<{ uri?: string }>(() => ({}));
 
-interface FaceProps {
-    attachment: Attachment;
+interface FaceProps extends Props {
     /** Shown under the note. */
     failure?: string | undefined;
     isBusy?: boolean;
@@ -26,18 +25,19 @@ interface FaceProps {
     playedMs?: number;
 }
 
-/** It has no player, and no plaintext, until it is first played. */
-export function VoiceNote({
-    attachment,
-}: {
+interface Props {
     attachment: Attachment;
-}): ReactElement {
+    canSave: boolean;
+}
+
+/** It has no player, and no plaintext, until it is first played. */
+export function VoiceNote(props: Props): ReactElement {
     const t = useT();
-    const { error, isOpening, open, uri } = useViewing(attachment);
-    if (uri) return <Playing attachment={attachment} uri={uri} />;
+    const { error, isOpening, open, uri } = useViewing(props.attachment);
+    if (uri) return <Playing {...props} uri={uri} />;
     return (
         <Face
-            attachment={attachment}
+            {...props}
             failure={error === undefined ? undefined : errorText(t, error)}
             isBusy={isOpening}
             onToggle={open}
@@ -47,6 +47,7 @@ export function VoiceNote({
 
 function Face({
     attachment,
+    canSave,
     failure,
     isBusy,
     isPlaying,
@@ -55,7 +56,6 @@ function Face({
 }: FaceProps): ReactElement {
     const t = useT();
     const format = useFormat();
-    const save = useSave(attachment);
     const totalMs = attachment.durationMs ?? 0;
     const shownMs = Math.min(playedMs, totalMs);
     return (
@@ -78,13 +78,7 @@ function Face({
                         }
                     />
                 </View>
-                <IconButton
-                    disabled={save.pending}
-                    icon="download-outline"
-                    label={t("media.save")}
-                    onPress={save.run}
-                    tone="secondary"
-                />
+                {canSave && <SaveButton attachment={attachment} />}
             </View>
             {failure !== undefined && (
                 <Text role="alert" tone="danger" variant="detail">
@@ -95,13 +89,7 @@ function Face({
     );
 }
 
-function Playing({
-    attachment,
-    uri,
-}: {
-    attachment: Attachment;
-    uri: string;
-}): ReactElement {
+function Playing({ uri, ...props }: Props & { uri: string }): ReactElement {
     const t = useT();
     const player = useAudioPlayer(uri, { updateInterval: 100 });
     const { currentTime, didJustFinish, error, playing } =
@@ -127,7 +115,7 @@ function Playing({
 
     return (
         <Face
-            attachment={attachment}
+            {...props}
             failure={error ? t("media.unplayable.body") : undefined}
             isPlaying={playing}
             onToggle={() => {
@@ -149,5 +137,5 @@ const styles = StyleSheet.create({
         maxWidth: MEDIA_WIDTH,
         padding: space.xs,
     },
-    track: { flex: 1, marginLeft: space.sm },
+    track: { flex: 1, marginHorizontal: space.sm },
 });

@@ -22,6 +22,7 @@ import {
     SendFailure,
     Ticks,
 } from "../../chats/timeline";
+import { isMedia, MessageMedia } from "../../media";
 import { useChannelAvatar } from "../useChannel";
 import { PostText } from "./PostText";
 
@@ -91,6 +92,7 @@ export function PostFrame({
     const isOnItsWay = state === "sending" || state === "failed";
     return (
         <MessageRow
+            above={<MessageMedia message={message} onMenu={onMenu} />}
             at={sentAt}
             author={avatar}
             below={
@@ -141,7 +143,9 @@ export function PostFrame({
             }
         >
             {text === "" ? (
-                <Text variant="preview">{previewOf(t, message)}</Text>
+                !isMedia(content) && (
+                    <Text variant="preview">{previewOf(t, message)}</Text>
+                )
             ) : (
                 <PostText text={text} />
             )}

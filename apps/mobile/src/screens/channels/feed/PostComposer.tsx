@@ -13,6 +13,7 @@ import {
     type ComposerHandle,
 } from "../../chats/timeline";
 import { useDraft } from "../../chats/useDraft";
+import { MediaComposer } from "../../media";
 import { PostText } from "./PostText";
 
 export function EditComposer({
@@ -44,6 +45,7 @@ export function EditComposer({
                     <Rendering text={typed} />
                 </>
             }
+            hasAttachment={message.content.kind === "attachment"}
             initialText={original}
             label={t("channels.composer.edit")}
             maxLength={LIMITS.messageLength}
@@ -76,7 +78,7 @@ export function PostComposer({
     const [silent, setSilent] = useState(false);
 
     return (
-        <Composer
+        <MediaComposer
             above={<Rendering text={typed} />}
             accessories={
                 <IconButton
@@ -94,6 +96,7 @@ export function PostComposer({
                     tone={silent ? "accent" : "secondary"}
                 />
             }
+            conversationId={channelId}
             initialText={draft.initial.text}
             label={t(
                 silent ? "channels.post.silent" : "channels.composer.post",
@@ -103,9 +106,13 @@ export function PostComposer({
                 setTyped(text);
                 draft.update({ text });
             }}
-            onSend={(text) => {
+            onSend={(content) => {
                 onPost();
-                return channels.posts.sendText(channelId, text, { silent });
+                return content.kind === "text"
+                    ? channels.posts.sendText(channelId, content.text, {
+                          silent,
+                      })
+                    : channels.posts.send(channelId, content, { silent });
             }}
         />
     );
