@@ -21,6 +21,7 @@ patchedDependencies:
 catalog:
     "@axe-core/playwright": ^4.13.0
     "@babel/core": ^7.28.0
+    "@config-plugins/react-native-webrtc": ^15.0.2
     "@expo-google-fonts/chivo-mono": ^0.4.2
     "@expo-google-fonts/inter": ^0.4.2
     "@expo-google-fonts/space-grotesk": ^0.4.1
@@ -109,6 +110,7 @@ catalog:
     react-hook-form: ^7.90.0
     react-native: 0.88.2
     react-native-gesture-handler: ~3.3.0
+    react-native-incall-manager: ^4.3.0
     react-native-keyboard-controller: 1.22.7
     react-native-nitro-modules: ^0.37.0
     react-native-qrcode-svg: ^6.3.21
@@ -119,9 +121,11 @@ catalog:
     react-native-screens: ~4.31.0
     react-native-svg: 15.16.0
     react-native-web: ~0.21.4
+    react-native-webrtc: ^155.0.2
     react-native-worklets: 0.13.3
     smtp-server: ^3.20.0
     test-renderer: 1.3.0
+    turn-server: 0.6.6
     typescript: npm:@typescript/typescript6@^6.0.2
     typescript-eslint: ^8.75.0
     ws: ^8.22.0
