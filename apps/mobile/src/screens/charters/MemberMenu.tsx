@@ -16,6 +16,7 @@ import {
 import { useT } from "../../i18n";
 import { useStack } from "../../navigation/useStack";
 import { useCharterAction } from "./queries";
+import { KeyProgress } from "./Status";
 
 interface Props {
     charter: Charter;
@@ -138,6 +139,9 @@ function Removal({
                         )}
                     </Text>
                 </>
+            )}
+            {remove.pending && charter.rekeying && (
+                <KeyProgress {...charter.rekeying} />
             )}
             <Button
                 busy={remove.pending}

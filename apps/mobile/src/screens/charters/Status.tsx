@@ -15,6 +15,24 @@ import { useT } from "../../i18n";
 import { palette, space } from "../../theme";
 import { useCharterAction } from "./queries";
 
+export function KeyProgress({
+    done,
+    total,
+}: {
+    done: number;
+    total: number;
+}): ReactElement {
+    const t = useT();
+    if (total === 0)
+        return <Progress fraction={0} label={t("charters.rekeying.waiting")} />;
+    return (
+        <Progress
+            fraction={done / total}
+            label={t("charters.rekeying.counted", { done, total })}
+        />
+    );
+}
+
 /** The strips under a header: being offline, key work under way, and an offer of the ownership. */
 export function Status({
     charter,
@@ -30,18 +48,7 @@ export function Status({
             <OfflineBanner text={offline ?? t("charters.offline")} />
             {rekeying && can({ type: "readLog" }) && (
                 <View style={styles.strip}>
-                    <Progress
-                        fraction={
-                            rekeying.total > 0
-                                ? rekeying.done / rekeying.total
-                                : 0
-                        }
-                        label={
-                            rekeying.total > 0
-                                ? t("charters.rekeying.counted", rekeying)
-                                : t("charters.rekeying.waiting")
-                        }
-                    />
+                    <KeyProgress {...rekeying} />
                 </View>
             )}
             {can({ type: "acceptOwnership" }) && (

@@ -18,9 +18,11 @@ export function MuteBar({ chat }: { chat: Conversation }): ReactElement {
     const [choosing, setChoosing] = useState(false);
     const unmute = useAction(() => timeline.mute(chat.id, null));
     const muted = isMuted(chat);
+    const label = t(muted ? "chats.mute.undo" : "chats.mute.label");
     return (
         <BottomBar>
             <Touchable
+                aria-label={label}
                 onPress={
                     muted
                         ? unmute.run
@@ -38,9 +40,7 @@ export function MuteBar({ chat }: { chat: Conversation }): ReactElement {
                     }
                     size={18}
                 />
-                <Text variant="label">
-                    {t(muted ? "chats.mute.undo" : "chats.mute.label")}
-                </Text>
+                <Text variant="label">{label}</Text>
             </Touchable>
             {choosing && (
                 <MuteSheet
