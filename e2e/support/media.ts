@@ -14,19 +14,33 @@ export const BLINKING_GIF = Buffer.from(
 );
 
 /** Picks a file through the composer's attach sheet, and waits until it is sealed. */
-export async function attach(page: Page, source: string, file: { buffer: Buffer; mimeType: string; name: string }): Promise<void> {
+export async function attach(
+    page: Page,
+    source: string,
+    file: { buffer: Buffer; mimeType: string; name: string },
+): Promise<void> {
     await press(page, "Attach");
     const choosing = page.waitForEvent("filechooser");
-    await page.getByRole("dialog").getByRole("button", { exact: true, name: source }).click();
+    await page
+        .getByRole("dialog")
+        .getByRole("button", { exact: true, name: source })
+        .click();
     await (await choosing).setFiles(file);
     await expect(page.getByRole("textbox", { name: "Caption" })).toBeVisible();
-    await expect(page.getByRole("progressbar", { name: "Encrypting" })).toBeHidden();
+    await expect(
+        page.getByRole("progressbar", { name: "Encrypting" }),
+    ).toBeHidden();
 }
 
 /** A JPEG of 1200 by 800 whose Exif holds `PLACE`, and a short video of the same scene. */
-export async function shoot(page: Page): Promise<{ photo: Buffer; video: Buffer }> {
+export async function shoot(
+    page: Page,
+): Promise<{ photo: Buffer; video: Buffer }> {
     const [jpeg, webm] = await page.evaluate(async () => {
-        const canvas = Object.assign(document.createElement("canvas"), { height: 800, width: 1200 });
+        const canvas = Object.assign(document.createElement("canvas"), {
+            height: 800,
+            width: 1200,
+        });
         const pen = canvas.getContext("2d");
         function paint(sunY) {
             const sky = pen.createLinearGradient(0, 0, 0, 560);
@@ -41,11 +55,17 @@ export async function shoot(page: Page): Promise<{ photo: Buffer; video: Buffer 
             pen.fillStyle = "#12264a";
             pen.fillRect(0, 560, 1200, 240);
         }
-        const recorder = new MediaRecorder(canvas.captureStream(), { mimeType: "video/webm;codecs=vp8" });
+        const recorder = new MediaRecorder(canvas.captureStream(), {
+            mimeType: "video/webm;codecs=vp8",
+        });
         const parts = [];
         recorder.ondataavailable = ({ data }) => parts.push(data);
         recorder.start(100);
-        for (let frame = 0; parts.filter(({ size }) => size > 100).length < 4; frame += 1) {
+        for (
+            let frame = 0;
+            parts.filter(({ size }) => size > 100).length < 4;
+            frame += 1
+        ) {
             paint(440 + (frame % 60));
             await new Promise(requestAnimationFrame);
         }
@@ -53,8 +73,14 @@ export async function shoot(page: Page): Promise<{ photo: Buffer; video: Buffer 
             recorder.onstop = resolve;
             recorder.stop();
         });
-        const still = await new Promise((resolve) => canvas.toBlob(resolve, "image/jpeg"));
-        return Promise.all([still, new Blob(parts)].map(async (blob) => [...new Uint8Array(await blob.arrayBuffer())]));
+        const still = await new Promise((resolve) =>
+            canvas.toBlob(resolve, "image/jpeg"),
+        );
+        return Promise.all(
+            [still, new Blob(parts)].map(async (blob) => [
+                ...new Uint8Array(await blob.arrayBuffer()),
+            ]),
+        );
     });
     const exif = Buffer.from(
         "ffe1004c4578696600004d4d002a00000008" +
@@ -63,7 +89,12 @@ export async function shoot(page: Page): Promise<{ photo: Buffer; video: Buffer 
         "hex",
     );
     return {
-        photo: Buffer.concat([Buffer.from(jpeg.slice(0, 2)), exif, Buffer.from(PLACE), Buffer.from(jpeg.slice(2))]),
+        photo: Buffer.concat([
+            Buffer.from(jpeg.slice(0, 2)),
+            exif,
+            Buffer.from(PLACE),
+            Buffer.from(jpeg.slice(2)),
+        ]),
         video: Buffer.from(webm),
     };
 }

@@ -1,14 +1,26 @@
 import { renderHook } from "@testing-library/react-native";
-import { requestRecordingPermissionsAsync, setAudioModeAsync, useAudioRecorder } from "expo-audio";
+import {
+    requestRecordingPermissionsAsync,
+    setAudioModeAsync,
+    useAudioRecorder,
+} from "expo-audio";
 import { getDocumentAsync } from "expo-document-picker";
 import { Directory, File, Paths, removeAll } from "expo-file-system";
 import { ImageManipulator } from "expo-image-manipulator";
-import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from "expo-image-picker";
+import {
+    launchCameraAsync,
+    launchImageLibraryAsync,
+    requestCameraPermissionsAsync,
+} from "expo-image-picker";
 import { shareAsync } from "expo-sharing";
 import { createVideoPlayer } from "expo-video";
 
 import { files } from "../../src/platform/files";
-import { captureWithCamera, pickFile, pickFromLibrary } from "../../src/platform/pick-media";
+import {
+    captureWithCamera,
+    pickFile,
+    pickFromLibrary,
+} from "../../src/platform/pick-media";
 import { presence } from "../../src/platform/presence";
 import { useRecorder } from "../../src/platform/recorder";
 import { shareFile } from "../../src/platform/share-file";
@@ -22,8 +34,15 @@ jest.mock("expo-audio", () => ({
 jest.mock("expo-crypto", () => require("node:crypto"));
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
 jest.mock("expo-file-system", () => require("../support/native-files"));
-jest.mock("expo-image-manipulator", () => ({ ImageManipulator: { manipulate: jest.fn() }, SaveFormat: { JPEG: "jpeg" } }));
-jest.mock("expo-image-picker", () => ({ launchCameraAsync: jest.fn(), launchImageLibraryAsync: jest.fn(), requestCameraPermissionsAsync: jest.fn() }));
+jest.mock("expo-image-manipulator", () => ({
+    ImageManipulator: { manipulate: jest.fn() },
+    SaveFormat: { JPEG: "jpeg" },
+}));
+jest.mock("expo-image-picker", () => ({
+    launchCameraAsync: jest.fn(),
+    launchImageLibraryAsync: jest.fn(),
+    requestCameraPermissionsAsync: jest.fn(),
+}));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 jest.mock("expo-video", () => ({ createVideoPlayer: jest.fn() }));
 
@@ -31,7 +50,10 @@ let made = 0;
 
 /** Leaves a file in the cache, as a native module does. */
 async function cached(folder, text, extension = "") {
-    new Directory(Paths.cache, folder).create({ idempotent: true, intermediates: true });
+    new Directory(Paths.cache, folder).create({
+        idempotent: true,
+        intermediates: true,
+    });
     const file = new File(Paths.cache, folder, `${(made += 1)}${extension}`);
     await file.write(Buffer.from(text));
     return file.uri;
@@ -45,7 +67,14 @@ function encoder() {
         renderAsync: async () => ({
             ...shape,
             release: () => undefined,
-            saveAsync: async () => ({ ...shape, base64: "AAAA", uri: await cached("ImageManipulator", `${shape.width}x${shape.height}`) }),
+            saveAsync: async () => ({
+                ...shape,
+                base64: "AAAA",
+                uri: await cached(
+                    "ImageManipulator",
+                    `${shape.width}x${shape.height}`,
+                ),
+            }),
         }),
         resize(size) {
             shape = size;
@@ -55,13 +84,17 @@ function encoder() {
     return context;
 }
 
-const leftInCache = () => Paths.cache.list().flatMap((folder) => new Directory(folder).list());
+const leftInCache = () =>
+    Paths.cache.list().flatMap((folder) => new Directory(folder).list());
 
-const textOf = async ({ source }) => Buffer.from(await source.read(0, source.size)).toString();
+const textOf = async ({ source }) =>
+    Buffer.from(await source.read(0, source.size)).toString();
 
 async function picked(mimeType, more = {}) {
     const uri = await cached("ImagePicker", "original");
-    launchImageLibraryAsync.mockResolvedValue({ assets: [{ fileName: "IMG_1", mimeType, uri, ...more }] });
+    launchImageLibraryAsync.mockResolvedValue({
+        assets: [{ fileName: "IMG_1", mimeType, uri, ...more }],
+    });
     const choice = await pickFromLibrary();
     const attachment = await choice.prepare();
     const text = await textOf(attachment);
@@ -93,23 +126,57 @@ test("clearing takes opened files, and what the pickers and the recorder left", 
     const file = await files.createPlaintext("plan.pdf", "");
     await file.append(Uint8Array.of(1));
     await file.append(Uint8Array.of(2));
-    expect(await new File(await file.finish()).bytes()).toEqual(Uint8Array.of(1, 2));
-    for (const folder of ["Audio", "DocumentPicker", "ExpoAudio", "ImageManipulator", "ImagePicker"]) await cached(folder, "left");
+    expect(await new File(await file.finish()).bytes()).toEqual(
+        Uint8Array.of(1, 2),
+    );
+    for (const folder of [
+        "Audio",
+        "DocumentPicker",
+        "ExpoAudio",
+        "ImageManipulator",
+        "ImagePicker",
+    ])
+        await cached(folder, "left");
     await files.clearPlaintext();
     await file.remove();
     expect(leftInCache()).toEqual([]);
 });
 
 test("a photo is drawn again as a smaller JPEG, and a GIF is left as it is", async () => {
-    expect(await picked("image/heic")).toMatchObject({ mime: "image/jpeg", text: "2560x1920", thumbnail: "AAAA", type: "photo" });
-    expect(await picked("image/gif")).toMatchObject({ mime: "image/gif", text: "original", type: "gif" });
+    expect(await picked("image/heic")).toMatchObject({
+        mime: "image/jpeg",
+        text: "2560x1920",
+        thumbnail: "AAAA",
+        type: "photo",
+    });
+    expect(await picked("image/gif")).toMatchObject({
+        mime: "image/gif",
+        text: "original",
+        type: "gif",
+    });
 });
 
 test("a video gets a thumbnail, or goes as a file if the phone cannot read it", async () => {
-    const player = { generateThumbnailsAsync: jest.fn().mockResolvedValueOnce([{}]).mockRejectedValueOnce(new Error()), release: jest.fn(), replaceAsync: jest.fn() };
+    const player = {
+        generateThumbnailsAsync: jest
+            .fn()
+            .mockResolvedValueOnce([{}])
+            .mockRejectedValueOnce(new Error()),
+        release: jest.fn(),
+        replaceAsync: jest.fn(),
+    };
     createVideoPlayer.mockReturnValue(player);
-    expect(await picked("video/mp4", { duration: 14_000 })).toMatchObject({ durationMs: 14_000, height: 3000, text: "original", thumbnail: "AAAA", type: "video" });
-    expect(await picked("video/x-msvideo")).toMatchObject({ name: "IMG_1", type: "file" });
+    expect(await picked("video/mp4", { duration: 14_000 })).toMatchObject({
+        durationMs: 14_000,
+        height: 3000,
+        text: "original",
+        thumbnail: "AAAA",
+        type: "video",
+    });
+    expect(await picked("video/x-msvideo")).toMatchObject({
+        name: "IMG_1",
+        type: "file",
+    });
     expect(player.release).toHaveBeenCalledTimes(2);
 });
 
@@ -127,8 +194,21 @@ test("every system screen holds the app lock off while it is up", async () => {
         errands.push(presence.getState().errands);
         return { assets: null, granted: true };
     };
-    for (const opener of [getDocumentAsync, launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync, shareAsync]) opener.mockImplementation(screen);
-    for (const open of [captureWithCamera, pickFile, pickFromLibrary, shareFile]) await open();
+    for (const opener of [
+        getDocumentAsync,
+        launchCameraAsync,
+        launchImageLibraryAsync,
+        requestCameraPermissionsAsync,
+        shareAsync,
+    ])
+        opener.mockImplementation(screen);
+    for (const open of [
+        captureWithCamera,
+        pickFile,
+        pickFromLibrary,
+        shareFile,
+    ])
+        await open();
     expect(errands).toEqual([1, 1, 1, 1, 1]);
 });
 
@@ -145,13 +225,22 @@ describe("the recorder", () => {
         useAudioRecorder.mockReturnValue(native);
         requestRecordingPermissionsAsync.mockResolvedValue({ granted });
         const { result, unmount } = await renderHook(useRecorder);
-        return { native, outcome: await result.current.start(), recorder: result.current, unmount };
+        return {
+            native,
+            outcome: await result.current.start(),
+            recorder: result.current,
+            unmount,
+        };
     }
 
     test("gives a voice note, and lets go of the microphone", async () => {
         const { recorder } = await start(true);
         const note = await (await recorder.stop()).prepare();
-        expect(note).toMatchObject({ durationMs: 14_000, mime: "audio/mp4", type: "voice" });
+        expect(note).toMatchObject({
+            durationMs: 14_000,
+            mime: "audio/mp4",
+            type: "voice",
+        });
         expect(await textOf(note)).toBe("speech");
         expect(setAudioModeAsync.mock.lastCall[0].allowsRecording).toBe(false);
     });

@@ -70,6 +70,9 @@ module.exports = {
     Directory,
     File,
     FileMode: { ReadOnly: "r" },
-    Paths: { cache: new Directory(root, "cache"), document: new Directory(root, "documents") },
+    Paths: {
+        cache: new Directory(root, "cache"),
+        document: new Directory(root, "documents"),
+    },
     removeAll: () => fs.rmSync(root, { force: true, recursive: true }),
 };

@@ -3,7 +3,8 @@ import { expect, test } from "vitest";
 
 import { fileNameOf, inertMimeOf } from "../../src/media/attachment.ts";
 
-const nameOf = (name, type = "file", mime = "text/plain") => fileNameOf({ mime, name, type });
+const nameOf = (name, type = "file", mime = "text/plain") =>
+    fileNameOf({ mime, name, type });
 
 test.each([
     ["Résumé 2027 (final).pdf", "Résumé 2027 (final).pdf"],
@@ -18,21 +19,30 @@ test.each([
 });
 
 test("any name is one plain path segment that fits a file system", () => {
-    const unit = fc.oneof(fc.constantFrom(".", "/", "\\", " ", "\0", "😀"), fc.string({ maxLength: 1, unit: "binary" }));
+    const unit = fc.oneof(
+        fc.constantFrom(".", "/", "\\", " ", "\0", "😀"),
+        fc.string({ maxLength: 1, unit: "binary" }),
+    );
     fc.assert(
-        fc.property(fc.string({ maxLength: 255, size: "max", unit }), (name) => {
-            const saved = nameOf(name);
-            expect(saved).toMatch(/^[^./\\\0][^/\\\0]*$/);
-            expect(Buffer.byteLength(saved)).toBeLessThanOrEqual(255);
-        }),
+        fc.property(
+            fc.string({ maxLength: 255, size: "max", unit }),
+            (name) => {
+                const saved = nameOf(name);
+                expect(saved).toMatch(/^[^./\\\0][^/\\\0]*$/);
+                expect(Buffer.byteLength(saved)).toBeLessThanOrEqual(255);
+            },
+        ),
         { numRuns: 300, seed: 1 },
     );
 });
 
-test.each(["image/svg+xml", "text/html", "application/xhtml+xml", "application/pdf", "text/xml"])(
-    "%s is opened as mere bytes, even when it is called a photo",
-    (mime) => {
-        expect(inertMimeOf({ mime })).toBe("application/octet-stream");
-        expect(nameOf("cat.html", "photo", mime)).toBe("cat.bin");
-    },
-);
+test.each([
+    "image/svg+xml",
+    "text/html",
+    "application/xhtml+xml",
+    "application/pdf",
+    "text/xml",
+])("%s is opened as mere bytes, even when it is called a photo", (mime) => {
+    expect(inertMimeOf({ mime })).toBe("application/octet-stream");
+    expect(nameOf("cat.html", "photo", mime)).toBe("cat.bin");
+});

@@ -2,10 +2,25 @@ import * as fc from "fast-check";
 import * as nodeCrypto from "node:crypto";
 import { expect, test } from "vitest";
 
-import { blobSize, chunkCount, chunkLength, chunkSpan, createBlobDigest, createNoblePrimitives, createNodePrimitives, CryptoError, openChunk, SEALED_CHUNK_BYTES, sealChunk, TAG_BYTES } from "../../src/index.ts";
+import {
+    blobSize,
+    chunkCount,
+    chunkLength,
+    chunkSpan,
+    createBlobDigest,
+    createNoblePrimitives,
+    createNodePrimitives,
+    CryptoError,
+    openChunk,
+    sealChunk,
+    SEALED_CHUNK_BYTES,
+    TAG_BYTES,
+} from "../../src/index.ts";
 
 const node = createNodePrimitives(nodeCrypto, (bytes) => Buffer.from(bytes));
-const noble = createNoblePrimitives((bytes) => nodeCrypto.randomFillSync(bytes));
+const noble = createNoblePrimitives((bytes) =>
+    nodeCrypto.randomFillSync(bytes),
+);
 
 const FULL = SEALED_CHUNK_BYTES - TAG_BYTES;
 const RUNS = { numRuns: 25, seed: 1 };
@@ -13,7 +28,9 @@ const RUNS = { numRuns: 25, seed: 1 };
 const keys = fc.uint8Array({ maxLength: 32, minLength: 32 });
 const sizes = fc.oneof(
     fc.nat(3000),
-    fc.tuple(fc.integer({ max: 2, min: 1 }), fc.integer({ max: 2, min: -2 })).map(([chunks, off]) => chunks * FULL + off),
+    fc
+        .tuple(fc.integer({ max: 2, min: 1 }), fc.integer({ max: 2, min: -2 }))
+        .map(([chunks, off]) => chunks * FULL + off),
 );
 const blobs = fc.record({ key: keys, size: sizes });
 
@@ -26,17 +43,27 @@ function idOf(chunks, crypto = node) {
 }
 
 function sealAll(blob, file = fileOf(blob)) {
-    return Array.from({ length: chunkCount(blobSize(blob.size)) }, (_, index) => {
-        const { length, offset } = chunkSpan(blob.size, index);
-        return sealChunk(node, blob, index, file.subarray(offset, offset + length));
-    });
+    return Array.from(
+        { length: chunkCount(blobSize(blob.size)) },
+        (_, index) => {
+            const { length, offset } = chunkSpan(blob.size, index);
+            return sealChunk(
+                node,
+                blob,
+                index,
+                file.subarray(offset, offset + length),
+            );
+        },
+    );
 }
 
 test("what one adapter seals, the other opens and names alike", () => {
     fc.assert(
         fc.property(blobs, (blob) => {
             const chunks = sealAll(blob);
-            const opened = chunks.map((chunk, index) => openChunk(noble, blob, index, chunk));
+            const opened = chunks.map((chunk, index) =>
+                openChunk(noble, blob, index, chunk),
+            );
             expect(Buffer.concat(opened).equals(fileOf(blob))).toBe(true);
             expect(Buffer.concat(chunks).length).toBe(blobSize(blob.size));
             expect(idOf(chunks, noble)).toBe(idOf(chunks));
@@ -52,7 +79,11 @@ test("the chunks of any size cover the file exactly, and padding costs little", 
             let covered = 0;
             for (let index = 0; index < chunkCount(total); index += 1) {
                 const { length, offset } = chunkSpan(size, index);
-                if (offset !== covered || length + TAG_BYTES > chunkLength(total, index)) return false;
+                if (
+                    offset !== covered ||
+                    length + TAG_BYTES > chunkLength(total, index)
+                )
+                    return false;
                 covered += length;
             }
             return covered === size && total <= size * 1.032 + 1024 + TAG_BYTES;
@@ -76,7 +107,9 @@ test("a chunk that is changed, cut short, or of another size or key does not ope
                 [{ ...blob, size: blob.size + 1 }, chunk],
                 [{ ...blob, key: blob.key.map((byte) => byte ^ 1) }, chunk],
             ])
-                expect(() => openChunk(node, claimed, index, bytes)).toThrow(CryptoError);
+                expect(() => openChunk(node, claimed, index, bytes)).toThrow(
+                    CryptoError,
+                );
         }),
         RUNS,
     );
@@ -86,8 +119,14 @@ test("chunks cannot be reordered, and a file cannot be passed off as its own beg
     const blob = { key: node.randomBytes(32), size: 3 * FULL };
     const [first, second, ...rest] = sealAll(blob);
     expect(() => openChunk(node, blob, 0, second)).toThrow(CryptoError);
-    expect(() => openChunk(node, { ...blob, size: FULL }, 0, first)).toThrow(CryptoError);
-    const ids = [[first, second, ...rest], [second, first, ...rest], [first, second]].map((chunks) => idOf(chunks));
+    expect(() => openChunk(node, { ...blob, size: FULL }, 0, first)).toThrow(
+        CryptoError,
+    );
+    const ids = [
+        [first, second, ...rest],
+        [second, first, ...rest],
+        [first, second],
+    ].map((chunks) => idOf(chunks));
     expect(new Set(ids).size).toBe(3);
 });
 
