@@ -2,6 +2,7 @@ import { readdir, readFile, rm, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { describe, expect, test } from "vitest";
 
+import { createNodePlatform } from "../../src/node/index.ts";
 import { textsOf, until } from "../support/index.ts";
 import { createWorld } from "../support/world.ts";
 import {
@@ -103,6 +104,40 @@ describe("a locked app", () => {
             "just before",
             "meanwhile",
         ]);
+    });
+
+    test("deletes the media on show, keeps an attachment that was not yet sent, and erases it too", async () => {
+        const { ann, bob } = await withChat();
+        await ann.client.lock.setPasscode("pin", PIN);
+        const words = Buffer.from("the minutes of the meeting");
+        const source = {
+            read: async (at, length) =>
+                Buffer.from(words.subarray(at, at + length)),
+            size: words.length,
+        };
+        const attachment = await ann.messenger.media.attach(bob.id, {
+            mime: "text/plain",
+            name: "minutes.txt",
+            source,
+            type: "file",
+        });
+        const isReadable = async () =>
+            (await ann.storedBytes()).includes(words);
+        const chunks = () =>
+            createNodePlatform(ann.folder, "").files.listFolders();
+        ann.messenger.media.open(attachment);
+        await expect.poll(isReadable).toBe(true);
+
+        ann.client.lock.lockNow();
+        await expect.poll(isReadable).toBe(false);
+
+        await ann.client.lock.unlock(PIN);
+        expect(ann.messenger.media.drafts.getState().get(bob.id)).toMatchObject(
+            { name: "minutes.txt" },
+        );
+        expect(await chunks()).toHaveLength(1);
+        await ann.client.erase();
+        await expect.poll(chunks).toEqual([]);
     });
 
     test("does not keep the key for a send that has stalled", async () => {
