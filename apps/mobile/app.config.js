@@ -34,6 +34,7 @@ module.exports = {
             },
         ],
         ["expo-camera", { cameraPermission: REASONS.camera }],
+        ["expo-contacts", { contactsPermission: REASONS.contacts }],
         ["expo-image-picker", { photosPermission: REASONS.photos }],
         ["expo-local-authentication", { faceIDPermission: REASONS.faceId }],
         "expo-localization",

@@ -8,7 +8,7 @@ module.exports = {
     testTimeout: 120_000,
     // Beyond React Native's own packages, these ship only as ES modules.
     transformIgnorePatterns: [
-        "/node_modules/(?!\\.pnpm|@?react-native|@?expo|@react-navigation|standard-navigation|@noble|@notifee|@scure|@shopify|kysely|make-plural|msgpackr)",
+        "/node_modules/(?!\\.pnpm|@?react-native|@?expo|@react-navigation|standard-navigation|@noble|@notifee|@scure|@sentry|@shopify|kysely|make-plural|msgpackr)",
         "/node_modules/@react-native/babel-preset/",
     ],
 };

@@ -1,6 +1,8 @@
 /** What the system tells people when the app asks. */
 const REASONS = {
     camera: "The camera takes photos and videos for your chats, scans QR codes and shows you in video calls.",
+    contacts:
+        "Phone numbers and e-mail addresses are sent to your server to find people you know. Names stay on this phone.",
     faceId: "Face ID unlocks your chats when the app lock is on.",
     localNetwork: "Your messenger server may be on your own network.",
     microphone:
@@ -13,6 +15,7 @@ const BLOCKED_ON_ANDROID = [
     "READ_EXTERNAL_STORAGE",
     "READ_MEDIA_IMAGES",
     "SYSTEM_ALERT_WINDOW",
+    "WRITE_CONTACTS",
     "WRITE_EXTERNAL_STORAGE",
 ].map((name) => `android.permission.${name}`);
 

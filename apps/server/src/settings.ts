@@ -17,6 +17,7 @@ const settingsSchema = z
         EMS_MEDIA_QUOTA_MIB: count.default(4096),
         EMS_REQUESTS_PER_IP_MINUTE: count.default(6000),
         EMS_SECRET: z.string().min(32).optional(),
+        EMS_SENTRY_DSN: z.url({ protocol: /^https?$/ }).optional(),
         EMS_SMS_TOKEN: z.string().optional(),
         EMS_SMS_URL: z.url({ protocol: /^https?$/ }).optional(),
         EMS_SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),

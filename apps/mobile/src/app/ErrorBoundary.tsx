@@ -1,5 +1,6 @@
 import { Component, type ReactElement, type ReactNode } from "react";
 
+import { reportCrash } from "../crash-reports/crashes";
 import { useT } from "../i18n";
 import { Obstacle } from "./Obstacle";
 
@@ -13,6 +14,10 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, State> {
 
     static getDerivedStateFromError(): State {
         return { crashed: true };
+    }
+
+    override componentDidCatch(error: unknown): void {
+        reportCrash(error);
     }
 
     override render(): ReactNode {

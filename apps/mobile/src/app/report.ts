@@ -1,3 +1,4 @@
+import { reportCrash } from "../crash-reports/crashes";
 import { errorCode } from "../i18n";
 
 /**
@@ -5,6 +6,7 @@ import { errorCode } from "../i18n";
  * fatal. Its message stays behind, because it may quote what someone wrote.
  */
 export function reportFailure(error: unknown): void {
+    reportCrash(error);
     const kind = error instanceof Error ? error.name : typeof error;
     const failure = new Error(
         `Background work failed: ${errorCode(error) ?? kind}`,

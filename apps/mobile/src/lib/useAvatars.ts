@@ -31,7 +31,12 @@ export function useAvatars(): Avatars {
             uri: avatarId && profile.avatarUrl(avatarId),
         });
         return {
-            ofChat: ({ avatarId, id, title }) => avatar(id, title, avatarId),
+            ofChat: ({ accountDeleted, avatarId, id, title }) =>
+                avatar(
+                    id,
+                    accountDeleted ? t("chats.deletedAccount.name") : title,
+                    avatarId,
+                ),
             ofPerson: ({ avatarId, displayName, id }) =>
                 avatar(id, displayName, avatarId),
         };

@@ -1,4 +1,4 @@
-import { parseInvite, SECOND_MS } from "@ems/client";
+import { parseContactCode, parseInvite, SECOND_MS } from "@ems/client";
 import {
     type NavigationContainerRef,
     StackActions,
@@ -25,7 +25,7 @@ const waiting = createStore<{ destination?: Destination | undefined }>(
 /** Holds the latest link or notification tap until there is a navigator: after unlock, or sign-in. */
 export function collectDestinations(push: Push): void {
     function follow(link: null | string | undefined): void {
-        if (link && parseInvite(link))
+        if (link && (parseInvite(link) ?? parseContactCode(link)))
             waiting.setState({ destination: { link } });
     }
     void Linking.getInitialURL().then(follow);
@@ -50,7 +50,10 @@ export function useDestinations(
     useEffect(() => {
         if (!destination || !navigation) return;
         if ("link" in destination) {
-            open(navigation, "ChannelPreview", { target: destination.link });
+            const { link } = destination;
+            if (parseContactCode(link))
+                open(navigation, "ContactCode", { code: link });
+            else open(navigation, "ChannelPreview", { target: link });
         } else if (type === "channel") {
             open(navigation, "Channel", {
                 channelId: destination.conversationId,

@@ -23,6 +23,7 @@ const ANDROID_PERMISSIONS = {
     INTERNET: "the server",
     MODIFY_AUDIO_SETTINGS: "the speaker in calls",
     POST_NOTIFICATIONS: "new messages",
+    READ_CONTACTS: "finding people in the address book",
     RECORD_AUDIO: "voice notes and calls",
     USE_BIOMETRIC: "the app lock",
     USE_FINGERPRINT: "the app lock before Android 9",

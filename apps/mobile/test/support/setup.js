@@ -6,6 +6,12 @@ jest.mock("@notifee/react-native", () =>
 jest.mock("@react-native-async-storage/async-storage", () =>
     require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
+jest.mock("expo-contacts", () => ({
+    Contact: { getAllDetails: jest.fn() },
+    ContactField: {},
+    getPermissionsAsync: jest.fn(async () => ({ status: "undetermined" })),
+    requestPermissionsAsync: jest.fn(),
+}));
 jest.mock("react-native-keyboard-controller", () =>
     require("react-native-keyboard-controller/jest"),
 );

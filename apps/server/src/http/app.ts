@@ -72,7 +72,7 @@ export async function createApp(
         maxAge: DAY_MS / SECOND_MS,
         methods: ["GET", "POST", "PUT", "PATCH", "DELETE"],
     });
-    await serveWebApp(app, settings.EMS_WEB_DIR);
+    await serveWebApp(app, settings);
 
     const endpoints = [
         endpoint(healthRoute, () => Promise.resolve({ status: "ok" })),

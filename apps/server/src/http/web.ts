@@ -6,6 +6,8 @@ import serveStatic from "@fastify/static";
 import { existsSync } from "node:fs";
 import { join, resolve } from "node:path";
 
+import type { Settings } from "../settings.ts";
+
 export const CACHE_FOR_GOOD = "public, max-age=31536000, immutable";
 
 const HASHED_NAME = /[.-][0-9a-f]{32}(@\dx)?\.\w+$/;
@@ -39,12 +41,18 @@ export function isNavigation({ headers, method }: FastifyRequest): boolean {
 /** Serves the web build, and its page for any path that a browser opens. */
 export async function serveWebApp(
     app: FastifyInstance,
-    folder: string,
+    { EMS_SENTRY_DSN: dsn, EMS_WEB_DIR }: Settings,
 ): Promise<void> {
-    const root = resolve(folder);
+    const root = resolve(EMS_WEB_DIR);
     await app.register(helmet, {
         contentSecurityPolicy: {
-            directives: CONTENT_SECURITY_POLICY,
+            directives: {
+                ...CONTENT_SECURITY_POLICY,
+                "connect-src": [
+                    ...CONTENT_SECURITY_POLICY["connect-src"],
+                    ...(dsn ? [new URL(dsn).origin] : []),
+                ],
+            },
             useDefaults: false,
         },
         crossOriginOpenerPolicy: false,

@@ -56,12 +56,12 @@ function DirectChat({
     const stack = useStack();
     const { chats, profile } = useMessenger();
     const account = useOwnAccount();
-    const { ofPerson } = useAvatars();
-    const { avatarId, id: chatId, title } = chat;
+    const { ofChat, ofPerson } = useAvatars();
+    const { avatarId, id: chatId } = chat;
     const isTyping = useIsTyping(chatId);
     const isBlocked = useIsBlocked(chatId);
     const unblock = useAction(() => profile.setBlocked(chatId, false));
-    const person = ofPerson({ avatarId, displayName: title, id: chatId });
+    const person = ofChat(chat);
     const { name } = person;
 
     // Refreshes their name and key. Offline, those that are stored will do.
@@ -74,9 +74,9 @@ function DirectChat({
             ofPerson(
                 authorId === account.id
                     ? account
-                    : { avatarId, displayName: title, id: chatId },
+                    : { avatarId, displayName: name, id: chatId },
             ),
-        [account, avatarId, chatId, ofPerson, title],
+        [account, avatarId, chatId, name, ofPerson],
     );
     const openInfo = () => {
         stack.navigate("ChatInfo", { chatId });

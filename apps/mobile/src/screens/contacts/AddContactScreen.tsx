@@ -8,6 +8,7 @@ import {
     Button,
     Field,
     Icon,
+    IconButton,
     ListRow,
     OfflineBanner,
     Screen,
@@ -16,12 +17,14 @@ import { errorCode, useT } from "../../i18n";
 import { useAction } from "../../lib/useAction";
 import { useAvatars } from "../../lib/useAvatars";
 import { useSchemaForm } from "../../lib/useSchemaForm";
+import { useStack } from "../../navigation/useStack";
 import { useStartChat } from "../chats/useOpenChat";
 
 const schema = z.object({ handle: handleSchema });
 
 export function AddContactScreen(): ReactElement {
     const t = useT();
+    const stack = useStack();
     const { contacts } = useMessenger();
     const ownHandle = useOwnAccount().handle ?? "";
     const { ofPerson } = useAvatars();
@@ -51,6 +54,15 @@ export function AddContactScreen(): ReactElement {
 
     return (
         <Screen
+            actions={
+                <IconButton
+                    icon="qr-code-outline"
+                    label={t("contacts.qr.title")}
+                    onPress={() => {
+                        stack.navigate("ContactCode", {});
+                    }}
+                />
+            }
             banner={<OfflineBanner text={t("errors.offline")} />}
             footer={
                 <Button

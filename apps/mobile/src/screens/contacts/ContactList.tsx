@@ -24,6 +24,7 @@ import { useAvatars } from "../../lib/useAvatars";
 import { useStack } from "../../navigation/useStack";
 import { space } from "../../theme";
 import { useStartChat } from "../chats/useOpenChat";
+import { useAddressBook } from "./useAddressBook";
 
 export function AddByHandleRow(): ReactElement {
     const t = useT();
@@ -39,7 +40,7 @@ export function AddByHandleRow(): ReactElement {
     );
 }
 
-/** The user's contacts, each opening its chat. The children are settings rows to stand above them. */
+/** The user's contacts and address-book matches, each opening its chat. The children are settings rows to stand above them. */
 export function ContactList({
     children,
 }: {
@@ -47,6 +48,7 @@ export function ContactList({
 }): ReactElement {
     const t = useT();
     const { contacts } = useStore(useMessenger().contacts.state);
+    const { matches: inBook = [] } = useAddressBook();
     const ownHandle = useOwnAccount().handle ?? "";
     const { ofPerson } = useAvatars();
     const startChat = useStartChat();
@@ -54,11 +56,26 @@ export function ContactList({
     const [menuPerson, setMenuPerson] = useState<Profile>();
     const isSearching = query.trim() !== "";
     const matches = matcherFor(query);
-    const shown = isSearching
-        ? contacts.filter(({ displayName, handle }) =>
-              matches(`${displayName} @${handle}`),
-          )
-        : contacts;
+    const savedIds = new Set(contacts.map(({ id }) => id));
+    const people = [
+        ...contacts.map((profile) => ({
+            isSaved: true,
+            name: profile.displayName,
+            profile,
+        })),
+        ...inBook
+            .filter(({ profile }) => !savedIds.has(profile.id))
+            .map((match) => ({ ...match, isSaved: false })),
+    ];
+    const shown = people
+        .filter(
+            ({ name, profile }) =>
+                !isSearching || matches(`${name} @${profile.handle}`),
+        )
+        .map((person, at, all) => ({
+            ...person,
+            isFirst: person.isSaved !== all[at - 1]?.isSaved,
+        }));
 
     return (
         <>
@@ -67,9 +84,9 @@ export function ContactList({
                 data={shown}
                 ItemSeparatorComponent={RowGap}
                 keyboardShouldPersistTaps="handled"
-                keyExtractor={({ id }) => id}
+                keyExtractor={({ profile }) => profile.id}
                 ListEmptyComponent={
-                    contacts.length > 0 ? (
+                    people.length > 0 ? (
                         <Text tone="secondary">{t("contacts.noMatch")}</Text>
                     ) : (
                         <View style={styles.empty}>
@@ -85,7 +102,7 @@ export function ContactList({
                 }
                 ListHeaderComponent={
                     <View style={styles.header}>
-                        {contacts.length > 0 && (
+                        {people.length > 0 && (
                             <SearchField
                                 label={t("contacts.search")}
                                 onChangeText={setQuery}
@@ -93,24 +110,40 @@ export function ContactList({
                             />
                         )}
                         <Section>{children}</Section>
-                        {contacts.length > 0 && (
-                            <SectionLabel label={t("contacts.label")} />
-                        )}
                     </View>
                 }
                 maintainVisibleContentPosition={{ disabled: true }}
-                renderItem={({ item: person }) => (
-                    <ListRow
-                        leading={<Avatar {...ofPerson(person)} />}
-                        onMenu={() => {
-                            setMenuPerson(person);
-                        }}
-                        onPress={() => {
-                            startChat.run(person.id);
-                        }}
-                        subtitle={`@${person.handle}`}
-                        title={person.displayName}
-                    />
+                renderItem={({ item: { isFirst, isSaved, name, profile } }) => (
+                    <View style={styles.item}>
+                        {isFirst && (
+                            <View style={styles.label}>
+                                <SectionLabel
+                                    label={t(
+                                        isSaved
+                                            ? "contacts.label"
+                                            : "contacts.book.label",
+                                    )}
+                                />
+                            </View>
+                        )}
+                        <ListRow
+                            leading={
+                                <Avatar {...ofPerson(profile)} name={name} />
+                            }
+                            onMenu={
+                                isSaved
+                                    ? () => {
+                                          setMenuPerson(profile);
+                                      }
+                                    : undefined
+                            }
+                            onPress={() => {
+                                startChat.run(profile.id);
+                            }}
+                            subtitle={`@${profile.handle}`}
+                            title={name}
+                        />
+                    </View>
                 )}
             />
             {menuPerson && (
@@ -163,5 +196,7 @@ function ContactMenu({
 const styles = StyleSheet.create({
     empty: { paddingTop: space.xxl },
     header: { gap: space.gutter, paddingBottom: space.sm },
+    item: { gap: space.sm },
+    label: { paddingTop: space.sm },
     list: { paddingHorizontal: space.gutter, paddingVertical: space.md },
 });

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { OfflineBanner, Screen } from "../../components";
 import { useT } from "../../i18n";
 import { AddByHandleRow, ContactList } from "./ContactList";
+import { FindRows } from "./FindRows";
 
 export function ContactsScreen(): ReactElement {
     const t = useT();
@@ -14,6 +15,7 @@ export function ContactsScreen(): ReactElement {
         >
             <ContactList>
                 <AddByHandleRow />
+                <FindRows />
             </ContactList>
         </Screen>
     );

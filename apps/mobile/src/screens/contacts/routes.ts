@@ -1,3 +1,7 @@
 import { AddContactScreen } from "./AddContactScreen";
+import { ContactCodeScreen } from "./ContactCodeScreen";
 
-export const contactRoutes = { AddContact: AddContactScreen };
+export const contactRoutes = {
+    AddContact: AddContactScreen,
+    ContactCode: ContactCodeScreen,
+};

@@ -84,6 +84,15 @@ export function MeScreen(): ReactElement {
             </Section>
             <Section label={t("me.leave")}>
                 <SignOutRows />
+                <SettingsRow
+                    danger
+                    help={t("me.deletion.help")}
+                    icon="person-remove-outline"
+                    label={t("me.deletion.title")}
+                    onPress={() => {
+                        stack.navigate("DeleteAccount");
+                    }}
+                />
             </Section>
         </Screen>
     );

@@ -1,3 +1,4 @@
+import { DeleteAccountScreen } from "../deletion/DeleteAccountScreen";
 import { ApproveDeviceScreen } from "./devices/ApproveDeviceScreen";
 import { DevicesScreen } from "./devices/DevicesScreen";
 import { RecoveryCodeScreen } from "./devices/RecoveryCodeScreen";
@@ -7,6 +8,7 @@ import { ProfileScreen } from "./ProfileScreen";
 
 export const meRoutes = {
     ApproveDevice: ApproveDeviceScreen,
+    DeleteAccount: DeleteAccountScreen,
     Devices: DevicesScreen,
     Language: LanguageScreen,
     Privacy: PrivacyScreen,

@@ -1,0 +1,2 @@
+/** A page cannot read the address book. */
+export const addressBook = undefined;
