@@ -46,7 +46,8 @@ export function openSqlite(folder: string): Database {
         },
         read: withKysely(reader),
         async scrub() {
-            await idle();
+            // This resumes between two commits. A busy server might never be idle.
+            await write(() => Promise.resolve());
             writer.pragma("wal_checkpoint(TRUNCATE)");
         },
         write,

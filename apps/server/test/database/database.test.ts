@@ -94,3 +94,13 @@ test("a database from a newer version is refused", async () => {
     );
     await expect(write(migrate)).rejects.toThrow("999-later");
 });
+
+test("scrubbing finishes while writes keep coming", async () => {
+    const { scrub, write } = await open();
+    let isScrubbed = false;
+    const keepWriting = () =>
+        write(async () => void (isScrubbed || keepWriting()));
+    await keepWriting();
+    await expect(scrub()).resolves.toBeUndefined();
+    isScrubbed = true;
+});
