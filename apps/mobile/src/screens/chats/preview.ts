@@ -44,7 +44,7 @@ export function previewOf(t: Translate, message: Message): string {
     switch (content.kind) {
         case "attachment":
         case "sticker":
-            return oneLine(describeMedia(t, content));
+            return oneLine(describeMedia(t, content, plainTextOf(message)));
         case "burn-default":
             return t("chats.content.burnDefault");
         case "burned":

@@ -22,10 +22,11 @@ export function describeAttachment(
 export function describeMedia(
     t: Translate,
     content: Exclude<SentContent, { kind: "text" }>,
+    caption: string,
 ): string {
     if (content.kind === "sticker") return describeSticker(t, content.sticker);
     const what = describeAttachment(t, content.attachment);
-    return content.text ? t("media.line", { text: content.text, what }) : what;
+    return caption ? t("media.line", { text: caption, what }) : what;
 }
 
 export function describeSticker(t: Translate, sticker: string): string {

@@ -2,11 +2,29 @@ import type { ReactElement } from "react";
 
 import { StyleSheet, View } from "react-native";
 
+import type { StickerName } from "./pack";
+
 import { Sheet, Touchable } from "../../../components";
 import { useT } from "../../../i18n";
 import { radius, space } from "../../../theme";
-import { isStickerName, PACK, type StickerName } from "./pack";
 import { Sticker } from "./Sticker";
+
+const ON_OFFER: StickerName[] = [
+    "hello",
+    "love",
+    "laugh",
+    "yes",
+    "party",
+    "wow",
+    "cool",
+    "think",
+    "coffee",
+    "sleep",
+    "secret",
+    "no",
+    "cry",
+    "angry",
+];
 
 interface Props {
     onClose: () => void;
@@ -18,21 +36,19 @@ export function StickerSheet({ onClose, onPick }: Props): ReactElement {
     return (
         <Sheet onClose={onClose} title={t("media.sticker.title")}>
             <View style={styles.grid}>
-                {Object.keys(PACK)
-                    .filter(isStickerName)
-                    .map((name) => (
-                        <Touchable
-                            aria-label={t(`media.sticker.names.${name}`)}
-                            key={name}
-                            onPress={() => {
-                                onClose();
-                                onPick(name);
-                            }}
-                            style={styles.cell}
-                        >
-                            <Sticker name={name} size={66} />
-                        </Touchable>
-                    ))}
+                {ON_OFFER.map((name) => (
+                    <Touchable
+                        aria-label={t(`media.sticker.names.${name}`)}
+                        key={name}
+                        onPress={() => {
+                            onClose();
+                            onPick(name);
+                        }}
+                        style={styles.cell}
+                    >
+                        <Sticker name={name} size={66} />
+                    </Touchable>
+                ))}
             </View>
         </Sheet>
     );
