@@ -1,4 +1,4 @@
-import type { Server } from "node:http";
+import type { IncomingMessage, Server } from "node:http";
 
 import { LIMITS, ProtocolError, SECOND_MS, SOCKET_PATH } from "@ems/protocol";
 import { chunk } from "es-toolkit";
@@ -45,10 +45,11 @@ export function createRelay(
         clientTracking: false,
         maxPayload: LIMITS.frameBytes,
         noServer: true,
+        perMessageDeflate: false,
     });
 
-    function accept(socket: WebSocket): void {
-        const session = startSession(socket, parts);
+    function accept(socket: WebSocket, request: IncomingMessage): void {
+        const session = startSession(socket, request.socket, parts);
         sessions.set(socket, session);
         void session.ended.then(() => sessions.delete(socket));
     }

@@ -1,3 +1,4 @@
+import type { Duplex } from "node:stream";
 import type { WebSocket } from "ws";
 
 import {
@@ -47,10 +48,11 @@ export interface SessionParts {
 /** One socket's life: hello, events, signals from the bus, and the end. */
 export function startSession(
     socket: WebSocket,
+    stream: Duplex,
     { dispatch, features, services, tokens }: SessionParts,
 ): Session {
     const { bus, crypto, database, log } = services;
-    const writer = createWriter(socket);
+    const writer = createWriter(socket, stream);
     let connection: Connection | undefined;
     let unsubscribe: (() => void) | undefined;
     let isGreeted = false;

@@ -1,4 +1,5 @@
 import type { ServerEvent } from "@ems/protocol";
+import type { Duplex } from "node:stream";
 import type { WebSocket } from "ws";
 
 import { encodeFrame, LIMITS, MIB, SOCKET_CLOSE } from "@ems/protocol";
@@ -7,7 +8,7 @@ import { encodeFrame, LIMITS, MIB, SOCKET_CLOSE } from "@ems/protocol";
 const MAX_BUFFERED_BYTES = 8 * MIB;
 
 /** Events encoded once, to be sent to any number of sockets. */
-export type Encoded = readonly Uint8Array[];
+export type Encoded = Buffer;
 
 export interface Writer {
     /** Sends what is queued first. */
@@ -17,15 +18,18 @@ export interface Writer {
     sendEncoded: (encoded: Encoded) => void;
 }
 
-/** The events of one turn of the event loop leave in one frame. */
-export function createWriter(socket: WebSocket): Writer {
+/**
+ * The events of one turn of the event loop leave in one frame. `stream` is the socket's own: with
+ * no compression `ws` writes its pings and closes to it at once, so the order holds.
+ */
+export function createWriter(socket: WebSocket, stream: Duplex): Writer {
     let queue: ServerEvent[] = [];
 
-    function write(frames: Encoded): void {
+    function write(encoded: Encoded): void {
         if (socket.readyState !== socket.OPEN) return;
-        if (socket.bufferedAmount > MAX_BUFFERED_BYTES)
+        if (stream.writableLength > MAX_BUFFERED_BYTES)
             socket.close(SOCKET_CLOSE.tooSlow);
-        else for (const frame of frames) socket.send(frame);
+        else stream.write(encoded);
     }
 
     function flush(): void {
@@ -50,8 +54,39 @@ export function createWriter(socket: WebSocket): Writer {
     };
 }
 
-/** Halves the list until each part fits in a frame. */
+/**
+ * With the WebSocket headers in place. `ws` would make one for each socket and write it apart from
+ * the payload, which makes a post to many cost about half as much again.
+ */
 export function encodeOnce(events: ServerEvent[]): Encoded {
+    return Buffer.concat(
+        toFrames(events).flatMap((frame) => [
+            binaryHeader(frame.length),
+            frame,
+        ]),
+    );
+}
+
+/** Of one whole, unmasked binary message: RFC 6455, section 5.2. */
+function binaryHeader(length: number): Uint8Array {
+    if (length < 126) return Uint8Array.of(0x82, length);
+    if (length < 65_536) return Uint8Array.of(0x82, 126, length >> 8, length);
+    return Uint8Array.of(
+        0x82,
+        127,
+        0,
+        0,
+        0,
+        0,
+        length >> 24,
+        length >> 16,
+        length >> 8,
+        length,
+    );
+}
+
+/** Halves the list until each part fits in a frame. */
+function toFrames(events: ServerEvent[]): Uint8Array[] {
     if (events.length <= LIMITS.eventsPerFrame) {
         const frame = encodeFrame(events);
         if (frame.length <= LIMITS.frameBytes || events.length === 1)
@@ -59,7 +94,7 @@ export function encodeOnce(events: ServerEvent[]): Encoded {
     }
     const half = Math.ceil(events.length / 2);
     return [
-        ...encodeOnce(events.slice(0, half)),
-        ...encodeOnce(events.slice(half)),
+        ...toFrames(events.slice(0, half)),
+        ...toFrames(events.slice(half)),
     ];
 }

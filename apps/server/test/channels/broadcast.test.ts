@@ -11,9 +11,11 @@ test("posts that come during a round join it, and every socket gets each once an
         const socket = { seqs: [], writes: 0 };
         const take = ({ records }) =>
             socket.seqs.push(...records.map(({ seq }) => seq));
-        const sendEncoded = (frames) => {
+        const sendEncoded = (encoded) => {
             socket.writes += 1;
-            frames.flatMap(decodeFrame).forEach(take);
+            decodeFrame(encoded.subarray(encoded[1] === 126 ? 4 : 2)).forEach(
+                take,
+            );
         };
         admit(
             { isLocked: false, send: take, sendEncoded },
