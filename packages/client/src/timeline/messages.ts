@@ -13,8 +13,8 @@ import { blobNameOf } from "../media/attachment.ts";
 
 const IDS_PER_QUERY = 500;
 
-/** What is stored for a burned message, which a locked app can write without the key. */
-export const BURNED_BODY = new Uint8Array();
+/** What a locked app can store for a burned message. Not empty, which a browser binds as NULL. */
+export const BURNED_BODY = Uint8Array.of(0);
 
 export interface Message {
     authorId: string;

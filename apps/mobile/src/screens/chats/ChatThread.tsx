@@ -92,7 +92,8 @@ export function ChatThread({
         history.current?.showLatest();
         try {
             await chats.send(chatId, content, {
-                burnAfterSec: burn.seconds,
+                // With no timer and no choice, a default that was set this instant still applies.
+                burnAfterSec: burn.seconds ?? burnChoice,
                 fromDraft: content.kind !== "sticker",
                 replyTo: replyId,
             });
