@@ -102,8 +102,11 @@ catalog:
     linkify-it: ^6.0.0
     lru-cache: ^11.5.0
     make-plural: ^8.1.0
+    mammoth: ^1.12.0
+    minisearch: ^7.2.0
     msgpackr: ^2.1.0
     nodemailer: ^11.2.0
+    openai: ^7.70.0
     pino: ^10.3.0
     react: 19.3.0
     react-dom: 19.3.0
@@ -128,6 +131,7 @@ catalog:
     turn-server: 0.6.6
     typescript: npm:@typescript/typescript6@^6.0.2
     typescript-eslint: ^8.75.0
+    unpdf: ^3.0.0
     ws: ^8.22.0
     zod: ^4.6.0
     zustand: ^5.0.15

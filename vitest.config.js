@@ -4,7 +4,7 @@ export default defineConfig({
     test: {
         expect: { poll: { interval: 10, timeout: 20_000 } },
         hookTimeout: 60_000,
-        include: ["{packages/*,apps/server}/test/**/*.test.ts"],
+        include: ["{packages/*,apps/bot,apps/server}/test/**/*.test.ts"],
         testTimeout: 120_000,
     },
 });

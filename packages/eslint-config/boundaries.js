@@ -25,12 +25,13 @@ function mayImport(files, allowed, ...alsoBanned) {
     };
 }
 
-/** mobile → client → protocol → crypto, and server → protocol. */
+/** mobile and bot → client → protocol → crypto, and server → protocol. */
 export const boundaries = [
     mayImport("packages/crypto/src/**", [], NODE_BUILT_INS),
     mayImport("packages/protocol/src/**", ["crypto"], NODE_BUILT_INS),
     mayImport("packages/client/src/**", ["protocol", "crypto"], NODE_BUILT_INS),
     mayImport("packages/client/src/node/**", ["protocol", "crypto"]),
+    mayImport("apps/bot/src/**", ["client"]),
     mayImport("apps/server/src/**", ["protocol"]),
     mayImport(
         "apps/mobile/src/**",
