@@ -12,6 +12,7 @@ import { createChats } from "./chats/index.ts";
 import { createContacts } from "./contacts/index.ts";
 import { createDeletion } from "./deletion/index.ts";
 import { createDevices } from "./devices/index.ts";
+import { createGroups } from "./groups/index.ts";
 import { createApp } from "./http/app.ts";
 import { createMedia } from "./media/index.ts";
 import { createProfiles } from "./profiles/index.ts";
@@ -49,6 +50,7 @@ export async function startServer(
         createChats(services),
         createCharters(services),
         createChannels(services),
+        createGroups(services),
         createMedia(services, tokens),
         createContacts(services),
     ];

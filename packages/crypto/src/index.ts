@@ -8,6 +8,7 @@ export * from "./channels/seat-tree.ts";
 export * from "./charters/member-keys.ts";
 export * from "./context.ts";
 export * from "./errors.ts";
+export * from "./groups/sender-keys.ts";
 export * from "./keys.ts";
 export * from "./media/chunks.ts";
 export * from "./padding.ts";

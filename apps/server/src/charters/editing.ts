@@ -7,6 +7,7 @@ import type { Access, Visit } from "./access.ts";
 import type { Conversation } from "./tables.ts";
 
 import { prepared } from "../database/prepared.ts";
+import { announceGroupChange } from "../groups/announcing.ts";
 import { accountTopic } from "../socket/signals.ts";
 import { approach } from "./access.ts";
 
@@ -93,6 +94,10 @@ export async function editConversation<Result>(
         return { after: edit.conversation, before, result };
     });
 
+    if (after.kind === "group") {
+        await announceGroupChange({ bus, database }, before, after, affected);
+        return result;
+    }
     const topic = conversationTopic(conversationId);
     if (
         after.version > before.version ||

@@ -6,6 +6,7 @@ import type { Conversation } from "./tables.ts";
 
 import { purgeChannel } from "../channels/retention.ts";
 import { sweepRows } from "../database/sweep-rows.ts";
+import { purgeGroup } from "../groups/retention.ts";
 import { expireBlobs } from "../media/purging.ts";
 import { setAvatar } from "../profiles/avatars.ts";
 import { setHandle } from "../profiles/handles.ts";
@@ -37,6 +38,7 @@ export async function endConversation(
 export async function purge(services: Services, id: string): Promise<void> {
     const { database } = services;
     await purgeChannel(services, id);
+    await purgeGroup(services, id);
     await sweepRows(database, "members", ["conversationId", "userId"], (row) =>
         row("conversationId", "=", id),
     );

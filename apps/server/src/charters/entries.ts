@@ -13,6 +13,7 @@ import type { Edit } from "./editing.ts";
 
 import { prepared } from "../database/prepared.ts";
 import { searchable } from "../database/search.ts";
+import { requireWholeJoinLog } from "../groups/joins.ts";
 import { setAvatar } from "../profiles/avatars.ts";
 import { setHandle } from "../profiles/handles.ts";
 import { requireMember, requireOwnSignature } from "./access.ts";
@@ -44,6 +45,7 @@ export async function appendEntry(
     const before = edit.charter;
     const { change } = readEntry(bytes);
     edit.charter = foldEntry(crypto, before, bytes);
+    await requireWholeJoinLog(edit, crypto, before);
     await storeEntry(edit, bytes);
     if (change.type === "role") await applyRole(edit, before, change);
     if (change.type === "profile") await applyProfile(edit);

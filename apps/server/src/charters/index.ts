@@ -46,6 +46,10 @@ export function createCharters(services: Services): Feature {
                                     change.type !== "reseed",
                                 "New keys come with their wraps, by a re-key",
                             );
+                            demand(
+                                change.type !== "expel",
+                                "A removal names its member, by the group's own route",
+                            );
                             if (change.type !== "role" || !change.seats) return;
                             demand(
                                 sameMark(change.seats, await seatHeadOf(edit)),

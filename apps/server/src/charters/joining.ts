@@ -21,6 +21,7 @@ import type { Edit } from "./editing.ts";
 import type { Credentials } from "./roster.ts";
 
 import { findDeviceList } from "../devices/lists.ts";
+import { admitFounder } from "../groups/joins.ts";
 import { endpoint } from "../http/endpoint.ts";
 import { RATES } from "../limits/rates.ts";
 import { lockUser } from "../profiles/users.ts";
@@ -42,19 +43,45 @@ import { enter, findMember } from "./roster.ts";
 
 type Join = RouteInput<typeof charterRoutes.join>;
 
+export async function credentialsOf(
+    { conversation, sql, userId }: Edit,
+    crypto: Primitives,
+    { admission, card, grant }: Pick<Join, "admission" | "card" | "grant">,
+): Promise<Credentials> {
+    const opened = openCard(crypto, conversation.id, card);
+    const accountKey = fromBase64(opened.accountKey);
+    const list = await findDeviceList(sql, userId);
+    demand(
+        opened.userId === userId &&
+            list &&
+            equalBytes(list.accountKey, accountKey),
+        "The card is not signed by your account key",
+        "bad_signature",
+    );
+    const { hash: cardHash, memberKey } = opened;
+    return {
+        accountKey,
+        admission: admission ?? null,
+        card,
+        cardHash,
+        grant: grant ?? null,
+        memberKey,
+    };
+}
+
 /** The ways in: founding a conversation, reading its charter, and joining it. */
 export function joiningEndpoints(services: Services): Endpoint[] {
     const { crypto, database, limiter, now } = services;
     return [
         endpoint(
             charterRoutes.create,
-            async ({ card, entry, grant }, { userId }) => {
+            async ({ admission, card, entry, grant }, { userId }) => {
                 await limiter.take(RATES.foundings, userId);
                 const charter = foldEntry(crypto, undefined, entry);
                 const { head, history, id, kind, owner } = charter;
                 demand(
-                    kind === "channel",
-                    "This server hosts channels, and no groups",
+                    kind === "channel" || history === "new-posts",
+                    "A group keeps no history for newcomers",
                 );
 
                 async function reserve(sql: Sql): Promise<void> {
@@ -91,6 +118,7 @@ export function joiningEndpoints(services: Services): Endpoint[] {
 
                 async function found(edit: Edit): Promise<void> {
                     const credentials = await credentialsOf(edit, crypto, {
+                        admission,
                         card,
                         grant,
                     });
@@ -103,6 +131,13 @@ export function joiningEndpoints(services: Services): Endpoint[] {
                     await requireRoom(edit);
                     await storeEntry(edit, entry);
                     await applyProfile(edit);
+                    if (kind === "group")
+                        await admitFounder(
+                            edit,
+                            crypto,
+                            credentials.accountKey,
+                            admission,
+                        );
                     await enter(edit, credentials, "member");
                     await rememberAdmin(edit, owner, userId);
                 }
@@ -157,6 +192,37 @@ export function joiningEndpoints(services: Services): Endpoint[] {
     ];
 }
 
+export function requireNotBanned({ standing }: Access): void {
+    if (standing === "banned")
+        throw new ProtocolError("banned", "An admin has banned you");
+}
+
+export async function requireRoom({ sql, userId }: Edit): Promise<void> {
+    const { count } = await sql
+        .selectFrom("members")
+        .select(({ fn }) => fn.countAll<number>().as("count"))
+        .where("userId", "=", userId)
+        .where("standing", "in", ["member", "requested"])
+        .executeTakeFirstOrThrow();
+    demand(
+        count < CHARTER_LIMITS.conversations,
+        `An account can be in at most ${CHARTER_LIMITS.conversations} channels and groups`,
+        "too_many_conversations",
+    );
+}
+
+/** Takes one use of an active link. */
+export async function spendLink(edit: Edit, key: string): Promise<Link> {
+    const link = await activeLink(edit, key, edit.now);
+    await edit.sql
+        .updateTable("links")
+        .set((row) => ({ uses: row("uses", "+", 1) }))
+        .where("conversationId", "=", edit.conversation.id)
+        .where("key", "=", key)
+        .execute();
+    return link;
+}
+
 async function activeLink(
     access: Access,
     key: string,
@@ -175,7 +241,7 @@ async function activeLink(
     return link;
 }
 
-/** How a card gets into a private conversation. It spends one use of the link. */
+/** How a card gets into a private conversation. */
 async function admit(
     edit: Edit,
     crypto: Primitives,
@@ -193,13 +259,7 @@ async function admit(
         { conversationId, subject: cardHash, type: "admission" },
         admission,
     );
-    const { approval } = await activeLink(edit, key, edit.now);
-    await edit.sql
-        .updateTable("links")
-        .set((row) => ({ uses: row("uses", "+", 1) }))
-        .where("conversationId", "=", conversationId)
-        .where("key", "=", key)
-        .execute();
+    const { approval } = await spendLink(edit, key);
     if (approval) return "requested";
     demand(
         charterHead === edit.charter.head,
@@ -210,38 +270,17 @@ async function admit(
     return "member";
 }
 
-async function credentialsOf(
-    { conversation, sql, userId }: Edit,
-    crypto: Primitives,
-    { admission, card, grant }: Pick<Join, "admission" | "card" | "grant">,
-): Promise<Credentials> {
-    const opened = openCard(crypto, conversation.id, card);
-    const accountKey = fromBase64(opened.accountKey);
-    const list = await findDeviceList(sql, userId);
-    demand(
-        opened.userId === userId &&
-            list &&
-            equalBytes(list.accountKey, accountKey),
-        "The card is not signed by your account key",
-        "bad_signature",
-    );
-    const { hash: cardHash, memberKey } = opened;
-    return {
-        accountKey,
-        admission: admission ?? null,
-        card,
-        cardHash,
-        grant: grant ?? null,
-        memberKey,
-    };
-}
-
 async function join(
     edit: Edit,
     crypto: Primitives,
     request: Join,
 ): Promise<"member" | "requested"> {
     const credentials = await credentialsOf(edit, crypto, request);
+    demand(
+        edit.charter.kind === "channel",
+        "That is not a channel",
+        "not_found",
+    );
     requireNotBanned(edit);
     const earlier = await findMember(edit, edit.userId);
     if (!isInside(earlier?.standing)) await requireRoom(edit);
@@ -267,23 +306,4 @@ async function join(
         standing,
     );
     return standing;
-}
-
-function requireNotBanned({ standing }: Access): void {
-    if (standing === "banned")
-        throw new ProtocolError("banned", "An admin has banned you");
-}
-
-async function requireRoom({ sql, userId }: Edit): Promise<void> {
-    const { count } = await sql
-        .selectFrom("members")
-        .select(({ fn }) => fn.countAll<number>().as("count"))
-        .where("userId", "=", userId)
-        .where("standing", "in", ["member", "requested"])
-        .executeTakeFirstOrThrow();
-    demand(
-        count < CHARTER_LIMITS.conversations,
-        `An account can be in at most ${CHARTER_LIMITS.conversations} channels and groups`,
-        "too_many_conversations",
-    );
 }

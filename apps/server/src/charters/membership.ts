@@ -47,6 +47,10 @@ export function membershipEndpoints(services: Services): Endpoint[] {
                         const member = await memberOrThrow(edit, subjectId);
                         await dismiss(edit, member, ban);
                         demand(
+                            member.standing !== "member" || !edit.charter.door,
+                            "Removing a group's member takes a charter entry",
+                        );
+                        demand(
                             member.standing !== "member" ||
                                 !edit.charter.keyring,
                             "Removing a private channel's member takes a re-key",

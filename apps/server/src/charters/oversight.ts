@@ -1,4 +1,4 @@
-import type { MemberRow, Profile } from "@ems/protocol";
+import type { MemberRow, Profile, RouteInput } from "@ems/protocol";
 
 import {
     CHARTER_LIMITS,
@@ -22,53 +22,23 @@ import { toPage } from "./paging.ts";
 import { memberOrThrow, noSuchMember } from "./roster.ts";
 
 /** What admins can look up. */
-export function oversightEndpoints({
-    database: { read },
-    limiter,
-}: Services): Endpoint[] {
+export function oversightEndpoints(services: Services): Endpoint[] {
+    const { read } = services.database;
     return [
-        endpoint(
-            charterRoutes.members,
-            async (
-                { after = "0", conversationId, query, standing },
-                { userId },
-            ) => {
-                await withRight(
-                    read,
-                    { conversationId, userId },
-                    { type: "manage" },
-                );
-                let select = read
-                    .selectFrom("members")
-                    .selectAll("members")
-                    .where("conversationId", "=", conversationId)
-                    .where("standing", "=", standing)
-                    .where("revision", ">", parseInput(countSchema, after));
-                if (query) {
-                    await limiter.take(RATES.searches, userId);
-                    select = select.where((row) =>
-                        matchesQuery(
-                            row
-                                .selectFrom("users")
-                                .select("searchText")
-                                .whereRef("id", "=", "members.userId")
-                                .$asScalar(),
-                            query,
-                        ),
-                    );
-                }
-                const { more, rows } = toPage(
-                    await select
-                        .orderBy("revision")
-                        .limit(CHARTER_LIMITS.page + 1)
-                        .execute(),
-                );
-                return {
-                    members: await withProfiles(read, rows),
-                    next: more ? String(rows.at(-1)?.revision) : null,
-                };
-            },
-        ),
+        endpoint(charterRoutes.members, async (request, { userId }) => {
+            const { conversationId } = request;
+            await withRight(
+                read,
+                { conversationId, userId },
+                { type: "manage" },
+            );
+            const { next, rows } = await pageOfMembers(
+                services,
+                userId,
+                request,
+            );
+            return { members: await withProfiles(read, rows), next };
+        }),
 
         endpoint(
             charterRoutes.member,
@@ -181,7 +151,45 @@ export function oversightEndpoints({
     ];
 }
 
-async function profilesOf(
+export async function pageOfMembers(
+    { database: { read }, limiter }: Services,
+    userId: string,
+    {
+        after = "0",
+        conversationId,
+        query,
+        standing,
+    }: RouteInput<typeof charterRoutes.members>,
+): Promise<{ next: null | string; rows: Member[] }> {
+    let select = read
+        .selectFrom("members")
+        .selectAll("members")
+        .where("conversationId", "=", conversationId)
+        .where("standing", "=", standing)
+        .where("revision", ">", parseInput(countSchema, after));
+    if (query) {
+        await limiter.take(RATES.searches, userId);
+        select = select.where((row) =>
+            matchesQuery(
+                row
+                    .selectFrom("users")
+                    .select("searchText")
+                    .whereRef("id", "=", "members.userId")
+                    .$asScalar(),
+                query,
+            ),
+        );
+    }
+    const { more, rows } = toPage(
+        await select
+            .orderBy("revision")
+            .limit(CHARTER_LIMITS.page + 1)
+            .execute(),
+    );
+    return { next: more ? String(rows.at(-1)?.revision) : null, rows };
+}
+
+export async function profilesOf(
     sql: Sql,
     userIds: (null | string)[],
 ): Promise<Map<null | string, Profile>> {
@@ -193,7 +201,7 @@ async function profilesOf(
     return new Map(profiles.map((profile) => [profile.id, profile]));
 }
 
-/** Leaves out those who have gone without a ban. */
+/** Leaves out those who have gone without a ban, and those added to a group who have no card yet. */
 async function withProfiles(sql: Sql, members: Member[]): Promise<MemberRow[]> {
     const profiles = await profilesOf(
         sql,
@@ -202,7 +210,9 @@ async function withProfiles(sql: Sql, members: Member[]): Promise<MemberRow[]> {
     return members.flatMap(({ admission, card, since, standing, userId }) => {
         const profile = profiles.get(userId);
         const isListed =
-            profile && (isInside(standing) || standing === "banned");
+            profile &&
+            card.length > 0 &&
+            (isInside(standing) || standing === "banned");
         return isListed ? [{ admission, card, profile, since, standing }] : [];
     });
 }

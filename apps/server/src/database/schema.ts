@@ -8,6 +8,7 @@ import type { CharterTables } from "../charters/tables.ts";
 import type { ChatTables } from "../chats/tables.ts";
 import type { DeletionTables } from "../deletion/tables.ts";
 import type { DeviceTables } from "../devices/tables.ts";
+import type { GroupTables } from "../groups/tables.ts";
 import type { MediaTables } from "../media/tables.ts";
 import type { ProfileTables } from "../profiles/tables.ts";
 import type { Sql } from "./database.ts";
@@ -18,6 +19,7 @@ import { createCharterTables } from "../charters/tables.ts";
 import { createChatTables } from "../chats/tables.ts";
 import { createDeletionTables } from "../deletion/tables.ts";
 import { createDeviceTables } from "../devices/tables.ts";
+import { createGroupTables } from "../groups/tables.ts";
 import { createMediaTables } from "../media/tables.ts";
 import { createProfileTables } from "../profiles/tables.ts";
 
@@ -27,6 +29,7 @@ export type Tables = AuthTables &
     ChatTables &
     DeletionTables &
     DeviceTables &
+    GroupTables &
     MediaTables &
     ProfileTables;
 
@@ -40,6 +43,7 @@ const MIGRATIONS: Record<string, Migration> = {
     "006-channels": { up: createChannelTables },
     "007-media": { up: createMediaTables },
     "008-deletion": { up: createDeletionTables },
+    "009-groups": { up: createGroupTables },
 };
 
 export async function migrate(sql: Sql): Promise<void> {

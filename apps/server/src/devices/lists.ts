@@ -10,6 +10,7 @@ import { equalBytes, openDeviceList, ProtocolError } from "@ems/protocol";
 import type { Sql } from "../database/database.ts";
 
 import { prepared } from "../database/prepared.ts";
+import { noteDeviceChange } from "../groups/roster.ts";
 import { lockUser } from "../profiles/users.ts";
 
 /** A list that a client sent, with its signature checked. */
@@ -71,6 +72,7 @@ export async function advanceDeviceList(
             conflict.column("userId").doUpdateSet({ ...signed, version }),
         )
         .execute();
+    await noteDeviceChange(sql, userId);
     return true;
 }
 

@@ -29,6 +29,11 @@ export const RATES = {
     enrolments: { count: 60, perMs: HOUR_MS, what: "new devices" },
     eventsPerDevice: { count: 50_000, perMs: MINUTE_MS, what: "events" },
     foundings: { count: 100, perMs: DAY_MS, what: "new channels and groups" },
+    groupAdditions: {
+        count: 20_000,
+        perMs: DAY_MS,
+        what: "people added to groups",
+    },
     handleLookups: { count: 1000, perMs: HOUR_MS, what: "handle look-ups" },
     joins: { count: 2000, perMs: HOUR_MS, what: "joins" },
     /** Each copy of an envelope counts as its size in KiB, rounded up. */

@@ -36,7 +36,10 @@ export interface CharterHost {
 
 /** Whether someone else got there first, so that catching up and trying again will do. */
 export function isConflict(error: unknown): boolean {
-    return ["charter_changed", "posts_changed", "seats_changed"].includes(
-        failureCode(error),
-    );
+    return [
+        "charter_changed",
+        "members_changed",
+        "posts_changed",
+        "seats_changed",
+    ].includes(failureCode(error));
 }

@@ -73,6 +73,9 @@ function eventOf(change: Change, profileOf: ProfileOf): LogEvent | undefined {
             return { type: change.type };
         case "epoch":
             return { type: "rekey" };
+        case "expel":
+            // The relay's deed says who it was.
+            return undefined;
         case "found":
         case "profile":
             return { name: change.profile.name, type: change.type };

@@ -1,3 +1,4 @@
+import type { Door } from "../groups/door.ts";
 import type { Mark } from "./documents.ts";
 import type {
     ChangeOf,
@@ -23,6 +24,8 @@ export interface Charter extends Pick<
 > {
     /** The owner too, with every right. */
     admins: Record<string, Admin>;
+    /** Only a group has one. */
+    door: Door | null;
     founder: string;
     /** The last entry's hash. */
     head: string;

@@ -117,6 +117,8 @@ const changeSchema = z.discriminatedUnion("type", [
     /** Null withdraws the offer or, from the heir, declines it. */
     z.object({ heir: digestSchema.nullable(), type: z.literal("offer") }),
     z.object({ type: z.literal("accept") }),
+    /** Removes a member of a group, by the hash of their admission. */
+    z.object({ admission: digestSchema, type: z.literal("expel") }),
     z.object({ key: digestSchema, link: linkSchema, type: z.literal("link") }),
     z.object({
         keys: z.array(digestSchema).min(1).max(CHARTER_LIMITS.links),
@@ -149,6 +151,8 @@ const entrySchema = z.object({
     /** By the signer's clock. */
     at: timeSchema,
     change: changeSchema,
+    /** When a private group loses an open link or a manager: the end of its join log. */
+    joins: markSchema.optional(),
     previous: digestSchema.nullable(),
     signer: digestSchema,
 });
@@ -176,8 +180,14 @@ export function signEntry(
     charter: undefined | { head: string; id: string },
     change: Change,
     at: number,
+    joins?: Entry["joins"],
 ): Uint8Array {
     const purpose = context("charter-entry", charter?.id ?? "");
     const previous = charter?.head ?? null;
-    return signDocument(crypto, signer, purpose, { at, change, previous });
+    return signDocument(crypto, signer, purpose, {
+        at,
+        change,
+        joins,
+        previous,
+    });
 }

@@ -9,7 +9,8 @@ import {
     startEpoch,
     startReseed,
 } from "../channels/keyring.ts";
-import { documentHash } from "./documents.ts";
+import { expel, retireKeys } from "../groups/door.ts";
+import { documentHash, EMPTY_CHAIN } from "./documents.ts";
 import { openEntry, RIGHTS } from "./entries.ts";
 import { CHARTER_LIMITS } from "./limits.ts";
 import { requirePermission } from "./permissions.ts";
@@ -39,7 +40,8 @@ export function foldEntry(
         "too_large",
     );
     const version = charter.version + 1;
-    return { ...charter, ...effectOf(charter, entry), head, version };
+    const after = { ...charter, ...effectOf(charter, entry), head, version };
+    return retireKeys(charter, after, entry.joins);
 }
 
 function addLink(
@@ -86,6 +88,9 @@ function effectOf(
         case "epoch":
             requirePermission(charter, signer, { type: "manage" });
             return startEpoch(charter, change, at);
+        case "expel":
+            requirePermission(charter, signer, { type: "manage" });
+            return expel(charter, change.admission);
         case "link":
             requirePermission(charter, signer, { type: "manage" });
             return addLink(charter, signer, change);
@@ -123,6 +128,10 @@ function found({ at, change, signer }: Entry, id: string): Charter {
         admins: {
             [signer]: { rights: [...RIGHTS], sealingKey, seed, since: 1 },
         },
+        door:
+            kind === "group"
+                ? { joins: EMPTY_CHAIN, retired: {}, voided: {} }
+                : null,
         founder: signer,
         head: id,
         heir: null,

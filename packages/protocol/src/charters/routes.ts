@@ -136,6 +136,8 @@ export const charterRoutes = {
     create: {
         access: "device",
         input: z.object({
+            /** For a group. */
+            admission: cardBytes.optional(),
             card: cardBytes,
             entry: entryBytes,
             grant: grantBytes.optional(),

@@ -11,6 +11,7 @@ import {
     hintSchema,
 } from "../chats/events.ts";
 import { errorDetailSchema } from "../errors.ts";
+import { groupClientEvents, groupServerEvents } from "../groups/events.ts";
 
 export const SOCKET_PATH = "/socket";
 
@@ -33,6 +34,7 @@ export const clientEventSchema = z.discriminatedUnion("type", [
     z.object({ type: z.literal("ping") }),
     ...chatClientEvents,
     ...channelClientEvents,
+    ...groupClientEvents,
 ]);
 
 export type ClientEvent = z.infer<typeof clientEventSchema>;
@@ -60,6 +62,7 @@ export const serverEventSchema = z.discriminatedUnion("type", [
     ...chatServerEvents,
     ...charterServerEvents,
     ...channelServerEvents,
+    ...groupServerEvents,
 ]);
 
 export type ServerEvent = z.infer<typeof serverEventSchema>;

@@ -1,0 +1,262 @@
+import type { Primitives, RouteInput } from "@ems/protocol";
+
+import {
+    demand,
+    documentHash,
+    doorOf,
+    equalBytes,
+    fromBase64,
+    groupRoutes,
+    openAdmission,
+} from "@ems/protocol";
+
+import type { Edit } from "../charters/editing.ts";
+import type { Credentials } from "../charters/roster.ts";
+import type { Endpoint } from "../http/endpoint.ts";
+import type { Services } from "../services.ts";
+
+import {
+    isInside,
+    requireMember,
+    requireOwnSignature,
+    requireVisible,
+} from "../charters/access.ts";
+import { editConversation } from "../charters/editing.ts";
+import { appendEntry, newEntryOf } from "../charters/entries.ts";
+import {
+    credentialsOf,
+    requireNotBanned,
+    requireRoom,
+    spendLink,
+} from "../charters/joining.ts";
+import { pageOfMembers, profilesOf } from "../charters/oversight.ts";
+import {
+    dismiss,
+    enter,
+    findByKey,
+    findMember,
+    memberOrThrow,
+    updateMember,
+} from "../charters/roster.ts";
+import { findDeviceList } from "../devices/lists.ts";
+import { endpoint } from "../http/endpoint.ts";
+import { RATES } from "../limits/rates.ts";
+import { hasBlocked } from "../profiles/blocks.ts";
+import { lockUser, noSuchPerson } from "../profiles/users.ts";
+import { asGroupMember } from "./access.ts";
+import { requirePlace } from "./capacity.ts";
+import { logJoin, ownAdmission } from "./joins.ts";
+
+export function membershipEndpoints(services: Services): Endpoint[] {
+    const { crypto, database, limiter } = services;
+    return [
+        endpoint(
+            groupRoutes.add,
+            async ({ admissions, conversationId }, { userId }) => {
+                await limiter.take(
+                    RATES.groupAdditions,
+                    userId,
+                    admissions.length,
+                );
+                await editConversation(
+                    services,
+                    { conversationId, userId },
+                    async (edit) => {
+                        requireMember(edit, { type: "manage" });
+                        doorOf(edit.charter);
+                        for (const admission of admissions)
+                            await add(edit, crypto, admission);
+                    },
+                );
+            },
+        ),
+
+        endpoint(groupRoutes.join, async (request, { userId }) => {
+            await limiter.take(RATES.joins, userId);
+            const standing = await editConversation(
+                services,
+                { conversationId: request.conversationId, userId },
+                (edit) => join(edit, crypto, request),
+                (sql) => lockUser(sql, userId),
+            );
+            return { standing };
+        }),
+
+        endpoint(groupRoutes.members, async (request, { userId }) => {
+            const access = await asGroupMember(
+                database.read,
+                request.conversationId,
+                userId,
+            );
+            const { next, rows } = request.userId
+                ? {
+                      next: null,
+                      rows: [await memberOrThrow(access, request.userId)],
+                  }
+                : await pageOfMembers(services, userId, {
+                      ...request,
+                      standing: "member",
+                  });
+            const profiles = await profilesOf(
+                database.read,
+                rows.map((row) => row.userId),
+            );
+            const members = rows.flatMap(
+                ({ admission, card, since, standing, userId }) => {
+                    const profile = profiles.get(userId);
+                    return profile && admission && standing === "member"
+                        ? [
+                              {
+                                  admission,
+                                  hasCard: card.length > 0,
+                                  profile,
+                                  since,
+                              },
+                          ]
+                        : [];
+                },
+            );
+            return { members, next };
+        }),
+
+        endpoint(
+            groupRoutes.remove,
+            async (
+                { conversationId, entry, userId: subjectId },
+                { userId },
+            ) => {
+                await limiter.take(RATES.charterEntries, userId);
+                await editConversation(
+                    services,
+                    { conversationId, userId },
+                    async (edit) => {
+                        const change = newEntryOf(edit, crypto, entry)?.change;
+                        if (!change) return;
+                        demand(
+                            change.type === "expel",
+                            "The entry is not a removal",
+                        );
+                        await appendEntry(edit, crypto, entry);
+                        const member = await memberOrThrow(edit, subjectId);
+                        demand(
+                            member.admission &&
+                                documentHash(crypto, member.admission) ===
+                                    change.admission,
+                            "The entry does not void this member's admission",
+                            "members_changed",
+                        );
+                        // Anyone can join a public group, so only a ban keeps them out.
+                        await dismiss(
+                            edit,
+                            member,
+                            edit.charter.visibility === "public",
+                        );
+                    },
+                );
+            },
+        ),
+    ];
+}
+
+/** Until one of their devices hands in a card, the admission's hash stands in for a member key. */
+async function add(
+    edit: Edit,
+    crypto: Primitives,
+    bytes: Uint8Array,
+): Promise<void> {
+    const { hash, signer, userId, ...named } = openAdmission(
+        crypto,
+        edit.charter.id,
+        bytes,
+    );
+    requireOwnSignature(edit, signer);
+    const accountKey = fromBase64(named.accountKey);
+    const list = await findDeviceList(edit.sql, userId);
+    if (!list) throw noSuchPerson();
+    demand(
+        equalBytes(list.accountKey, accountKey),
+        "The person has a new account key",
+        "devices_changed",
+    );
+    const earlier = await findMember(edit, userId);
+    const kept =
+        isInside(earlier?.standing) &&
+        equalBytes(earlier.accountKey, accountKey)
+            ? earlier
+            : undefined;
+    if (kept?.standing === "member") return;
+    // As with messages, whoever is blocked is told nothing.
+    if (!kept && (await hasBlocked(edit.sql, userId, edit.userId))) return;
+    const theirs = { ...edit, userId };
+    if (!isInside(earlier?.standing)) await requireRoom(theirs);
+    await takePlace(theirs, crypto, {
+        accountKey,
+        admission: bytes,
+        card: kept?.card ?? new Uint8Array(),
+        cardHash: kept?.cardHash ?? hash,
+        grant: null,
+        memberKey: kept?.memberKey ?? hash,
+    });
+}
+
+async function handInCard(
+    edit: Edit,
+    { card, cardHash, memberKey }: Credentials,
+): Promise<void> {
+    demand(
+        !(await findByKey(edit, memberKey)),
+        "This member key is on another account's card",
+        "forbidden",
+    );
+    await updateMember(edit, edit.userId, { card, cardHash, memberKey });
+}
+
+async function join(
+    edit: Edit,
+    crypto: Primitives,
+    request: RouteInput<typeof groupRoutes.join>,
+): Promise<"member" | "requested"> {
+    const { charter, userId } = edit;
+    const credentials = await credentialsOf(edit, crypto, request);
+    doorOf(charter);
+    requireNotBanned(edit);
+    const earlier = await findMember(edit, userId);
+    if (!isInside(earlier?.standing)) await requireRoom(edit);
+    else if (equalBytes(earlier.accountKey, credentials.accountKey)) {
+        if (earlier.card.length === 0) await handInCard(edit, credentials);
+        return earlier.standing;
+    }
+
+    const { admission } = request;
+    // With no admission, someone inside has started fresh, and a manager must vouch for the new key.
+    if (!admission) requireVisible(edit);
+    else {
+        const { signer } = ownAdmission(
+            edit,
+            crypto,
+            credentials.accountKey,
+            admission,
+        );
+        if (
+            charter.visibility === "public" ||
+            !(await spendLink(edit, signer)).approval
+        ) {
+            await takePlace(edit, crypto, { ...credentials, admission });
+            return "member";
+        }
+    }
+    demand(charter.visibility === "private", "Joining needs an admission");
+    await enter(edit, credentials, "requested");
+    return "requested";
+}
+
+async function takePlace(
+    edit: Edit,
+    crypto: Primitives,
+    credentials: Credentials & { admission: Uint8Array },
+): Promise<void> {
+    if ((await findMember(edit, edit.userId))?.standing !== "member")
+        requirePlace(edit);
+    await logJoin(edit, crypto, credentials.admission);
+    await enter(edit, credentials, "member");
+}
