@@ -15,6 +15,7 @@ import { createDevices } from "./devices/index.ts";
 import { createGroups } from "./groups/index.ts";
 import { createApp } from "./http/app.ts";
 import { createMedia } from "./media/index.ts";
+import { createPremium } from "./premium/index.ts";
 import { createProfiles } from "./profiles/index.ts";
 import { openServices } from "./services.ts";
 import { createRelay } from "./socket/relay.ts";
@@ -53,6 +54,7 @@ export async function startServer(
         createGroups(services),
         createMedia(services, tokens),
         createContacts(services),
+        createPremium(services),
     ];
     features.push(createDeletion(services, features));
     const app = await createApp(services, tokens, features);

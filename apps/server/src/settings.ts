@@ -5,9 +5,22 @@ const WEB_BUILD = fileURLToPath(new URL("../../mobile/dist", import.meta.url));
 
 const count = z.coerce.number().int().positive();
 
+/** Unset, it is `local` in a demo and `off` otherwise. */
+const standIn = z.enum(["local", "off"]).optional();
+
 const settingsSchema = z
     .object({
+        EMS_BILLING: standIn,
         EMS_CODES_PER_IP_HOUR: count.default(60),
+        EMS_CURRENCY: z
+            .string()
+            .toUpperCase()
+            .pipe(
+                z.enum(Intl.supportedValuesOf("currency"), {
+                    error: "Not an ISO 4217 code, such as USD",
+                }),
+            )
+            .default("USD"),
         EMS_DATA_DIR: z.string().default("./data"),
         EMS_HOST: z.string().default("127.0.0.1"),
         EMS_LOG_LEVEL: z
@@ -15,12 +28,15 @@ const settingsSchema = z
             .default("info"),
         EMS_MAIL_FROM: z.string().optional(),
         EMS_MEDIA_QUOTA_MIB: count.default(4096),
+        EMS_PREMIUM_PROMOTION: z.stringbool().default(true),
         EMS_REQUESTS_PER_IP_MINUTE: count.default(6000),
+        EMS_SAMPLE_MINI_APPS: z.stringbool().optional(),
         EMS_SECRET: z.string().min(32).optional(),
         EMS_SENTRY_DSN: z.url({ protocol: /^https?$/ }).optional(),
         EMS_SMS_TOKEN: z.string().optional(),
         EMS_SMS_URL: z.url({ protocol: /^https?$/ }).optional(),
         EMS_SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
+        EMS_TOP_UP: standIn,
         EMS_TRUSTED_PROXIES: z
             .string()
             .transform((list) => list.split(/\s*,\s*/))

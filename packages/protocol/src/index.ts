@@ -31,6 +31,7 @@ export * from "./groups/limits.ts";
 export * from "./groups/routes.ts";
 export * from "./limits.ts";
 export * from "./media/routes.ts";
+export * from "./premium/routes.ts";
 export * from "./profiles/routes.ts";
 export * from "./routes.ts";
 export * from "./socket/events.ts";

@@ -10,6 +10,7 @@ import type { DeletionTables } from "../deletion/tables.ts";
 import type { DeviceTables } from "../devices/tables.ts";
 import type { GroupTables } from "../groups/tables.ts";
 import type { MediaTables } from "../media/tables.ts";
+import type { PremiumTables } from "../premium/tables.ts";
 import type { ProfileTables } from "../profiles/tables.ts";
 import type { Sql } from "./database.ts";
 
@@ -21,6 +22,7 @@ import { createDeletionTables } from "../deletion/tables.ts";
 import { createDeviceTables } from "../devices/tables.ts";
 import { createGroupTables } from "../groups/tables.ts";
 import { createMediaTables } from "../media/tables.ts";
+import { createPremiumTables } from "../premium/tables.ts";
 import { createProfileTables } from "../profiles/tables.ts";
 
 export type Tables = AuthTables &
@@ -31,6 +33,7 @@ export type Tables = AuthTables &
     DeviceTables &
     GroupTables &
     MediaTables &
+    PremiumTables &
     ProfileTables;
 
 /** Run in the order of their names. One that has been released never changes. */
@@ -44,6 +47,7 @@ const MIGRATIONS: Record<string, Migration> = {
     "007-media": { up: createMediaTables },
     "008-deletion": { up: createDeletionTables },
     "009-groups": { up: createGroupTables },
+    "010-premium": { up: createPremiumTables },
 };
 
 export async function migrate(sql: Sql): Promise<void> {
