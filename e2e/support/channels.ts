@@ -58,7 +58,7 @@ export async function makeLink(
 
 /** From a feed to its channel's info, and on to one of its rows. */
 export async function openInfo(page: Page, row?: string): Promise<void> {
-    await press(page, /, channel info$/);
+    await press(page, "Channel info");
     if (row) await pressRow(page, row);
 }
 

@@ -62,33 +62,36 @@ function OpenedChannel({
     const stack = useStack();
     const { id: channelId, standing } = channel;
 
+    const openInfo = () => {
+        stack.navigate("ChannelInfo", { channelId });
+    };
+
     if (standing !== "member" && !chat.lastMessage)
         return <ShutOut channel={channel} standing={standing} />;
     return (
         <Screen
             actions={
-                <IconButton
-                    icon="search"
-                    label={t("channels.search.title")}
-                    onPress={() => {
-                        stack.navigate("ChannelSearch", { channelId });
-                    }}
-                />
+                <>
+                    <IconButton
+                        icon="search"
+                        label={t("channels.search.title")}
+                        onPress={() => {
+                            stack.navigate("ChannelSearch", { channelId });
+                        }}
+                    />
+                    <IconButton
+                        icon="information-circle-outline"
+                        label={t("channels.info.title")}
+                        onPress={openInfo}
+                    />
+                </>
             }
             banner={
                 <Status charter={charter} offline={t("channels.offline")} />
             }
             scroll={false}
             title={
-                <Touchable
-                    aria-label={t("channels.info.open", {
-                        name: channel.profile.name,
-                    })}
-                    onPress={() => {
-                        stack.navigate("ChannelInfo", { channelId });
-                    }}
-                    style={styles.title}
-                >
+                <Touchable onPress={openInfo} style={styles.title}>
                     <ChannelTitle channel={channel} />
                 </Touchable>
             }

@@ -66,7 +66,7 @@ function Line({
     const avatar = usePersonAvatar({ memberKey: "", profile: line.actor });
     const { detail, text } = logText(t, kind, line);
     return (
-        <View accessible style={styles.line}>
+        <View accessible style={styles.line} tabIndex={0}>
             <Avatar {...avatar} size={32} />
             <View style={styles.text}>
                 <Text>{text}</Text>
