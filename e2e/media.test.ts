@@ -188,6 +188,11 @@ test("an upload that cannot finish stays sending, and can be cancelled", async (
     await addPeer("bob");
     const { page } = await signUp("Ann");
     await startChat(page, "bob");
+    await page.evaluate(() => {
+        FileReader.prototype.readAsDataURL = () => {
+            throw new Error("A file was read whole");
+        };
+    });
     await page.route("**/media/*/1", () => undefined);
     await attach(page, "File", {
         buffer: Buffer.alloc(1_000_000),

@@ -141,7 +141,10 @@ async function outline(
 }
 
 async function pickDocument(type: string): Promise<Asset | undefined> {
-    const { assets } = await onErrand(() => getDocumentAsync({ type }));
+    // Left to itself, the picker reads the whole file into a string in a browser.
+    const { assets } = await onErrand(() =>
+        getDocumentAsync({ base64: false, type }),
+    );
     return assets?.[0] && { ...assets[0], fileName: assets[0].name };
 }
 
