@@ -210,3 +210,15 @@ test("without a web build, the page says how to make one", async () => {
         "npm run build",
     );
 });
+
+test("the web app may reach Sentry only when a DSN is set", async () => {
+    const reporting = await ownServer({
+        settings: { EMS_SENTRY_DSN: "https://key@sentry.example.com/1" },
+    });
+    const policyOf = async ({ url }) =>
+        (await fetch(`${url}/health`)).headers.get("content-security-policy");
+    expect(await policyOf(server)).toContain("connect-src 'self' blob: data:;");
+    expect(await policyOf(reporting)).toContain(
+        "data: https://sentry.example.com;",
+    );
+});
