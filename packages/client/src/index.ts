@@ -20,6 +20,7 @@ export type { PendingApproval } from "./devices/devices.ts";
 export * from "./errors.ts";
 export * from "./formatting/plain-text.ts";
 export * from "./formatting/spans.ts";
+export type * from "./groups/types.ts";
 export {
     TRIES_BEFORE_ERASE,
     TRIES_BEFORE_WAIT,
@@ -74,6 +75,7 @@ export {
     displayNameSchema,
     emailSchema,
     foldText,
+    GROUP_LIMITS,
     handleSchema,
     HOUR_MS,
     LIMITS,

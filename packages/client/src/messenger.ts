@@ -5,6 +5,7 @@ import type { Finder } from "./contacts/finder.ts";
 import type { Core, DeviceServices } from "./core.ts";
 import type { Deletion } from "./deletion/deletion.ts";
 import type { Devices } from "./devices/devices.ts";
+import type { Groups } from "./groups/types.ts";
 import type { Media } from "./media/media.ts";
 import type { Contacts } from "./profiles/contacts.ts";
 import type { OwnProfile } from "./profiles/own-profile.ts";
@@ -14,7 +15,7 @@ import type { Timeline } from "./timeline/timeline.ts";
 
 import { createAccount } from "./auth/account.ts";
 import { loadChannels } from "./channels/channels.ts";
-import { warnOfChannelRoles } from "./channels/departure.ts";
+import { warnOfAdminRoles } from "./charters/departure.ts";
 import { createChats } from "./chats/chats.ts";
 import { createMessaging } from "./chats/messaging.ts";
 import { createFinder } from "./contacts/finder.ts";
@@ -23,6 +24,7 @@ import { createDevices } from "./devices/devices.ts";
 import { createDirectory } from "./devices/directory.ts";
 import { loadIdentity } from "./devices/identity.ts";
 import { keepPreKeysStocked } from "./devices/prekeys.ts";
+import { loadGroups } from "./groups/groups.ts";
 import { loadMedia } from "./media/media.ts";
 import { createOutbox } from "./outbox/outbox.ts";
 import { loadContacts } from "./profiles/contacts.ts";
@@ -46,6 +48,7 @@ export interface Messenger {
     deletion: Deletion;
     devices: Devices;
     finder: Finder;
+    groups: Groups;
     media: Media;
     profile: OwnProfile;
     /** Resolves when every send in flight has finished or stalled. */
@@ -100,11 +103,18 @@ async function assemble(core: Core): Promise<Omit<Messenger, "close">> {
     const messaging = createMessaging(core, pairwise, profile, timeline);
     const chats = createChats(core, directory, pairwise, profile, messaging);
     const channels = await loadChannels(core, directory, profile, timeline);
+    const { groups, transport: groupTransport } = await loadGroups(
+        core,
+        directory,
+        pairwise,
+    );
     const media = await loadMedia(core);
     const account = createAccount(core, directory, profile);
     const deletion = createDeletion(core, timeline);
 
-    warnOfChannelRoles(deletion, channels);
+    messaging.attach("group", groupTransport);
+    warnOfAdminRoles(deletion, channels.state);
+    warnOfAdminRoles(deletion, groups.state);
     keepPreKeysStocked(core);
     outbox.start();
 
@@ -131,6 +141,7 @@ async function assemble(core: Core): Promise<Omit<Messenger, "close">> {
         deletion,
         devices: createDevices(core, directory),
         finder: createFinder(core, directory, profile),
+        groups,
         media,
         profile,
         sendsSettled: () => outbox.idle(),

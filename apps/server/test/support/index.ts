@@ -1,6 +1,7 @@
 export * from "./accounts.ts";
 export * from "./api.ts";
 export * from "./channels.ts";
+export * from "./groups.ts";
 export * from "./in-process.ts";
 export * from "./socket.ts";
 export * from "./spawned.ts";

@@ -1,10 +1,4 @@
-import {
-    charterRoutes,
-    conversationProfileSchema,
-    demand,
-    handleSchema,
-    parseInput,
-} from "@ems/protocol";
+import { charterRoutes, demand, handleSchema, parseInput } from "@ems/protocol";
 import { isEqual } from "es-toolkit";
 
 import type { Core } from "../core.ts";
@@ -13,9 +7,10 @@ import type { OwnProfile } from "../profiles/own-profile.ts";
 import type { Timeline } from "../timeline/timeline.ts";
 import type { Channels } from "./types.ts";
 
+import { changeProfile } from "../charters/acting.ts";
 import { createInvites } from "../charters/invites.ts";
 import { createMembers } from "../charters/members.ts";
-import { changeRole, createRoles } from "../charters/roles.ts";
+import { createRoles, dismissAdmin } from "../charters/roles.ts";
 import { isTransient } from "../errors.ts";
 import { noteActivity } from "../timeline/messages.ts";
 import { createFeed } from "./feed.ts";
@@ -64,7 +59,7 @@ export async function loadChannels(
     const tend = keepUp(core, { ...keeping, onProgress: views.showProgress });
 
     followRelay(core, replicas, intake, feed);
-    replicas.onChange(({ after, channelId }) => {
+    replicas.onChange(({ after, id: channelId }) => {
         if (!isMember(after)) rosters.forget(channelId);
     });
 
@@ -82,16 +77,6 @@ export async function loadChannels(
         });
     }
 
-    const forgetAfter = (
-        channelId: string,
-        request: () => Promise<unknown>,
-    ): Promise<void> =>
-        replicas.inTurn(channelId, async () => {
-            const replica = replicas.get(channelId);
-            if (replica && !replica.ending) await request();
-            await storage.write((tx) => replicas.forget(tx, channelId));
-        });
-
     return {
         async create(channel) {
             const channelId = await foundChannel(core, channel);
@@ -99,7 +84,7 @@ export async function loadChannels(
             return channelId;
         },
         delete: (conversationId) =>
-            forgetAfter(conversationId, () =>
+            replicas.forgetAfter(conversationId, () =>
                 http.call(charterRoutes.delete, { conversationId }),
             ),
         discover: (query, offset) =>
@@ -127,20 +112,11 @@ export async function loadChannels(
                 "owner_cannot_leave",
             );
             if (channel?.role === "admin") {
-                await host.act(conversationId, undefined, async (acting) => {
-                    const { memberKey } = acting.me;
-                    const admin = acting.charter.admins[memberKey];
-                    if (admin)
-                        await changeRole(
-                            core,
-                            host,
-                            acting,
-                            { ...admin, memberKey },
-                            [],
-                        );
-                });
+                await host.act(conversationId, undefined, (acting) =>
+                    dismissAdmin(core, host, acting, acting.me.memberKey),
+                );
             }
-            await forgetAfter(conversationId, () =>
+            await replicas.forgetAfter(conversationId, () =>
                 http.call(charterRoutes.leave, { conversationId }),
             );
         },
@@ -159,15 +135,7 @@ export async function loadChannels(
         },
         roles: createRoles(core, host, members),
         setProfile: (channelId, change) =>
-            host.act(channelId, CHANGE_SETTINGS, async (acting) => {
-                const before = acting.charter.profile;
-                const after = parseInput(conversationProfileSchema, {
-                    ...before,
-                    ...change,
-                });
-                if (!isEqual(after, before))
-                    await acting.append({ profile: after, type: "profile" });
-            }),
+            changeProfile(host, channelId, change),
         setSettings: (channelId, change) =>
             host.act(channelId, CHANGE_SETTINGS, async (acting) => {
                 const before = acting.charter.settings;

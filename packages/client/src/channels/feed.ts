@@ -12,11 +12,11 @@ import type { Intake } from "./intake.ts";
 import type { ReceivedRecord } from "./opening.ts";
 import type { Replica, Replicas } from "./replicas.ts";
 
+import { ask } from "../charters/asking.ts";
 import { isConflict } from "../charters/host.ts";
 import { newCard } from "../charters/own-keys.ts";
 import { foldEntries } from "../charters/reading.ts";
 import { ClientError } from "../errors.ts";
-import { ask } from "./asking.ts";
 import { checkSignatures } from "./opening.ts";
 import { isMember } from "./replicas.ts";
 

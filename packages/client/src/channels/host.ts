@@ -1,14 +1,4 @@
-import type { Change } from "@ems/protocol";
-
-import {
-    charterRoutes,
-    demand,
-    foldEntry,
-    requireKeyring,
-    requirePermission,
-    rightsOf,
-    signEntry,
-} from "@ems/protocol";
+import { charterRoutes, demand, requireKeyring, rightsOf } from "@ems/protocol";
 
 import type { Acting, CharterHost } from "../charters/host.ts";
 import type { Core } from "../core.ts";
@@ -16,15 +6,11 @@ import type { Feed } from "./feed.ts";
 import type { Replica, Replicas } from "./replicas.ts";
 import type { Rosters } from "./roster.ts";
 
-import { isConflict } from "../charters/host.ts";
+import { createAct, nextEntry } from "../charters/acting.ts";
 import { ownMember } from "../charters/own-keys.ts";
-import { failureCode } from "../errors.ts";
 import { currentKey } from "./epoch-keys.ts";
 import { isMember } from "./replicas.ts";
 import { committedKey, openKey, sealKey } from "./sealed-keys.ts";
-
-const MOST_TRIES = 10;
-const JITTER_MS = 20;
 
 export function createHost(
     core: Core,
@@ -32,7 +18,7 @@ export function createHost(
     feed: Feed,
     rosters: Rosters,
 ): CharterHost {
-    const { crypto, http, lifetime } = core;
+    const { crypto, http } = core;
 
     function actingIn(channelId: string): Acting {
         const replica = (): Replica => requireMember(replicas, channelId);
@@ -56,33 +42,11 @@ export function createHost(
     }
 
     return {
-        act: (channelId, action, work) =>
-            replicas.inTurn(channelId, async () => {
-                for (let tries = 1; ; tries += 1) {
-                    try {
-                        const acting = actingIn(channelId);
-                        if (action)
-                            requirePermission(
-                                acting.charter,
-                                acting.me.memberKey,
-                                action,
-                            );
-                        return await work(acting);
-                    } catch (error) {
-                        // A refusal may rest on a role that has since changed, either way.
-                        const mayBeStale =
-                            tries === 1 && failureCode(error) === "forbidden";
-                        if (
-                            tries === MOST_TRIES ||
-                            !(isConflict(error) || mayBeStale)
-                        )
-                            throw error;
-                    }
-                    if (tries > 1)
-                        await lifetime.sleep(Math.random() * tries * JITTER_MS);
-                    await feed.catchUp(channelId);
-                }
-            }),
+        act: createAct(core, {
+            actingIn,
+            catchUp: (channelId) => feed.catchUp(channelId),
+            inTurn: (channelId, task) => replicas.inTurn(channelId, task),
+        }),
         async keyForLink({ charter }, sealingKey) {
             if (!charter.keyring) return null;
             const { key } = await currentKey(core, replicas, charter);
@@ -108,16 +72,6 @@ export function createHost(
             return { seats: null, seed };
         },
     };
-}
-
-/** Signs an entry, and refuses it here if the relay would. */
-export function nextEntry(
-    { clock, crypto }: Core,
-    { charter, me }: Acting,
-    change: Change,
-): { entry: Uint8Array; version: number } {
-    const entry = signEntry(crypto, me.signing, charter, change, clock.now());
-    return { entry, version: foldEntry(crypto, charter, entry).version };
 }
 
 export function requireMember(replicas: Replicas, channelId: string): Replica {

@@ -18,11 +18,11 @@ import type { Message } from "../timeline/messages.ts";
 import type { ChannelPreview, Channels } from "./types.ts";
 import type { Watching } from "./watching.ts";
 
+import { ask } from "../charters/asking.ts";
 import { findEntrance, linkTo } from "../charters/entrance.ts";
 import { isConflict } from "../charters/host.ts";
 import { newCard, ownMember } from "../charters/own-keys.ts";
 import { foldEntries } from "../charters/reading.ts";
-import { ask } from "./asking.ts";
 import { checkSignatures, openBodies } from "./opening.ts";
 import { replayRecords } from "./replay.ts";
 import { committedKey, openKey, sealGrant } from "./sealed-keys.ts";

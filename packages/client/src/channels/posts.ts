@@ -40,7 +40,7 @@ export function createPosts(
     const { clock, crypto, outbox, storage } = core;
     const enqueue = outbox.register(createPostCourier(core, host, publish));
 
-    replicas.onChange(({ after, before, channelId }) => {
+    replicas.onChange(({ after, before, id: channelId }) => {
         const wasHeld = before?.charter.keyring?.reseeding;
         if (wasHeld && (after?.charter !== before.charter || after.ending))
             outbox.wake(channelId);

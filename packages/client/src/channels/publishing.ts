@@ -9,8 +9,8 @@ import type { Feed } from "./feed.ts";
 import type { Replicas } from "./replicas.ts";
 import type { PostDetails } from "./types.ts";
 
+import { ask } from "../charters/asking.ts";
 import { isTransient } from "../errors.ts";
-import { ask } from "./asking.ts";
 import { currentKey } from "./epoch-keys.ts";
 import { requireMember } from "./host.ts";
 import { sealBody } from "./opening.ts";

@@ -22,8 +22,9 @@ import type { Feed } from "./feed.ts";
 import type { Replicas } from "./replicas.ts";
 import type { Roster, Rosters } from "./roster.ts";
 
+import { nextEntry } from "../charters/acting.ts";
 import { currentKey } from "./epoch-keys.ts";
-import { nextEntry, seedOf } from "./host.ts";
+import { seedOf } from "./host.ts";
 import { sealKey } from "./sealed-keys.ts";
 
 /** Starts a new epoch or, if anyone who held the seed has lost their seat, a reseed. */

@@ -2,14 +2,10 @@ import type { Charter, Ending, Membership } from "@ems/protocol";
 
 import { may } from "@ems/protocol";
 
-import type { Storage, Transaction } from "../storage/storage.ts";
-import type { Subscribe } from "../support/emitter.ts";
-import type { Serial } from "../support/serial.ts";
+import type { ReplicaStore } from "../charters/replicas.ts";
+import type { Storage } from "../storage/storage.ts";
 
-import { defineRecords } from "../storage/records.ts";
-import { createEmitter } from "../support/emitter.ts";
-import { createSerial } from "../support/serial.ts";
-import { removeConversation } from "../timeline/conversations.ts";
+import { loadReplicaStore } from "../charters/replicas.ts";
 import { seatEntriesOf } from "./roster.ts";
 
 /** What a device keeps of a channel, apart from its posts. */
@@ -27,68 +23,16 @@ export interface Replica {
     seq: number;
 }
 
-export interface Replicas {
-    all(): Replica[];
-    /** Removes the channel from the device, posts and all. */
-    forget(tx: Transaction, channelId: string): Promise<void>;
-    get(channelId: string): Replica | undefined;
-    /** Whatever changes a replica takes its turn here. Channels do not wait for each other. */
-    inTurn<T>(channelId: string, task: () => Promise<T>): Promise<T>;
-    onChange: Subscribe<ReplicaChange>;
-    save(tx: Transaction, replica: Replica): Promise<void>;
-}
-
-interface ReplicaChange {
-    after: Replica | undefined;
-    before: Replica | undefined;
-    channelId: string;
-}
-
-const stored = defineRecords<Replica>("channel");
+export type Replicas = ReplicaStore<Replica>;
 
 export function isMember(replica: Replica | undefined): replica is Replica {
     return replica?.membership.standing === "member" && !replica.ending;
 }
 
-export async function loadReplicas(storage: Storage): Promise<Replicas> {
-    const saved = await storage.read((reader) => stored.all(reader));
-    const byId = new Map(saved.map((replica) => [replica.charter.id, replica]));
-    const turns = new Map<string, Serial>();
-    const changed = createEmitter<ReplicaChange>();
-
-    function publish(
-        tx: Transaction,
-        channelId: string,
-        after?: Replica,
-    ): void {
-        tx.afterCommit(() => {
-            const before = byId.get(channelId);
-            if (after) byId.set(channelId, after);
-            else byId.delete(channelId);
-            changed.emit({ after, before, channelId });
-        });
-    }
-
-    return {
-        all: () => [...byId.values()],
-        async forget(tx, channelId) {
-            await stored.delete(tx, channelId);
-            await seatEntriesOf(channelId).clear(tx);
-            await removeConversation(tx, channelId);
-            publish(tx, channelId);
-        },
-        get: (channelId) => byId.get(channelId),
-        inTurn(channelId, task) {
-            const turn = turns.get(channelId) ?? createSerial();
-            turns.set(channelId, turn);
-            return turn(task);
-        },
-        onChange: changed.on,
-        async save(tx, replica) {
-            await stored.put(tx, replica.charter.id, replica);
-            publish(tx, replica.charter.id, replica);
-        },
-    };
+export function loadReplicas(storage: Storage): Promise<Replicas> {
+    return loadReplicaStore(storage, "channel", (tx, channelId) =>
+        seatEntriesOf(channelId).clear(tx),
+    );
 }
 
 export function manages({ charter, membership }: Replica): boolean {

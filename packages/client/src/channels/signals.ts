@@ -13,12 +13,12 @@ import type { Timeline } from "../timeline/timeline.ts";
 import type { Replicas } from "./replicas.ts";
 import type { Posts } from "./types.ts";
 
+import { ask } from "../charters/asking.ts";
 import {
     findMessage,
     saveMessages,
     updateMessages,
 } from "../timeline/messages.ts";
-import { ask } from "./asking.ts";
 import { requireMember } from "./host.ts";
 import { allowsReaction, takesReactions } from "./post-view.ts";
 import { isPost } from "./publishing.ts";

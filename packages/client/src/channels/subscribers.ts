@@ -31,7 +31,7 @@ export function createSubscribers(
                 changed.emit(event.conversationId);
         }),
     );
-    replicas.onChange(({ after, before, channelId }) => {
+    replicas.onChange(({ after, before, id: channelId }) => {
         if (after?.charter !== before?.charter) changed.emit(channelId);
     });
 

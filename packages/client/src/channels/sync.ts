@@ -8,10 +8,10 @@ import type { Feed } from "./feed.ts";
 import type { Intake } from "./intake.ts";
 import type { Replica, Replicas } from "./replicas.ts";
 
-import { ask } from "./asking.ts";
+import { ask } from "../charters/asking.ts";
+import { triggerFor } from "../charters/retrying.ts";
 import { cursorOf } from "./feed.ts";
 import { isMember, manages } from "./replicas.ts";
-import { triggerFor } from "./retrying.ts";
 
 const ACK_DELAY_MS = 30 * SECOND_MS;
 const EVERY_CHANNEL = "";

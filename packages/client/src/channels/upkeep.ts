@@ -9,8 +9,8 @@ import type { Seating } from "./seating.ts";
 import type { Channel } from "./types.ts";
 
 import { listInvites } from "../charters/invites.ts";
+import { triggerFor } from "../charters/retrying.ts";
 import { isMember, manages } from "./replicas.ts";
-import { triggerFor } from "./retrying.ts";
 
 export interface UpkeepParts {
     host: CharterHost;
@@ -90,7 +90,7 @@ export function keepUp(
                 tendSoon(event.conversationId);
         }),
     );
-    replicas.onChange(({ after, before, channelId }) => {
+    replicas.onChange(({ after, before, id: channelId }) => {
         const isNews =
             !isKeeper(before) ||
             after?.charter.keyring?.reseeding !==

@@ -38,7 +38,7 @@ export function createViews(core: Core, replicas: Replicas): Views {
         state.setState({ byId });
     }
 
-    replicas.onChange(({ after, before, channelId }) => {
+    replicas.onChange(({ after, before, id: channelId }) => {
         if (!after || !before || !looksSame(after, before)) update(channelId);
     });
     core.lifetime.onEnd(() => {

@@ -8,12 +8,12 @@ import type { Replicas } from "./replicas.ts";
 import type { Signals } from "./signals.ts";
 import type { ChannelWatch } from "./types.ts";
 
+import { ask } from "../charters/asking.ts";
+import { triggerFor } from "../charters/retrying.ts";
 import { findMessages, saveMessages } from "../timeline/messages.ts";
-import { ask } from "./asking.ts";
 import { takesReactions } from "./post-view.ts";
 import { isPost } from "./publishing.ts";
 import { isMember } from "./replicas.ts";
-import { triggerFor } from "./retrying.ts";
 import { storeTallies } from "./tallies.ts";
 
 export interface Watching {
@@ -133,7 +133,7 @@ export function createWatching(
     }
 
     // A post of your own is on screen before the relay has it.
-    replicas.onChange(({ after, before, channelId }) => {
+    replicas.onChange(({ after, before, id: channelId }) => {
         const watcher = watchers.at(-1);
         if (watcher?.channelId === channelId && after?.seq !== before?.seq)
             refresh(watcher);

@@ -174,3 +174,15 @@ export function createRoles(
             }),
     };
 }
+
+/** Does nothing if the key is not an admin's. On your own key, it resigns. */
+export async function dismissAdmin(
+    core: Core,
+    host: CharterHost,
+    acting: Acting,
+    memberKey: string,
+): Promise<void> {
+    const admin = acting.charter.admins[memberKey];
+    if (admin)
+        await changeRole(core, host, acting, { ...admin, memberKey }, []);
+}

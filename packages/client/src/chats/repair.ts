@@ -1,9 +1,12 @@
+import type { z } from "zod";
+
 import { LIMITS, MINUTE_MS } from "@ems/protocol";
 import { chunk } from "es-toolkit";
 
 import type { Core } from "../core.ts";
 import type { Origin, Pairwise } from "../sessions/pairwise.ts";
 import type { Transaction } from "../storage/storage.ts";
+import type { Message } from "../timeline/messages.ts";
 
 import { sentContentSchema } from "../timeline/content.ts";
 import { findMessage } from "../timeline/messages.ts";
@@ -17,11 +20,32 @@ interface Breakage {
     userId: string;
 }
 
-/** When envelopes do not open, starts a new session and has their sender send the messages again. */
-export function repairBrokenSessions(
+/** Only for a device that it was written for: asking must not be a way to fetch history. */
+export function bodyToResend(
     { clock, identity }: Core,
-    pairwise: Pairwise,
-): void {
+    message: Message,
+    deviceKnownSince: number,
+): undefined | z.infer<typeof chatMessage.schema> {
+    const {
+        authorId,
+        burnAfterSec,
+        relayedAt = -Infinity,
+        replyTo,
+        wantsReceipt = false,
+    } = message;
+    const { data: content } = sentContentSchema.safeParse(message.content);
+    const isOwed =
+        authorId === identity.get().userId &&
+        deviceKnownSince <= relayedAt &&
+        clock.now() - relayedAt < LIMITS.relayRetentionMs;
+    return content && isOwed
+        ? { burnAfterSec, content, replyTo, wantsReceipt }
+        : undefined;
+}
+
+/** When envelopes do not open, starts a new session and has their sender send the messages again. */
+export function repairBrokenSessions(core: Core, pairwise: Pairwise): void {
+    const { clock } = core;
     const breakages = new WeakMap<Transaction, Map<string, Breakage>>();
     const lastReset = new Map<string, number>();
 
@@ -69,26 +93,14 @@ export function repairBrokenSessions(
         { envelope, sender }: Origin,
     ): Promise<void> {
         const message = await findMessage(tx, chatId, id);
-        if (message?.authorId !== identity.get().userId) return;
-        const {
-            burnAfterSec,
-            relayedAt = -Infinity,
-            replyTo,
-            wantsReceipt = false,
-        } = message;
-        const { data: content } = sentContentSchema.safeParse(message.content);
-        // Only to a device that it was written for: asking must not be a way to fetch history.
-        const wasRecipient =
-            (sender.knownSince[envelope.fromDevice] ?? Infinity) <= relayedAt;
-        const isRecent = clock.now() - relayedAt < LIMITS.relayRetentionMs;
-        if (!content || !wasRecipient || !isRecent) return;
-        await pairwise.queue(
-            tx,
-            chatMessage,
-            chatId,
-            { burnAfterSec, content, replyTo, wantsReceipt },
-            { copyOf: message, id, onlyDevice: envelope.fromDevice },
-        );
+        const knownSince = sender.knownSince[envelope.fromDevice] ?? Infinity;
+        const body = message && bodyToResend(core, message, knownSince);
+        if (!body) return;
+        await pairwise.queue(tx, chatMessage, chatId, body, {
+            copyOf: message,
+            id,
+            onlyDevice: envelope.fromDevice,
+        });
     }
 
     pairwise.on(resendRequest, async (tx, { messages }, origin) => {

@@ -1,3 +1,4 @@
+import { idSchema } from "@ems/protocol";
 import { createStore } from "zustand/vanilla";
 
 import type { Core } from "../core.ts";
@@ -8,8 +9,8 @@ const SHOW_FOR_MS = 5000;
 
 export interface Typing {
     /** Call on each keystroke; it is sent at most every few seconds. */
-    announce(userId: string): void;
-    /** Who is typing to you now. */
+    announce(chatId: string): void;
+    /** The chats in which someone is typing now. */
     state: ReadonlyStore<{ userIds: ReadonlySet<string> }>;
 }
 
@@ -18,15 +19,15 @@ export function createTyping({ arrivals, connection, lifetime }: Core): Typing {
     const showing = new Map<string, () => void>();
     const announced = new Set<string>();
 
-    function setTyping(userId: string, typing: boolean): void {
-        const cancelExpiry = showing.get(userId);
+    function setTyping(chatId: string, typing: boolean): void {
+        const cancelExpiry = showing.get(chatId);
         cancelExpiry?.();
         if (typing) {
             const expire = (): void => {
-                setTyping(userId, false);
+                setTyping(chatId, false);
             };
-            showing.set(userId, lifetime.after(SHOW_FOR_MS, expire));
-        } else showing.delete(userId);
+            showing.set(chatId, lifetime.after(SHOW_FOR_MS, expire));
+        } else showing.delete(chatId);
         if (typing !== !!cancelExpiry)
             state.setState({ userIds: new Set(showing.keys()) });
     }
@@ -34,6 +35,7 @@ export function createTyping({ arrivals, connection, lifetime }: Core): Typing {
     lifetime.onEnd(
         connection.onEvent((event) => {
             if (event.type === "typing") setTyping(event.from, true);
+            if (event.type === "group.typing") setTyping(event.groupId, true);
         }),
     );
     arrivals.on(({ conversationId }) => {
@@ -41,11 +43,15 @@ export function createTyping({ arrivals, connection, lifetime }: Core): Typing {
     });
 
     return {
-        announce(userId) {
-            if (announced.has(userId)) return;
-            announced.add(userId);
-            lifetime.after(ANNOUNCE_EVERY_MS, () => announced.delete(userId));
-            connection.send({ to: userId, type: "typing" });
+        announce(chatId) {
+            if (announced.has(chatId)) return;
+            announced.add(chatId);
+            lifetime.after(ANNOUNCE_EVERY_MS, () => announced.delete(chatId));
+            connection.send(
+                idSchema.safeParse(chatId).success
+                    ? { to: chatId, type: "typing" }
+                    : { groupId: chatId, type: "group.typing" },
+            );
         },
         state,
     };

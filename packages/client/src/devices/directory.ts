@@ -24,6 +24,11 @@ export interface Directory {
     onDeleted(listener: DeletionListener): void;
     /** Runs in the transaction that stores each fetched or accepted entry. */
     onUpdate(listener: UpdateListener): void;
+    /** For lists that came in bulk, signatures checked. Listeners hear only of people already known. */
+    pinAll(
+        tx: Transaction,
+        fetched: readonly FetchedPerson[],
+    ): Promise<Map<string, KnownPerson>>;
     refresh(userId: string): Promise<KnownPerson>;
 }
 
@@ -38,6 +43,8 @@ export interface KnownPerson {
 }
 
 type DeletionListener = (tx: Transaction, userId: string) => Promise<void>;
+
+type FetchedPerson = Pick<KnownPerson, "accountKey" | "list" | "profile">;
 
 type UpdateListener = (
     tx: Transaction,
@@ -85,35 +92,46 @@ export function createDirectory(core: Core): Directory {
         if (!deviceList) throw new ClientError("no_devices");
         const { accountKey } = deviceList;
         const list = openDeviceList(crypto, userId, deviceList);
-        const own = identity.get();
-        const isOwn = userId === own.userId;
-        if (
-            profile.id !== userId ||
-            (isOwn && !equalBytes(accountKey, own.account.publicKey))
-        ) {
+        const fetched = { accountKey, list, profile };
+        if (profile.id !== userId || isImpostor(fetched))
             throw new ClientError("untrusted_reply");
-        }
-
         return storage.write(async (tx) => {
-            const pinned = await people.get(tx, userId);
-            if (pinned && list.version <= pinned.list.version) {
-                return save(tx, { ...pinned, profile }, false);
-            }
-            const keyChanged =
-                !isOwn &&
-                !!pinned &&
-                !equalBytes(accountKey, pinned.accountKey);
-            // A new key may list an old id, which must not inherit that device's standing.
-            const earlier = keyChanged ? {} : (pinned?.knownSince ?? {});
-            const knownSince = Object.fromEntries(
-                list.devices.map(({ id }) => [id, earlier[id] ?? clock.now()]),
+            const { keyChanged, person } = merge(
+                await people.get(tx, userId),
+                fetched,
             );
-            const former =
-                pinned?.former ??
-                (keyChanged ? pinned.list.devices : undefined);
-            const person = { accountKey, former, knownSince, list, profile };
             return save(tx, person, keyChanged);
         });
+    }
+
+    function isImpostor({ accountKey, profile }: FetchedPerson): boolean {
+        const { account, userId } = identity.get();
+        return (
+            profile.id === userId && !equalBytes(accountKey, account.publicKey)
+        );
+    }
+
+    function merge(
+        pinned: KnownPerson | undefined,
+        { accountKey, list, profile }: FetchedPerson,
+    ): { keyChanged: boolean; person: KnownPerson } {
+        if (pinned && list.version <= pinned.list.version)
+            return { keyChanged: false, person: { ...pinned, profile } };
+        const keyChanged =
+            profile.id !== identity.get().userId &&
+            !!pinned &&
+            !equalBytes(accountKey, pinned.accountKey);
+        // A new key may list an old id, which must not inherit that device's standing.
+        const earlier = keyChanged ? {} : (pinned?.knownSince ?? {});
+        const knownSince = Object.fromEntries(
+            list.devices.map(({ id }) => [id, earlier[id] ?? clock.now()]),
+        );
+        const former =
+            pinned?.former ?? (keyChanged ? pinned.list.devices : undefined);
+        return {
+            keyChanged,
+            person: { accountKey, former, knownSince, list, profile },
+        };
     }
 
     return {
@@ -130,6 +148,23 @@ export function createDirectory(core: Core): Directory {
             refresh(userId),
         onDeleted: (listener) => deletionListeners.push(listener),
         onUpdate: (listener) => listeners.push(listener),
+        async pinAll(tx, fetched) {
+            const pinned = await people.getMany(
+                tx,
+                fetched.map(({ profile }) => profile.id),
+            );
+            const strangers = new Map<string, KnownPerson>();
+            for (const entry of fetched) {
+                if (isImpostor(entry)) continue;
+                const { id } = entry.profile;
+                const { keyChanged, person } = merge(pinned.get(id), entry);
+                if (pinned.has(id))
+                    pinned.set(id, await save(tx, person, keyChanged));
+                else strangers.set(id, person);
+            }
+            await people.putMany(tx, strangers);
+            return new Map([...pinned, ...strangers]);
+        },
         refresh,
     };
 }

@@ -1,27 +1,17 @@
 import type { Envelope } from "@ems/protocol";
 
-import { uniq } from "es-toolkit";
-
 import type { Core } from "../core.ts";
 import type { Directory, KnownPerson } from "../devices/directory.ts";
 import type { Transaction } from "../storage/storage.ts";
 
 import { senderDevice } from "../devices/directory.ts";
-import { failureCode } from "../errors.ts";
 import { defineRecords } from "../storage/records.ts";
 import { backoffMs } from "../support/backoff.ts";
 import { openEnvelope } from "./opening.ts";
+import { findSenders } from "./senders.ts";
 import { cacheSessions } from "./session-cache.ts";
 
 const ENVELOPES_PER_COMMIT = 200;
-
-/** The sender's keys cannot be had, now or later. Any other failure is waited out. */
-const SENDER_UNKNOWABLE = [
-    "bad_request",
-    "bad_signature",
-    "no_devices",
-    "not_found",
-];
 
 export interface OpenedEnvelope {
     envelope: Envelope;
@@ -54,38 +44,9 @@ export async function openMailbox(
     const cursor = (): number =>
         stored.deviceId === identity.find()?.deviceId ? stored.seq : 0;
 
-    async function findSenders(
-        envelopes: Envelope[],
-    ): Promise<Map<string, KnownPerson | undefined>> {
-        const senders = new Map<string, KnownPerson | undefined>();
-        const lookUps = uniq(envelopes.map(({ from }) => from)).map(
-            async (userId) => {
-                const known = await storage.read((reader) =>
-                    directory.find(reader, userId),
-                );
-                senders.set(userId, known);
-                const knowsEveryDevice =
-                    known &&
-                    envelopes.every(
-                        ({ from, fromDevice }) =>
-                            from !== userId || senderDevice(known, fromDevice),
-                    );
-                if (knowsEveryDevice) return;
-                try {
-                    senders.set(userId, await directory.refresh(userId));
-                } catch (error) {
-                    if (!SENDER_UNKNOWABLE.includes(failureCode(error)))
-                        throw error;
-                }
-            },
-        );
-        await Promise.all(lookUps);
-        return senders;
-    }
-
     async function store(envelopes: Envelope[], seq: number): Promise<void> {
         const { deviceId, userId } = identity.get();
-        const senders = await findSenders(envelopes);
+        const senders = await findSenders(core, directory, envelopes);
         await storage.write(async (tx) => {
             const cache = cacheSessions(tx);
             const opened: OpenedEnvelope[] = [];

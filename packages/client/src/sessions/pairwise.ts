@@ -1,7 +1,6 @@
 import type { Envelope } from "@ems/protocol";
 
-import { pack, randomId, unlessRefused, unpack } from "@ems/crypto";
-import { z } from "zod";
+import { pack, randomId } from "@ems/crypto";
 
 import type { Core } from "../core.ts";
 import type { Directory, KnownPerson } from "../devices/directory.ts";
@@ -13,6 +12,7 @@ import type { PayloadKind } from "./payloads.ts";
 
 import { createSessionCourier } from "./courier.ts";
 import { openMailbox } from "./mailbox.ts";
+import { readPlaintext } from "./payloads.ts";
 
 /** Who a payload came from, as its session proves. */
 export interface Origin {
@@ -63,8 +63,6 @@ interface QueueOptions extends Pick<Parcel, "freshSession" | "onlyDevice"> {
 
 type Unreadable = "undecryptable" | "unsupported";
 
-const plaintextSchema = z.tuple([z.string(), z.unknown()]);
-
 export async function openPairwise(
     core: Core,
     directory: Directory,
@@ -88,9 +86,7 @@ export async function openPairwise(
         const peerId = isOwn ? envelope.to : envelope.from;
         const origin = { envelope, isOwn, peerId, sender };
         if (!plaintext) return unreadable(tx, "undecryptable", origin);
-        const { data: [name, body] = [] } = plaintextSchema.safeParse(
-            unlessRefused(() => unpack(plaintext)),
-        );
+        const [name, body] = readPlaintext(plaintext);
         const handler = handlers.get(name ?? "");
         return handler
             ? handler(tx, body, origin)

@@ -1,8 +1,8 @@
 import type { Context } from "@ems/crypto";
 import type { Envelope, EnvelopeType, Hint } from "@ems/protocol";
-import type { z } from "zod";
 
-import { context } from "@ems/crypto";
+import { context, unlessRefused, unpack } from "@ems/crypto";
+import { z } from "zod";
 
 export interface Handling {
     /**
@@ -27,6 +27,8 @@ export const OWN_DEVICES_ONLY: Handling = {
     type: "message.send",
 };
 
+const plaintextSchema = z.tuple([z.string(), z.unknown()]);
+
 export function definePayload<Body>(
     name: string,
     schema: z.ZodType<Body>,
@@ -42,4 +44,14 @@ export function envelopeContext(
 ): Context {
     const { from, fromDevice, hint, id, to, type } = envelope;
     return context("envelope", from, fromDevice, to, toDevice, id, type, hint);
+}
+
+/** A payload's name and its unchecked body, or neither. */
+export function readPlaintext(
+    plaintext: Uint8Array,
+): [name?: string, body?: unknown] {
+    return (
+        plaintextSchema.safeParse(unlessRefused(() => unpack(plaintext)))
+            .data ?? []
+    );
 }

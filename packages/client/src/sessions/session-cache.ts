@@ -23,14 +23,27 @@ const recordId = ({ id, identityKey }: ListedDevice): string =>
 export function cacheSessions(tx: Transaction): SessionCache {
     const changed = new Map<string, Sessions>();
     return {
-        async flush() {
-            for (const [id, sessions] of changed)
-                await stored.put(tx, id, sessions);
-        },
+        flush: () => stored.putMany(tx, changed),
         get: async (device) =>
             changed.get(recordId(device)) ?? findSessions(tx, device),
         set: (device, sessions) => changed.set(recordId(device), sessions),
     };
+}
+
+/** Only for those of the devices that have any. */
+export async function findManySessions(
+    reader: Reader,
+    devices: readonly ListedDevice[],
+): Promise<Map<ListedDevice, Sessions>> {
+    const byId = new Map(devices.map((device) => [recordId(device), device]));
+    const found = new Map<ListedDevice, Sessions>();
+    for (const [id, sessions] of await stored.getMany(reader, [
+        ...byId.keys(),
+    ])) {
+        const device = byId.get(id);
+        if (device && sessions.length > 0) found.set(device, sessions);
+    }
+    return found;
 }
 
 export async function findSessions(

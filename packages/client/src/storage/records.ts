@@ -1,6 +1,9 @@
 import { context } from "@ems/crypto";
+import { chunk } from "es-toolkit";
 
 import type { Reader, Transaction } from "./storage.ts";
+
+const ROWS_PER_QUERY = 250;
 
 /** Sealed values of one kind, found by id. The ids are readable. */
 export interface Records<T> {
@@ -8,7 +11,12 @@ export interface Records<T> {
     clear(tx: Transaction): Promise<void>;
     delete(tx: Transaction, id: string): Promise<void>;
     get(reader: Reader, id: string): Promise<T | undefined>;
+    getMany(reader: Reader, ids: readonly string[]): Promise<Map<string, T>>;
     put(tx: Transaction, id: string, value: T): Promise<void>;
+    putMany(
+        tx: Transaction,
+        entries: Iterable<[id: string, value: T]>,
+    ): Promise<void>;
 }
 
 export interface SingleRecord<T> {
@@ -27,6 +35,17 @@ export function defineRecords<T>(kind: string): Records<T> {
     const remove = ({ sql }: Transaction) =>
         sql.deleteFrom("records").where("kind", "=", kind);
 
+    const putMany: Records<T>["putMany"] = async (tx, entries) => {
+        for (const some of chunk([...entries], ROWS_PER_QUERY)) {
+            const rows = some.map(([id, value]) => ({
+                id,
+                kind,
+                sealed: tx.seal(context("record", kind, id), value),
+            }));
+            await tx.sql.replaceInto("records").values(rows).execute();
+        }
+    };
+
     return {
         async all(reader) {
             const rows = await select(reader).execute();
@@ -42,13 +61,19 @@ export function defineRecords<T>(kind: string): Records<T> {
             const [row] = await select(reader).where("id", "=", id).execute();
             return row && open(reader, id, row.sealed);
         },
-        async put(tx, id, value) {
-            const sealed = tx.seal(context("record", kind, id), value);
-            await tx.sql
-                .replaceInto("records")
-                .values({ id, kind, sealed })
-                .execute();
+        async getMany(reader, ids) {
+            const found = new Map<string, T>();
+            for (const some of chunk(ids, ROWS_PER_QUERY)) {
+                const rows = await select(reader)
+                    .where("id", "in", some)
+                    .execute();
+                for (const { id, sealed } of rows)
+                    found.set(id, open(reader, id, sealed));
+            }
+            return found;
         },
+        put: (tx, id, value) => putMany(tx, [[id, value]]),
+        putMany,
     };
 }
 

@@ -100,6 +100,11 @@ export function newHandshakeIn(
     return handshake && !startedBy(sessions, handshake) ? handshake : undefined;
 }
 
+/** The newer sessions come first, and the oldest go if there are too many. */
+export function putAhead(newer: Sessions, earlier: Sessions): Sessions {
+    return [...newer, ...earlier].slice(0, MAX_SESSIONS);
+}
+
 export function startSession(
     crypto: Primitives,
     { identity, remote }: DevicePair,
@@ -155,7 +160,7 @@ function answerHandshake(
 }
 
 function promote(session: Session, others: Sessions): Sessions {
-    return [session, ...others].slice(0, MAX_SESSIONS);
+    return putAhead([session], others);
 }
 
 function startedBy(

@@ -18,7 +18,7 @@ export interface Door {
 /** `position` is its place in the join log, from 0. It only matters once its signer has retired. */
 export function admits(
     charter: Charter,
-    { hash, signer }: Admission,
+    { hash, signer }: Pick<Admission, "hash" | "signer">,
     position = Infinity,
 ): boolean {
     const { retired, voided } = doorOf(charter);

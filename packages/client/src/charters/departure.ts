@@ -1,12 +1,19 @@
 import type { Deletion } from "../deletion/deletion.ts";
-import type { Channels } from "./types.ts";
+import type { ReadonlyStore } from "../support/store.ts";
 
-export function warnOfChannelRoles(
+interface Place {
+    id: string;
+    profile: { name: string };
+    role: string;
+    standing: string;
+}
+
+export function warnOfAdminRoles(
     deletion: Deletion,
-    channels: Channels,
+    places: ReadonlyStore<{ byId: ReadonlyMap<string, Place> }>,
 ): void {
     deletion.warnOf(() =>
-        [...channels.state.getState().byId.values()]
+        [...places.getState().byId.values()]
             .filter(
                 ({ role, standing }) =>
                     role === "admin" && standing === "member",

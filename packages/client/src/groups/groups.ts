@@ -1,0 +1,136 @@
+import { charterRoutes, demand } from "@ems/protocol";
+
+import type { Transport } from "../chats/transport.ts";
+import type { Core } from "../core.ts";
+import type { Directory } from "../devices/directory.ts";
+import type { Pairwise } from "../sessions/pairwise.ts";
+import type { VerifiedMember } from "./roster.ts";
+import type { Groups } from "./types.ts";
+
+import { changeProfile } from "../charters/acting.ts";
+import { createInvites } from "../charters/invites.ts";
+import { createMembers } from "../charters/members.ts";
+import { createRoles, dismissAdmin } from "../charters/roles.ts";
+import { isTransient } from "../errors.ts";
+import { createAdmissions } from "./admissions.ts";
+import { createGroupCourier } from "./courier.ts";
+import { createCatchUp, followRelay } from "./feed.ts";
+import { createHandOut } from "./handout.ts";
+import { createHost } from "./host.ts";
+import { createIntake } from "./intake.ts";
+import { foundGroup, joinGroup, previewGroup } from "./joining.ts";
+import { createGroupMembers } from "./members.ts";
+import { repairLostKeys } from "./repair.ts";
+import { loadReplicas, requireMember } from "./replicas.ts";
+import { createRosters } from "./roster.ts";
+import { createGroupTransport } from "./transport.ts";
+import { createViews } from "./views.ts";
+
+/** `groups` is for the screens, and the rest for other features. */
+export interface GroupParts {
+    groups: Groups;
+    transport: Transport;
+    /** As of the last thing heard from the relay, with you among them. */
+    verifiedMembers: (groupId: string) => Promise<VerifiedMember[]>;
+}
+
+export async function loadGroups(
+    core: Core,
+    directory: Directory,
+    pairwise: Pairwise,
+): Promise<GroupParts> {
+    const { http, storage } = core;
+    const replicas = await loadReplicas(storage);
+    const views = createViews(core, replicas);
+    const admissions = createAdmissions(core);
+    const rosters = createRosters(core, directory, admissions);
+    const handOut = createHandOut(core, rosters, views.showHandout);
+    const { inlet, transport } = createGroupTransport(
+        core,
+        pairwise,
+        replicas,
+        createGroupCourier(core, replicas, handOut, refresh),
+    );
+    const catchUp = createCatchUp(
+        core,
+        replicas,
+        createIntake(core, {
+            admissions,
+            directory,
+            inlet,
+            pairwise,
+            replicas,
+        }),
+    );
+    const host = createHost(core, replicas, admissions, catchUp);
+    const cards = createMembers(core, directory);
+
+    followRelay(core, replicas, refresh);
+    repairLostKeys(core, pairwise, replicas, inlet);
+    replicas.onChange(({ after, id }) => {
+        if (!after) rosters.forget(id);
+    });
+
+    function refresh(groupId: string): Promise<void> {
+        return replicas.inTurn(groupId, () => catchUp(groupId));
+    }
+
+    /** The relay has said yes. If the socket is down, the next one brings the group here. */
+    const enter = (groupId: string): Promise<void> =>
+        refresh(groupId).catch((error: unknown) => {
+            if (!isTransient(error)) throw error;
+        });
+
+    const groups: Groups = {
+        async create(group) {
+            const groupId = await foundGroup(core, group);
+            await enter(groupId);
+            return groupId;
+        },
+        delete: (conversationId) =>
+            replicas.forgetAfter(conversationId, () =>
+                http.call(charterRoutes.delete, { conversationId }),
+            ),
+        invites: createInvites(core, host),
+        async join(idOrLink) {
+            const joined = await joinGroup(core, idOrLink);
+            await enter(joined.id);
+            return joined;
+        },
+        async leave(conversationId) {
+            const group = views.state.getState().byId.get(conversationId);
+            demand(
+                group?.can({ type: "leave" }) ?? true,
+                "Transfer the ownership or delete the group",
+                "owner_cannot_leave",
+            );
+            if (group?.role === "admin")
+                await host.act(conversationId, undefined, (acting) =>
+                    dismissAdmin(core, host, acting, group.memberKey),
+                );
+            await replicas.forgetAfter(conversationId, () =>
+                http.call(charterRoutes.leave, { conversationId }),
+            );
+        },
+        members: createGroupMembers(core, {
+            admissions,
+            cards,
+            catchUp,
+            directory,
+            host,
+            replicas,
+        }),
+        preview: (idOrLink) => previewGroup(core, idOrLink),
+        profileOf: async (userId) => (await directory.get(userId)).profile,
+        refresh,
+        roles: createRoles(core, host, cards),
+        setProfile: (groupId, change) => changeProfile(host, groupId, change),
+        state: views.state,
+    };
+    return {
+        groups,
+        transport,
+        verifiedMembers: async (groupId) =>
+            (await rosters.read(requireMember(replicas, groupId))).members,
+    };
+}

@@ -1,0 +1,177 @@
+import { toBase64 } from "@ems/crypto";
+import {
+    charterRoutes,
+    demand,
+    GROUP_LIMITS,
+    groupRoutes,
+    rightsOf,
+    signAdmission,
+} from "@ems/protocol";
+
+import type { Members } from "../charters/members.ts";
+import type { KeyConsent } from "../charters/types.ts";
+import type { Core } from "../core.ts";
+import type { Directory } from "../devices/directory.ts";
+import type { Admissions } from "./admissions.ts";
+import type { CatchUp } from "./feed.ts";
+import type { GroupHost } from "./host.ts";
+import type { Replicas } from "./replicas.ts";
+import type { GroupMembers } from "./types.ts";
+
+import { dismissAdmin } from "../charters/roles.ts";
+import { ClientError } from "../errors.ts";
+import { mapInSteps } from "../support/steps.ts";
+import { admissionFor } from "./admissions.ts";
+import { requireMember } from "./replicas.ts";
+
+const MANAGE = { type: "manage" } as const;
+
+interface MemberParts {
+    admissions: Admissions;
+    cards: Members;
+    catchUp: CatchUp;
+    directory: Directory;
+    host: GroupHost;
+    replicas: Replicas;
+}
+
+export function createGroupMembers(
+    core: Core,
+    { admissions, cards, catchUp, directory, host, replicas }: MemberParts,
+): GroupMembers {
+    const { crypto, http, identity, storage } = core;
+
+    async function keyToAdmit(
+        userId: string,
+        consent: KeyConsent | undefined,
+    ): Promise<string> {
+        const { accountKey, former } = await directory.refresh(userId);
+        if (former) {
+            if (!consent?.acceptNewKey)
+                throw new ClientError("safety_number_changed");
+            await storage.write((tx) =>
+                directory.accept(tx, userId, accountKey),
+            );
+        }
+        return toBase64(accountKey);
+    }
+
+    return {
+        async add(conversationId, userIds, consent) {
+            demand(
+                userIds.length <= GROUP_LIMITS.addedAtOnce,
+                `At most ${GROUP_LIMITS.addedAtOnce} people can be added at once`,
+                "too_large",
+            );
+            if (userIds.length === 0) return;
+            const people = await Promise.all(
+                userIds.map(async (userId) => ({
+                    accountKey: await keyToAdmit(userId, consent),
+                    userId,
+                })),
+            );
+            await host.act(conversationId, MANAGE, async ({ me }) => {
+                await http.call(groupRoutes.add, {
+                    admissions: await mapInSteps(people, (person) =>
+                        signAdmission(
+                            crypto,
+                            me.signing,
+                            conversationId,
+                            person,
+                        ),
+                    ),
+                    conversationId,
+                });
+                await catchUp(conversationId);
+            });
+        },
+        decline: (conversationId, userId) =>
+            host.act(conversationId, MANAGE, async () => {
+                await http.call(charterRoutes.dismiss, {
+                    ban: false,
+                    conversationId,
+                    userId,
+                });
+                await catchUp(conversationId);
+            }),
+        async list(conversationId, query) {
+            const { members, next } = await http.call(groupRoutes.members, {
+                ...query,
+                conversationId,
+            });
+            // Afterwards, so that the charter has every key that admitted one of them.
+            await replicas.inTurn(conversationId, () =>
+                catchUp(conversationId),
+            );
+            const { adminKeys, charter } = requireMember(
+                replicas,
+                conversationId,
+            );
+            const claims = await mapInSteps(members, (row) => ({
+                ...row,
+                admission: admissionFor(core, conversationId, row.admission, {
+                    userId: row.profile.id,
+                }),
+            }));
+            const honoured = await admissions.honoured(
+                charter,
+                claims,
+                ({ admission }) => admission,
+            );
+            return {
+                members: honoured.map(({ hasCard, profile }) => {
+                    const memberKey = adminKeys[profile.id] ?? "";
+                    return {
+                        hasCard,
+                        isOwner: memberKey === charter.owner,
+                        profile,
+                        rights: rightsOf(charter, memberKey),
+                    };
+                }),
+                next: next ?? undefined,
+            };
+        },
+        onChange: (listener) =>
+            replicas.onChange(({ after, before, id }) => {
+                if (
+                    after?.revision !== before?.revision ||
+                    after?.charter !== before?.charter
+                )
+                    listener(id);
+            }),
+        remove: (conversationId, userId) =>
+            host.act(conversationId, MANAGE, async (acting) => {
+                demand(
+                    userId !== identity.get().userId,
+                    "Leave instead",
+                    "forbidden",
+                );
+                const {
+                    members: [row],
+                } = await http.call(groupRoutes.members, {
+                    conversationId,
+                    userId,
+                });
+                if (!row) return;
+                const admission = admissionFor(
+                    core,
+                    conversationId,
+                    row.admission,
+                    { userId },
+                );
+                if (!admission) throw new ClientError("untrusted_reply");
+                await dismissAdmin(
+                    core,
+                    host,
+                    acting,
+                    requireMember(replicas, conversationId).adminKeys[userId] ??
+                        "",
+                );
+                await host.expel(acting, userId, admission.hash);
+            }),
+        requests: (groupId, query) =>
+            host.act(groupId, MANAGE, ({ charter }) =>
+                cards.list(charter, { ...query, standing: "requested" }),
+            ),
+    };
+}

@@ -1,0 +1,60 @@
+import type { SenderChain } from "@ems/crypto";
+import type { Admission, ListedDevice } from "@ems/protocol";
+
+import type { Records } from "../storage/records.ts";
+import type { Transaction } from "../storage/storage.ts";
+
+import { defineRecords } from "../storage/records.ts";
+
+/** Some of the devices that this device's chain is for. It is stored before the chain leaves. */
+export interface HolderBatch {
+    delivered: boolean;
+    holders: string[];
+}
+
+export interface OwnChain {
+    chain: SenderChain;
+    deviceId: string;
+    /** The charter and members for which exactly the right devices hold it. */
+    settledAt?: { head: string; revision: number };
+}
+
+/** Someone whom the relay lists as a member. */
+export interface RosterEntry {
+    /** Nothing if a signature was wrong. Whether the charter honours it is asked at each use. */
+    checked:
+        | undefined
+        | {
+              admission: Pick<Admission, "hash" | "signer">;
+              devices: ListedDevice[];
+              /** When this device first saw this admission. */
+              knownSince: number;
+          };
+    userId: string;
+}
+
+export const ownChains = defineRecords<OwnChain>("group-own-chain");
+export const rosterRevisions = defineRecords<number>("group-roster-revision");
+
+/** By `userId/deviceId`, the oldest chain first. */
+export function chainsIn(groupId: string): Records<SenderChain[]> {
+    return defineRecords(`group-chains/${groupId}`);
+}
+
+export async function forgetKeys(
+    tx: Transaction,
+    groupId: string,
+): Promise<void> {
+    await ownChains.delete(tx, groupId);
+    await rosterRevisions.delete(tx, groupId);
+    for (const recordsIn of [chainsIn, holdersIn, rosterOf])
+        await recordsIn(groupId).clear(tx);
+}
+
+export function holdersIn(groupId: string): Records<HolderBatch> {
+    return defineRecords(`group-holders/${groupId}`);
+}
+
+export function rosterOf(groupId: string): Records<RosterEntry> {
+    return defineRecords(`group-roster/${groupId}`);
+}

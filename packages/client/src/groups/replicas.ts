@@ -1,0 +1,40 @@
+import type { Charter, Ending, GroupPage } from "@ems/protocol";
+
+import { demand } from "@ems/protocol";
+
+import type { ReplicaStore } from "../charters/replicas.ts";
+import type { Storage } from "../storage/storage.ts";
+
+import { loadReplicaStore } from "../charters/replicas.ts";
+import { forgetKeys } from "./records.ts";
+
+/** What a device keeps of a group, apart from its messages, members and keys. */
+export interface Replica extends Pick<
+    GroupPage,
+    "memberCount" | "owns" | "requests" | "revision" | "standing"
+> {
+    /** The member key of each account that is or was an admin, from their card. */
+    adminKeys: Record<string, string>;
+    charter: Charter;
+    ending: Exclude<Ending, "left"> | undefined;
+    /** This account's. */
+    memberKey: string;
+    seq: number;
+}
+
+export type Replicas = ReplicaStore<Replica>;
+
+export function isMember(replica: Replica | undefined): replica is Replica {
+    return replica?.standing === "member" && !replica.ending;
+}
+
+export function loadReplicas(storage: Storage): Promise<Replicas> {
+    return loadReplicaStore(storage, "group", forgetKeys);
+}
+
+export function requireMember(replicas: Replicas, groupId: string): Replica {
+    const replica = replicas.get(groupId);
+    demand(replica, "This device does not have that group", "not_found");
+    demand(isMember(replica), "You are not in this group", "forbidden");
+    return replica;
+}

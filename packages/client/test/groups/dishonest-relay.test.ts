@@ -1,0 +1,178 @@
+import type { ClientEvent, GroupMessage } from "@ems/protocol";
+
+import { randomKey } from "@ems/crypto";
+import { decodeFrame, formatInvite } from "@ems/protocol";
+import { seedMembers, testCrypto } from "@ems/server/testing";
+import { expect, test } from "vitest";
+
+import type { Person } from "../support/people.ts";
+
+import { expectTexts } from "../support/chatting.ts";
+import { textsOf } from "../support/people.ts";
+import { groupOf, openLink, say, startGroup } from "./support.ts";
+
+type Server = Awaited<ReturnType<typeof startGroup>>["world"]["server"];
+
+/** The id of the chain that each of this device's messages was sealed with. */
+const chainsUsedBy = (person: Person): number[] =>
+    sentBy(person, "group.send").flatMap(({ messages }) =>
+        messages.map(({ ciphertext }) =>
+            Buffer.from(ciphertext).readUInt32BE(64),
+        ),
+    );
+
+const keysSentTo = (person: Person): string[] =>
+    sentBy(person, "group.keys").flatMap(({ copies }) =>
+        copies.map(({ deviceId }) => deviceId),
+    );
+
+function reinstate(server: Server, id: string, userId: string): void {
+    server.query(
+        "update conversations set revision = revision + 1, memberCount = memberCount + 1 where id = ?",
+        id,
+    );
+    server.query(
+        "update members set standing = 'member', revision = (select revision from conversations) where userId = ?",
+        userId,
+    );
+}
+
+function sentBy<Type extends ClientEvent["type"]>(person: Person, type: Type) {
+    const events = person.frames.flatMap((frame) =>
+        decodeFrame(frame),
+    ) as ClientEvent[];
+    return events.filter(
+        (event): event is Extract<ClientEvent, { type: Type }> =>
+            event.type === type,
+    );
+}
+
+test("a removed member cannot read what follows, even if the relay puts them back", async () => {
+    const { ann, bob, cat, id, world } = await startGroup();
+    await say(bob, id, "before", [ann, cat]);
+    cat.setOnline(false);
+    await ann.messenger.groups.members.remove(id, cat.id);
+    reinstate(world.server, id, cat.id);
+    await say(bob, id, "after", [ann]);
+
+    cat.setOnline(true);
+    await expectTexts(cat, id, ["before", "[undecryptable]"]);
+    await cat.messenger.sendsSettled();
+    await cat.messenger.chats.sendText(id, "let me in");
+    await cat.messenger.sendsSettled();
+    await say(ann, id, "later", [bob]);
+    await say(bob, id, "last", [ann]);
+    await expectTexts(cat, id, [
+        "before",
+        "[undecryptable]",
+        "let me in",
+        "[undecryptable]",
+        "[undecryptable]",
+    ]);
+    expect(await textsOf(bob, id)).toEqual([
+        "before",
+        "after",
+        "later",
+        "last",
+    ]);
+    expect((await bob.messenger.groups.members.list(id)).members).toHaveLength(
+        2,
+    );
+});
+
+test("a newcomer cannot read what came before, even if the relay hands it over", async () => {
+    const { ann, bob, cat, id, world } = await startGroup();
+    const dan = await world.person("dan");
+    cat.setOnline(false);
+    dan.setOnline(false);
+    await say(ann, id, "before", [bob]);
+    await ann.messenger.groups.members.add(id, [dan.id]);
+    world.server.query("update members set joinedSeq = 0");
+    await say(ann, id, "after", [bob]);
+
+    dan.setOnline(true);
+    await expectTexts(dan, id, ["[undecryptable]", "after"]);
+    await dan.messenger.sendsSettled();
+    await say(dan, id, "hello", [ann]);
+    await ann.messenger.sendsSettled();
+    await say(ann, id, "welcome", [dan]);
+    expect(await textsOf(dan, id)).toEqual([
+        "[undecryptable]",
+        "after",
+        "hello",
+        "welcome",
+    ]);
+    expect(new Set(chainsUsedBy(ann)).size).toBe(1);
+});
+
+test.each(["leaves", "removes a device", "deletes their account"])(
+    "the chain is replaced after a member %s",
+    async (event) => {
+        const { ann, bob, cat, id, world } = await startGroup();
+        const laptop = await world.addDevice(cat);
+        await say(ann, id, "before", [bob, laptop]);
+        if (event === "leaves") await cat.messenger.groups.leave(id);
+        else if (event === "deletes their account")
+            await cat.messenger.deletion.deleteAccount();
+        else {
+            const [last] = world.server.query<{ id: string }>(
+                "select id from devices order by createdAt desc",
+            );
+            await cat.messenger.devices.remove(last?.id ?? "");
+        }
+        await say(ann, id, "after", [bob]);
+        const chains = chainsUsedBy(ann);
+        expect(chains.at(-1)).not.toBe(chains[0]);
+    },
+);
+
+test("a member whom the relay invents gets no key and is not listed", async () => {
+    const { ann, bob, id, world } = await startGroup();
+    const { dataDir, url: server } = world.server;
+    const link = await openLink(ann, id);
+    const [genuine] = seedMembers(dataDir, link, 1);
+    const [invented] = seedMembers(
+        dataDir,
+        formatInvite({
+            conversationId: id,
+            secret: randomKey(testCrypto),
+            server,
+        }),
+        1,
+    );
+    const [invite] = await ann.messenger.groups.invites.list(id);
+    await ann.messenger.groups.invites.revoke(id, invite?.key ?? "");
+    await bob.messenger.groups.refresh(id);
+    // Someone who still has the link helps the relay, after it was revoked.
+    const [backdated] = seedMembers(dataDir, link, 1);
+
+    await say(bob, id, "members only", [ann]);
+    const listed = (await bob.messenger.groups.members.list(id)).members.map(
+        ({ profile }) => profile.id,
+    );
+    expect(keysSentTo(bob)).toContain(genuine?.deviceId);
+    expect(listed).toContain(genuine?.userId);
+    for (const intruder of [invented, backdated]) {
+        expect(keysSentTo(bob)).not.toContain(intruder?.deviceId);
+        expect(listed).not.toContain(intruder?.userId);
+    }
+});
+
+test("the relay cannot put one member's message under another's name", async () => {
+    const { ann, bob, cat, id, world } = await startGroup();
+    cat.setOnline(false);
+    await say(ann, id, "from Ann", [bob]);
+    await say(bob, id, "from Bob", [ann]);
+    const [{ admission, from, fromDevice }] = world.server.query<GroupMessage>(
+        "select * from groupMessages where seq = 1",
+    ) as [GroupMessage];
+    world.server.query(
+        'update groupMessages set admission = ?, "from" = ?, fromDevice = ? where seq = 2',
+        admission,
+        from,
+        fromDevice,
+    );
+    cat.setOnline(true);
+    await groupOf(cat, id);
+    await expectTexts(cat, id, ["from Ann", "[undecryptable]"]);
+});
