@@ -24,6 +24,12 @@ catalog:
     "@config-plugins/react-native-webrtc": ^15.0.2
     "@expo-google-fonts/chivo-mono": ^0.4.2
     "@expo-google-fonts/inter": ^0.4.2
+    "@expo-google-fonts/noto-sans-jp": ^0.4.2
+    "@expo-google-fonts/noto-sans-khmer": ^0.4.2
+    "@expo-google-fonts/noto-sans-kr": ^0.4.2
+    "@expo-google-fonts/noto-sans-sc": ^0.4.2
+    "@expo-google-fonts/noto-sans-tc": ^0.4.2
+    "@expo-google-fonts/noto-sans-thai": ^0.4.2
     "@expo-google-fonts/space-grotesk": ^0.4.1
     "@expo/vector-icons": ^15.1.1
     "@fastify/cors": ^11.2.0
