@@ -3,6 +3,7 @@ import type { Holding } from "@ems/protocol";
 import {
     charterRoutes,
     deletionRoutes,
+    demand,
     signAccountDeletion,
 } from "@ems/protocol";
 
@@ -31,29 +32,54 @@ export interface Deletion {
 
 type FindLosses = () => Loss[] | Promise<Loss[]>;
 
-type Loss = Omit<Concern, "blocks">;
+interface Loss extends Omit<Concern, "blocks"> {
+    /** Runs just before the deletion, for what needs the keys, such as resigning. */
+    giveUp?: () => Promise<void>;
+}
 
 export function createDeletion(core: Core, timeline: Timeline): Deletion {
     const { crypto, http, identity, outbox } = core;
     const finders: FindLosses[] = [];
 
+    const findHoldings = async (): Promise<Holding[]> =>
+        (await http.call(deletionRoutes.holdings, {})).holdings;
+
+    async function findLosses(): Promise<Loss[]> {
+        const losses: Loss[] = [];
+        for (const find of finders) losses.push(...(await find()));
+        return losses;
+    }
+
     return {
         async concerns() {
-            const { holdings } = await http.call(deletionRoutes.holdings, {});
+            const [holdings, losses] = await Promise.all([
+                findHoldings(),
+                findLosses(),
+            ]);
             const { byId } = timeline.list.getState();
-            const concerns: Concern[] = holdings.map((holding) => ({
-                ...holding,
-                blocks: true,
-                name: byId.get(holding.id)?.title ?? "",
-            }));
-            for (const find of finders) {
-                for (const loss of await find())
-                    concerns.push({ ...loss, blocks: false });
-            }
-            return concerns;
+            return [
+                ...holdings.map((holding) => ({
+                    ...holding,
+                    blocks: true,
+                    name: byId.get(holding.id)?.title ?? "",
+                })),
+                ...losses.map(({ id, kind, name }) => ({
+                    blocks: false,
+                    id,
+                    kind,
+                    name,
+                })),
+            ];
         },
         async deleteAccount() {
             core.requireOwner();
+            // Asked first, so that nothing is given up for a deletion that the server would refuse.
+            demand(
+                (await findHoldings()).length === 0,
+                "Hand over or delete what you own first",
+                "still_owner",
+            );
+            for (const { giveUp } of await findLosses()) await giveUp?.();
             // Whatever was just deleted for everyone must still be told.
             await outbox.idle();
             const { account, userId } = identity.get();
