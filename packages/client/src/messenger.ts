@@ -113,8 +113,8 @@ async function assemble(core: Core): Promise<Omit<Messenger, "close">> {
     const deletion = createDeletion(core, timeline);
 
     messaging.attach("group", groupTransport);
-    warnOfAdminRoles(deletion, channels.state);
-    warnOfAdminRoles(deletion, groups.state);
+    warnOfAdminRoles(deletion, channels);
+    warnOfAdminRoles(deletion, groups);
     keepPreKeysStocked(core);
     outbox.start();
 

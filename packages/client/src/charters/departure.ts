@@ -10,15 +10,19 @@ interface Place {
 
 export function warnOfAdminRoles(
     deletion: Deletion,
-    places: ReadonlyStore<{ byId: ReadonlyMap<string, Place> }>,
+    places: {
+        leave(id: string): Promise<void>;
+        state: ReadonlyStore<{ byId: ReadonlyMap<string, Place> }>;
+    },
 ): void {
     deletion.warnOf(() =>
-        [...places.getState().byId.values()]
+        [...places.state.getState().byId.values()]
             .filter(
                 ({ role, standing }) =>
                     role === "admin" && standing === "member",
             )
             .map(({ id, profile }) => ({
+                giveUp: () => places.leave(id),
                 id,
                 kind: "admin-role",
                 name: profile.name,

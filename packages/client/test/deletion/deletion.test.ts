@@ -1,9 +1,11 @@
-import { deletionRoutes } from "@ems/protocol";
+import { readRecoveryCode } from "@ems/crypto";
+import { deletionRoutes, signAccountDeletion } from "@ems/protocol";
 import { expect, test } from "vitest";
 
 import { vaultSlot } from "../../src/lock/vault.ts";
 import { requestRoute } from "../../src/network/request.ts";
 import { folderStore } from "../../src/node/folder-store.ts";
+import { nodePrimitives } from "../../src/node/index.ts";
 import {
     appoint,
     channelWith,
@@ -117,6 +119,18 @@ test("waits for an owner to give up their channel, and takes anyone else out of 
     expect(await refusal(ann.messenger.deletion.deleteAccount())).toBe(
         "still_owner",
     );
+    const { login } = ann.client.server.getState();
+    const secretKey = readRecoveryCode(
+        nodePrimitives,
+        ann.messenger.devices.recoveryCode(),
+    );
+    const signature = signAccountDeletion(nodePrimitives, secretKey, ann.id);
+    const direct = requestRoute(
+        { ...login, timeoutMs: 60_000 },
+        deletionRoutes.deleteAccount,
+        { signature },
+    );
+    expect(await refusal(direct)).toBe("still_owner");
     expect(await bob.messenger.deletion.concerns()).toEqual([
         { blocks: false, id, kind: "admin-role", name },
     ]);
@@ -124,7 +138,11 @@ test("waits for an owner to give up their channel, and takes anyone else out of 
     await bob.messenger.deletion.deleteAccount();
     await cat.messenger.deletion.deleteAccount();
     await ann.messenger.channels.refresh(id);
-    await whenView(ann, id, ({ memberCount }) => memberCount === 1);
+    await whenView(
+        ann,
+        id,
+        ({ adminCount, memberCount }) => adminCount === 1 && memberCount === 1,
+    );
     // Ann's device vacates their seats. The signed log of seats keeps the bare ids.
     await expect
         .poll(async () => {
