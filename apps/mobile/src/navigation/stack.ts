@@ -7,6 +7,7 @@ import { charterRoutes } from "../screens/charters/routes";
 import { chatRoutes } from "../screens/chats/routes";
 import { contactRoutes } from "../screens/contacts/routes";
 import { discoverRoutes } from "../screens/discover/routes";
+import { groupRoutes } from "../screens/groups/routes";
 import { lockRoutes } from "../screens/lock/routes";
 import { meRoutes } from "../screens/me/routes";
 import { notificationRoutes } from "../screens/notifications/routes";
@@ -27,6 +28,7 @@ export const stack = createNativeStackNavigator({
         ...chatRoutes,
         ...contactRoutes,
         ...discoverRoutes,
+        ...groupRoutes,
         Tabs: TabsScreen,
         ...lockRoutes,
         ...meRoutes,

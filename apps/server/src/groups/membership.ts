@@ -1,4 +1,4 @@
-import type { Primitives, RouteInput } from "@ems/protocol";
+import type { RouteInput } from "@ems/protocol";
 
 import {
     demand,
@@ -9,6 +9,7 @@ import {
     groupRoutes,
     openAdmission,
 } from "@ems/protocol";
+import { compact } from "es-toolkit";
 
 import type { Edit } from "../charters/editing.ts";
 import type { Credentials } from "../charters/roster.ts";
@@ -65,7 +66,7 @@ export function membershipEndpoints(services: Services): Endpoint[] {
                         requireMember(edit, { type: "manage" });
                         doorOf(edit.charter);
                         for (const admission of admissions)
-                            await add(edit, crypto, admission);
+                            await add(edit, services, admission);
                     },
                 );
             },
@@ -76,7 +77,7 @@ export function membershipEndpoints(services: Services): Endpoint[] {
             const standing = await editConversation(
                 services,
                 { conversationId: request.conversationId, userId },
-                (edit) => join(edit, crypto, request),
+                (edit) => join(edit, services, request),
                 (sql) => lockUser(sql, userId),
             );
             return { standing };
@@ -91,7 +92,7 @@ export function membershipEndpoints(services: Services): Endpoint[] {
             const { next, rows } = request.userId
                 ? {
                       next: null,
-                      rows: [await memberOrThrow(access, request.userId)],
+                      rows: compact([await findMember(access, request.userId)]),
                   }
                 : await pageOfMembers(services, userId, {
                       ...request,
@@ -122,7 +123,7 @@ export function membershipEndpoints(services: Services): Endpoint[] {
         endpoint(
             groupRoutes.remove,
             async (
-                { conversationId, entry, userId: subjectId },
+                { ban, conversationId, entry, userId: subjectId },
                 { userId },
             ) => {
                 await limiter.take(RATES.charterEntries, userId);
@@ -145,12 +146,7 @@ export function membershipEndpoints(services: Services): Endpoint[] {
                             "The entry does not void this member's admission",
                             "members_changed",
                         );
-                        // Anyone can join a public group, so only a ban keeps them out.
-                        await dismiss(
-                            edit,
-                            member,
-                            edit.charter.visibility === "public",
-                        );
+                        await dismiss(edit, member, ban);
                     },
                 );
             },
@@ -161,11 +157,11 @@ export function membershipEndpoints(services: Services): Endpoint[] {
 /** Until one of their devices hands in a card, the admission's hash stands in for a member key. */
 async function add(
     edit: Edit,
-    crypto: Primitives,
+    services: Services,
     bytes: Uint8Array,
 ): Promise<void> {
     const { hash, signer, userId, ...named } = openAdmission(
-        crypto,
+        services.crypto,
         edit.charter.id,
         bytes,
     );
@@ -189,7 +185,7 @@ async function add(
     if (!kept && (await hasBlocked(edit.sql, userId, edit.userId))) return;
     const theirs = { ...edit, userId };
     if (!isInside(earlier?.standing)) await requireRoom(theirs);
-    await takePlace(theirs, crypto, {
+    await takePlace(theirs, services, {
         accountKey,
         admission: bytes,
         card: kept?.card ?? new Uint8Array(),
@@ -213,11 +209,11 @@ async function handInCard(
 
 async function join(
     edit: Edit,
-    crypto: Primitives,
+    services: Services,
     request: RouteInput<typeof groupRoutes.join>,
 ): Promise<"member" | "requested"> {
     const { charter, userId } = edit;
-    const credentials = await credentialsOf(edit, crypto, request);
+    const credentials = await credentialsOf(edit, services.crypto, request);
     doorOf(charter);
     requireNotBanned(edit);
     const earlier = await findMember(edit, userId);
@@ -233,7 +229,7 @@ async function join(
     else {
         const { signer } = ownAdmission(
             edit,
-            crypto,
+            services.crypto,
             credentials.accountKey,
             admission,
         );
@@ -241,7 +237,7 @@ async function join(
             charter.visibility === "public" ||
             !(await spendLink(edit, signer)).approval
         ) {
-            await takePlace(edit, crypto, { ...credentials, admission });
+            await takePlace(edit, services, { ...credentials, admission });
             return "member";
         }
     }
@@ -252,11 +248,11 @@ async function join(
 
 async function takePlace(
     edit: Edit,
-    crypto: Primitives,
+    services: Services,
     credentials: Credentials & { admission: Uint8Array },
 ): Promise<void> {
     if ((await findMember(edit, edit.userId))?.standing !== "member")
-        requirePlace(edit);
-    await logJoin(edit, crypto, credentials.admission);
+        await requirePlace(services, edit);
+    await logJoin(edit, services.crypto, credentials.admission);
     await enter(edit, credentials, "member");
 }

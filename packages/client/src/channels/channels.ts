@@ -89,7 +89,6 @@ export async function loadChannels(
             ),
         discover: (query, offset) =>
             http.call(charterRoutes.discover, {
-                kind: "channel",
                 offset,
                 query: query.trim() || undefined,
             }),

@@ -52,13 +52,14 @@ export async function previewChannel(
     watching: Watching,
     idOrLink: string,
 ): Promise<ChannelPreview> {
-    const { charter, invite, memberCount } = await findChannel(core, idOrLink);
-    const { history, id, profile, settings, visibility } = charter;
+    const { charter, invite, memberCount } = await findEntrance(core, idOrLink);
+    const { history, id, kind, profile, settings, visibility } = charter;
     return {
         history,
         id,
+        kind,
         memberCount,
-        needsApproval: invite?.link.approval ?? false,
+        needsApproval: visibility === "private" && !!invite?.link.approval,
         posts: await newestPosts(core, watching, charter),
         profile,
         settings,

@@ -2,9 +2,9 @@ import { charterRoutes, demand, requirePermission } from "@ems/protocol";
 
 import type { Acting } from "../charters/host.ts";
 import type { Members } from "../charters/members.ts";
+import type { RemoveOptions, Subscribers } from "../charters/types.ts";
 import type { Core } from "../core.ts";
 import type { Rosters } from "./roster.ts";
-import type { RemoveOptions, Subscribers } from "./types.ts";
 import type { UpkeepParts } from "./upkeep.ts";
 
 import { changeRole } from "../charters/roles.ts";

@@ -9,13 +9,7 @@ import type {
     Right,
 } from "@ems/protocol";
 
-import type {
-    Invites,
-    KeyConsent,
-    MemberPage,
-    MemberQuery,
-    Roles,
-} from "../charters/types.ts";
+import type { Invites, Roles, Subscribers } from "../charters/types.ts";
 import type { ReadonlyStore } from "../support/store.ts";
 import type { SentContent } from "../timeline/content.ts";
 import type { Message } from "../timeline/messages.ts";
@@ -47,9 +41,10 @@ export interface Channel extends Pick<
     standing: "member" | "requested" | Exclude<Ending, "left">;
 }
 
+/** Of a group too, since a link does not say which it leads to. */
 export interface ChannelPreview extends Pick<
     Charter,
-    "history" | "id" | "profile" | "settings" | "visibility"
+    "history" | "id" | "kind" | "profile" | "settings" | "visibility"
 > {
     memberCount: number;
     /** Joining makes a request. */
@@ -68,7 +63,7 @@ export interface Channels {
     create(channel: NewChannel): Promise<string>;
     /** For everyone, and for good. */
     delete(channelId: string): Promise<void>;
-    /** Public channels, the largest first. With no query, the popular ones. */
+    /** Public channels and groups, the largest first. With no query, the popular ones. */
     discover(
         query: string,
         offset?: number,
@@ -172,38 +167,4 @@ export interface Posts {
         text: string,
         options?: PostOptions,
     ): Promise<string>;
-}
-
-export interface RemoveOptions {
-    ban?: boolean;
-    /** By default a private channel's open links come to need approval, or they could walk back in. */
-    keepLinksOpen?: boolean;
-}
-
-/** For managers. */
-export interface Subscribers {
-    approve(
-        channelId: string,
-        userId: string,
-        consent?: KeyConsent,
-    ): Promise<void>;
-    decline(
-        channelId: string,
-        userId: string,
-        options?: Pick<RemoveOptions, "ban">,
-    ): Promise<void>;
-    /** Subscribers, join requests or bans. */
-    list(channelId: string, query: MemberQuery): Promise<MemberPage>;
-    /** Calls back, with the channel's id, when its lists or links may have changed. */
-    onChange(listener: (channelId: string) => void): () => void;
-    /**
-     * Dismisses an admin first. A private channel has a new key when it resolves; after a former
-     * manager that takes longer, and `Channel.rekeying` shows the progress.
-     */
-    remove(
-        channelId: string,
-        userId: string,
-        options?: RemoveOptions,
-    ): Promise<void>;
-    unban(channelId: string, userId: string): Promise<void>;
 }

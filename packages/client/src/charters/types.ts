@@ -88,6 +88,8 @@ export interface MemberQuery {
 }
 
 export interface MemberSummary {
+    /** Added to a group, and not online since. Until then they cannot be given a role. */
+    awaited?: boolean;
     isOwner: boolean;
     memberKey: string;
     /** They asked to come back after "Start fresh", so their safety number has changed. */
@@ -97,6 +99,12 @@ export interface MemberSummary {
     rights: readonly Right[];
     /** When they joined, asked or were banned. */
     since: number;
+}
+
+export interface RemoveOptions {
+    ban?: boolean;
+    /** By default a private channel's open links come to need approval, or they could walk back in. */
+    keepLinksOpen?: boolean;
 }
 
 export interface Roles {
@@ -129,4 +137,32 @@ export interface Roles {
     ): Promise<void>;
     /** The owner takes the offer back, or the heir declines it. */
     withdrawOffer(conversationId: string): Promise<void>;
+}
+
+/** For managers, except that anyone in a group may list its members. */
+export interface Subscribers {
+    approve(
+        conversationId: string,
+        userId: string,
+        consent?: KeyConsent,
+    ): Promise<void>;
+    decline(
+        conversationId: string,
+        userId: string,
+        options?: Pick<RemoveOptions, "ban">,
+    ): Promise<void>;
+    /** Subscribers, join requests or bans. */
+    list(conversationId: string, query: MemberQuery): Promise<MemberPage>;
+    /** Calls back, with the conversation's id, when its lists or links may have changed. */
+    onChange(listener: (conversationId: string) => void): () => void;
+    /**
+     * Dismisses an admin first. A private channel has a new key when it resolves; after a former
+     * manager that takes longer, and `Channel.rekeying` shows the progress.
+     */
+    remove(
+        conversationId: string,
+        userId: string,
+        options?: RemoveOptions,
+    ): Promise<void>;
+    unban(conversationId: string, userId: string): Promise<void>;
 }

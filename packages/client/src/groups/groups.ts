@@ -13,12 +13,13 @@ import { createMembers } from "../charters/members.ts";
 import { createRoles, dismissAdmin } from "../charters/roles.ts";
 import { isTransient } from "../errors.ts";
 import { createAdmissions } from "./admissions.ts";
+import { createAuthors } from "./authors.ts";
 import { createGroupCourier } from "./courier.ts";
 import { createCatchUp, followRelay } from "./feed.ts";
 import { createHandOut } from "./handout.ts";
 import { createHost } from "./host.ts";
 import { createIntake } from "./intake.ts";
-import { foundGroup, joinGroup, previewGroup } from "./joining.ts";
+import { foundGroup, joinGroup } from "./joining.ts";
 import { createGroupMembers } from "./members.ts";
 import { repairLostKeys } from "./repair.ts";
 import { loadReplicas, requireMember } from "./replicas.ts";
@@ -82,6 +83,7 @@ export async function loadGroups(
         });
 
     const groups: Groups = {
+        authors: createAuthors(core, directory),
         async create(group) {
             const groupId = await foundGroup(core, group);
             await enter(groupId);
@@ -120,7 +122,7 @@ export async function loadGroups(
             host,
             replicas,
         }),
-        preview: (idOrLink) => previewGroup(core, idOrLink),
+
         profileOf: async (userId) => (await directory.get(userId)).profile,
         refresh,
         roles: createRoles(core, host, cards),

@@ -17,7 +17,12 @@ const RETIRING: Change["type"][] = ["expel", "revoke", "role"];
 
 export interface GroupHost extends CharterHost {
     /** Removes a member, and voids the admission with this hash. */
-    expel(acting: Acting, userId: string, admission: string): Promise<void>;
+    expel(
+        acting: Acting,
+        userId: string,
+        admission: string,
+        ban: boolean,
+    ): Promise<void>;
 }
 
 export function createHost(
@@ -66,10 +71,11 @@ export function createHost(
             catchUp,
             inTurn: (id, task) => replicas.inTurn(id, task),
         }),
-        async expel(acting, userId, admission) {
+        async expel(acting, userId, admission, ban) {
             const conversationId = acting.charter.id;
             const entry = await sign(acting, { admission, type: "expel" });
             await http.call(groupRoutes.remove, {
+                ban,
                 conversationId,
                 entry,
                 userId,

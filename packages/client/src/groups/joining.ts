@@ -5,7 +5,6 @@ import { randomId, toBase64 } from "@ems/crypto";
 import {
     charterRoutes,
     conversationProfileSchema,
-    doorOf,
     foldEntry,
     groupRoutes,
     parseInput,
@@ -14,7 +13,7 @@ import {
 } from "@ems/protocol";
 
 import type { Core } from "../core.ts";
-import type { GroupPreview, Groups, NewGroup } from "./types.ts";
+import type { Groups, NewGroup } from "./types.ts";
 
 import { findEntrance } from "../charters/entrance.ts";
 import { memberFor, newCard, ownMember } from "../charters/own-keys.ts";
@@ -75,22 +74,6 @@ export async function presentCard(
         conversationId: charter.id,
     });
     return standing;
-}
-
-export async function previewGroup(
-    core: Core,
-    idOrLink: string,
-): Promise<GroupPreview> {
-    const { charter, invite, memberCount } = await findEntrance(core, idOrLink);
-    const { id, profile, visibility } = charter;
-    doorOf(charter);
-    return {
-        id,
-        memberCount,
-        needsApproval: visibility === "private" && !!invite?.link.approval,
-        profile,
-        visibility,
-    };
 }
 
 function admitSelf(

@@ -8,8 +8,9 @@ import {
     signAdmission,
 } from "@ems/protocol";
 
+import type { Acting } from "../charters/host.ts";
 import type { Members } from "../charters/members.ts";
-import type { KeyConsent } from "../charters/types.ts";
+import type { KeyConsent, MemberPage, MemberQuery } from "../charters/types.ts";
 import type { Core } from "../core.ts";
 import type { Directory } from "../devices/directory.ts";
 import type { Admissions } from "./admissions.ts";
@@ -56,81 +57,114 @@ export function createGroupMembers(
         return toBase64(accountKey);
     }
 
-    return {
-        async add(conversationId, userIds, consent) {
-            demand(
-                userIds.length <= GROUP_LIMITS.addedAtOnce,
-                `At most ${GROUP_LIMITS.addedAtOnce} people can be added at once`,
-                "too_large",
-            );
-            if (userIds.length === 0) return;
-            const people = await Promise.all(
-                userIds.map(async (userId) => ({
-                    accountKey: await keyToAdmit(userId, consent),
-                    userId,
-                })),
-            );
-            await host.act(conversationId, MANAGE, async ({ me }) => {
-                await http.call(groupRoutes.add, {
-                    admissions: await mapInSteps(people, (person) =>
-                        signAdmission(
-                            crypto,
-                            me.signing,
-                            conversationId,
-                            person,
-                        ),
-                    ),
-                    conversationId,
-                });
-                await catchUp(conversationId);
-            });
-        },
-        decline: (conversationId, userId) =>
-            host.act(conversationId, MANAGE, async () => {
-                await http.call(charterRoutes.dismiss, {
-                    ban: false,
-                    conversationId,
-                    userId,
-                });
-                await catchUp(conversationId);
+    const manage = (
+        groupId: string,
+        work: (acting: Acting) => Promise<unknown>,
+    ): Promise<void> =>
+        host.act(groupId, MANAGE, async (acting) => {
+            await work(acting);
+            await catchUp(groupId);
+        });
+
+    const add: GroupMembers["add"] = async (
+        conversationId,
+        userIds,
+        consent,
+    ) => {
+        demand(
+            userIds.length <= GROUP_LIMITS.addedAtOnce,
+            `At most ${GROUP_LIMITS.addedAtOnce} people can be added at once`,
+            "too_large",
+        );
+        if (userIds.length === 0) return;
+        const people = await Promise.all(
+            userIds.map(async (userId) => ({
+                accountKey: await keyToAdmit(userId, consent),
+                userId,
+            })),
+        );
+        await manage(conversationId, async ({ me }) =>
+            http.call(groupRoutes.add, {
+                admissions: await mapInSteps(people, (person) =>
+                    signAdmission(crypto, me.signing, conversationId, person),
+                ),
+                conversationId,
             }),
-        async list(conversationId, query) {
-            const { members, next } = await http.call(groupRoutes.members, {
-                ...query,
-                conversationId,
-            });
-            // Afterwards, so that the charter has every key that admitted one of them.
-            await replicas.inTurn(conversationId, () =>
-                catchUp(conversationId),
+        );
+    };
+
+    const find = async (conversationId: string, userId: string) =>
+        (await http.call(groupRoutes.members, { conversationId, userId }))
+            .members[0];
+
+    async function listAdmitted(
+        conversationId: string,
+        { after, query }: MemberQuery,
+    ): Promise<MemberPage> {
+        const { members, next } = await http.call(groupRoutes.members, {
+            after,
+            conversationId,
+            query,
+        });
+        // Afterwards, so that the charter has every key that admitted one of them.
+        await replicas.inTurn(conversationId, () => catchUp(conversationId));
+        const { adminKeys, charter } = requireMember(replicas, conversationId);
+        const claims = await mapInSteps(members, (row) => ({
+            ...row,
+            admission: admissionFor(core, conversationId, row.admission, {
+                userId: row.profile.id,
+            }),
+        }));
+        const honoured = await admissions.honoured(
+            charter,
+            claims,
+            ({ admission }) => admission,
+        );
+        return {
+            members: honoured.map(({ hasCard, profile, since }) => {
+                // Only an admin's member key is of any use, and only those are handed round.
+                const memberKey = adminKeys[profile.id] ?? "";
+                return {
+                    awaited: !hasCard,
+                    isOwner: memberKey === charter.owner,
+                    memberKey,
+                    newKey: false,
+                    profile,
+                    rights: rightsOf(charter, memberKey),
+                    since,
+                };
+            }),
+            next: next ?? undefined,
+        };
+    }
+
+    return {
+        add,
+        async approve(groupId, userId, consent) {
+            await cards.verify(
+                requireMember(replicas, groupId).charter,
+                userId,
+                "requested",
+                consent,
             );
-            const { adminKeys, charter } = requireMember(
-                replicas,
-                conversationId,
-            );
-            const claims = await mapInSteps(members, (row) => ({
-                ...row,
-                admission: admissionFor(core, conversationId, row.admission, {
-                    userId: row.profile.id,
-                }),
-            }));
-            const honoured = await admissions.honoured(
-                charter,
-                claims,
-                ({ admission }) => admission,
-            );
-            return {
-                members: honoured.map(({ hasCard, profile }) => {
-                    const memberKey = adminKeys[profile.id] ?? "";
-                    return {
-                        hasCard,
-                        isOwner: memberKey === charter.owner,
-                        profile,
-                        rights: rightsOf(charter, memberKey),
-                    };
-                }),
-                next: next ?? undefined,
-            };
+            await add(groupId, [userId]);
         },
+        decline: (conversationId, userId, { ban = false } = {}) =>
+            manage(conversationId, () =>
+                http.call(charterRoutes.dismiss, {
+                    ban,
+                    conversationId,
+                    userId,
+                }),
+            ),
+        includes: async (groupId, userId) =>
+            (await find(groupId, userId)) !== undefined,
+        list: (groupId, query) =>
+            query.standing === "member"
+                ? listAdmitted(groupId, query)
+                : host.act(groupId, MANAGE, ({ charter }) =>
+                      cards.list(charter, query),
+                  ),
         onChange: (listener) =>
             replicas.onChange(({ after, before, id }) => {
                 if (
@@ -139,20 +173,23 @@ export function createGroupMembers(
                 )
                     listener(id);
             }),
-        remove: (conversationId, userId) =>
-            host.act(conversationId, MANAGE, async (acting) => {
+        remove: (conversationId, userId, { ban = false } = {}) =>
+            manage(conversationId, async (acting) => {
                 demand(
                     userId !== identity.get().userId,
                     "Leave instead",
                     "forbidden",
                 );
-                const {
-                    members: [row],
-                } = await http.call(groupRoutes.members, {
-                    conversationId,
-                    userId,
-                });
-                if (!row) return;
+                const row = await find(conversationId, userId);
+                if (!row)
+                    return (
+                        ban &&
+                        http.call(charterRoutes.dismiss, {
+                            ban,
+                            conversationId,
+                            userId,
+                        })
+                    );
                 const admission = admissionFor(
                     core,
                     conversationId,
@@ -167,11 +204,11 @@ export function createGroupMembers(
                     requireMember(replicas, conversationId).adminKeys[userId] ??
                         "",
                 );
-                await host.expel(acting, userId, admission.hash);
+                return host.expel(acting, userId, admission.hash, ban);
             }),
-        requests: (groupId, query) =>
-            host.act(groupId, MANAGE, ({ charter }) =>
-                cards.list(charter, { ...query, standing: "requested" }),
+        unban: (conversationId, userId) =>
+            manage(conversationId, () =>
+                http.call(charterRoutes.unban, { conversationId, userId }),
             ),
     };
 }

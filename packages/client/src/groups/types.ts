@@ -10,9 +10,8 @@ import type {
 import type {
     Invites,
     KeyConsent,
-    MemberPage,
-    MemberQuery,
     Roles,
+    Subscribers,
 } from "../charters/types.ts";
 import type { ReadonlyStore } from "../support/store.ts";
 
@@ -36,49 +35,25 @@ export interface Group extends Pick<Charter, "id" | "profile" | "visibility"> {
     standing: "member" | "requested" | Exclude<Ending, "left">;
 }
 
-export interface GroupMember {
-    /** False until someone who was added has come online. Only then can they be given a role. */
-    hasCard: boolean;
-    isOwner: boolean;
-    profile: Profile;
-    /** None for an ordinary member. */
-    rights: readonly Right[];
-}
-
-export interface GroupMembers {
-    /** All or none, and it approves those who had asked. Rejects with `group_full`. */
+/** Removing a member of a private group always closes its open links. */
+export interface GroupMembers extends Subscribers {
+    /** All or none. Rejects with `group_full`. */
     add(
         groupId: string,
         userIds: readonly string[],
         consent?: KeyConsent,
     ): Promise<void>;
-    decline(groupId: string, userId: string): Promise<void>;
-    /** For any member. Leaves out anyone whom the relay made up. */
-    list(
-        groupId: string,
-        query?: Omit<MemberQuery, "standing">,
-    ): Promise<{ members: GroupMember[]; next: string | undefined }>;
-    /** Calls back, with the group's id, when its members, requests or links may have changed. */
-    onChange(listener: (groupId: string) => void): () => void;
-    /** Dismisses an admin first. Open links come to need approval; a public group bans the person. */
-    remove(groupId: string, userId: string): Promise<void>;
-    requests(
-        groupId: string,
-        query?: Omit<MemberQuery, "standing">,
-    ): Promise<MemberPage>;
-}
-
-export interface GroupPreview extends Pick<
-    Charter,
-    "id" | "profile" | "visibility"
-> {
-    memberCount: number;
-    /** Joining makes a request. */
-    needsApproval: boolean;
+    /** By the relay's word. */
+    includes(groupId: string, userId: string): Promise<boolean>;
 }
 
 /** A group is also a conversation in the `timeline`, and `chats` writes to it. */
 export interface Groups {
+    /** The names and pictures of those who wrote something. `load` brings one into `state`. */
+    authors: {
+        load(userId: string): void;
+        state: ReadonlyStore<{ byId: ReadonlyMap<string, Profile> }>;
+    };
     /** Resolves with its id. Rejects with `handle_taken`, or `bad_request` naming the field. */
     create(group: NewGroup): Promise<string>;
     /** For everyone, and for good. */
@@ -91,7 +66,7 @@ export interface Groups {
     /** Also resigns as an admin, takes back a request, or clears away an ended group. */
     leave(groupId: string): Promise<void>;
     members: GroupMembers;
-    preview(idOrLink: string): Promise<GroupPreview>;
+
     /** An author's name and picture. It needs no network once a message of theirs has arrived. */
     profileOf(userId: string): Promise<Profile>;
     /** Fetches what is new now. Everything but a large group's member count also arrives by itself. */

@@ -75,9 +75,10 @@ test("a removed member cannot read what follows, even if the relay puts them bac
         "later",
         "last",
     ]);
-    expect((await bob.messenger.groups.members.list(id)).members).toHaveLength(
-        2,
-    );
+    expect(
+        (await bob.messenger.groups.members.list(id, { standing: "member" }))
+            .members,
+    ).toHaveLength(2);
 });
 
 test("a newcomer cannot read what came before, even if the relay hands it over", async () => {
@@ -147,9 +148,9 @@ test("a member whom the relay invents gets no key and is not listed", async () =
     const [backdated] = seedMembers(dataDir, link, 1);
 
     await say(bob, id, "members only", [ann]);
-    const listed = (await bob.messenger.groups.members.list(id)).members.map(
-        ({ profile }) => profile.id,
-    );
+    const listed = (
+        await bob.messenger.groups.members.list(id, { standing: "member" })
+    ).members.map(({ profile }) => profile.id);
     expect(keysSentTo(bob)).toContain(genuine?.deviceId);
     expect(listed).toContain(genuine?.userId);
     for (const intruder of [invented, backdated]) {

@@ -1,4 +1,4 @@
-import { GROUP_LIMITS } from "@ems/protocol";
+import { DAY_MS, FREE_LIMITS, GROUP_LIMITS } from "@ems/protocol";
 import { seedMembers } from "@ems/server/testing";
 import { expect, test } from "vitest";
 
@@ -48,14 +48,23 @@ test(
             ),
         ).toEqual([{ count: 10_000 }]);
 
-        const page = await groups.members.list(id);
+        const page = await groups.members.list(id, { standing: "member" });
         expect(page.members).toHaveLength(100);
         expect(
-            (await groups.members.list(id, { after: page.next })).members[0]
-                ?.profile.handle,
+            (
+                await groups.members.list(id, {
+                    after: page.next,
+                    standing: "member",
+                })
+            ).members[0]?.profile.handle,
         ).toBe("member_100");
         expect(
-            (await groups.members.list(id, { query: " MEMBER_9876 " })).members,
+            (
+                await groups.members.list(id, {
+                    query: " MEMBER_9876 ",
+                    standing: "member",
+                })
+            ).members,
         ).toHaveLength(1);
 
         await groups.members.remove(id, seeded?.userId ?? "");
@@ -92,7 +101,7 @@ test("a removal closes open links, and those who came by them stay", async () =>
     const { members } = ann.messenger.groups;
     const dan = await world.person("dan");
     const link = await openLink(ann, id);
-    expect(await dan.messenger.groups.preview(link)).toMatchObject({
+    expect(await dan.messenger.channels.preview(link)).toMatchObject({
         memberCount: 3,
         needsApproval: false,
     });
@@ -114,15 +123,15 @@ test("a removal closes open links, and those who came by them stay", async () =>
         standing: "requested",
     });
     await groupOf(ann, id, ({ requests }) => requests === 1);
-    expect((await members.requests(id)).members).toMatchObject([
-        { profile: { id: cat.id } },
-    ]);
-    await members.add(id, [cat.id]);
+    expect(
+        (await members.list(id, { standing: "requested" })).members,
+    ).toMatchObject([{ profile: { id: cat.id } }]);
+    await members.approve(id, cat.id);
     await say(bob, id, "welcome back", [cat]);
     await expectTexts(cat, id, ["welcome back"]);
 });
 
-test("a public group is found and joined by anyone who was not removed", async () => {
+test("a public group is found and joined by anyone who is not banned", async () => {
     const world = await createWorld();
     const { ann, bob } = await world.pair();
     const id = await ann.messenger.groups.create({
@@ -130,12 +139,15 @@ test("a public group is found and joined by anyone who was not removed", async (
         handle: "hikers",
         visibility: "public",
     });
+    expect(
+        (await bob.messenger.channels.discover("hik")).listings,
+    ).toMatchObject([{ id, kind: "group" }]);
     await bob.messenger.groups.join(id);
     await say(bob, id, "hello", [ann]);
     await bob.messenger.groups.leave(id);
     await bob.messenger.groups.join(id);
     await say(ann, id, "back again", [bob]);
-    await ann.messenger.groups.members.remove(id, bob.id);
+    await ann.messenger.groups.members.remove(id, bob.id, { ban: true });
     await expect(bob.messenger.groups.join(id)).rejects.toMatchObject({
         code: "banned",
     });
@@ -179,10 +191,10 @@ test("a new account key needs a manager's approval, and the group is told", asyn
     await say(cat, id, "meanwhile", [ann]);
 
     const { members } = ann.messenger.groups;
-    await expect(members.add(id, [bob.id])).rejects.toMatchObject({
+    await expect(members.approve(id, bob.id)).rejects.toMatchObject({
         code: "safety_number_changed",
     });
-    await members.add(id, [bob.id], { acceptNewKey: true });
+    await members.approve(id, bob.id, { acceptNewKey: true });
     await say(cat, id, "after", [fresh]);
     await expectTexts(fresh, id, ["after"]);
     await expectTexts(cat, id, [
@@ -198,7 +210,34 @@ test("nobody is added by someone whom they have blocked", async () => {
     const dan = await world.person("dan");
     await dan.messenger.profile.setBlocked(ann.id, true);
     await ann.messenger.groups.members.add(id, [dan.id]);
-    expect((await ann.messenger.groups.members.list(id)).members).toHaveLength(
-        3,
+    expect(
+        (await ann.messenger.groups.members.list(id, { standing: "member" }))
+            .members,
+    ).toHaveLength(3);
+});
+
+test("without the promotion, a group grows past 1,000 only if its owner has premium", async () => {
+    const world = await createWorld({
+        settings: { EMS_PREMIUM_PROMOTION: "off" },
+    });
+    const { ann, bob } = await world.pair();
+    const id = await ann.messenger.groups.create({
+        ...PROFILE,
+        visibility: "private",
+    });
+    const link = await openLink(ann, id);
+    seedMembers(world.server.dataDir, link, FREE_LIMITS.groupMembers - 1);
+    await expect(bob.messenger.groups.join(link)).rejects.toMatchObject({
+        code: "premium_required",
+    });
+
+    world.server.query(
+        "insert into subscriptions (receiptId, userId, plan, renewing, startsAt, expiresAt) values ('receipt', ?, 'month', 0, 0, ?)",
+        ann.id,
+        Date.now() + DAY_MS,
     );
+    expect(await bob.messenger.groups.join(link)).toEqual({
+        id,
+        standing: "member",
+    });
 });

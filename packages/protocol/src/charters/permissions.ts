@@ -22,6 +22,7 @@ export type Action =
               | "deleteConversation"
               | "findMember"
               | "leave"
+              | "listMembers"
               | "manage"
               | "pin"
               | "post"
@@ -60,6 +61,8 @@ export function may(
             return held.includes("manage") || held.includes("appoint");
         case "leave":
             return actor !== charter.owner;
+        case "listMembers":
+            return charter.kind === "group" || held.includes("manage");
         case "manage":
             return held.includes("manage");
         case "offerOwnership":

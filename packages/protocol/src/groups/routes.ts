@@ -60,6 +60,7 @@ export const groupRoutes = {
     remove: {
         access: "device",
         input: byConversation.extend({
+            ban: z.boolean(),
             entry: base64Of(entryBytesSchema),
             userId: idSchema,
         }),

@@ -21,10 +21,12 @@ import { errorCode, errorText, useFormat, useT } from "../../i18n";
 import { useAction } from "../../lib/useAction";
 import { useStack } from "../../navigation/useStack";
 import { space } from "../../theme";
+import { ReportRow } from "../charters/ReportRow";
+import { useCharter } from "../charters/useCharter";
+import { GroupPreview } from "../groups/GroupPreview";
 import { audience, ChannelAbout } from "./ChannelIdentity";
 import { PostFrame } from "./feed/Post";
-import { ReportRow } from "./ReportRow";
-import { isCurrent, useChannel } from "./useChannel";
+import { isCurrent } from "./useChannel";
 
 const POSTS_SHOWN = 20;
 
@@ -40,25 +42,27 @@ const DEAD_ENDS = {
     taken_down: "flag-outline",
 } satisfies Record<string, IconName>;
 
-/** `target` is a public channel's id, or text that holds a link. */
+/** `target` is a public channel's or group's id, or text that holds a link. */
 export function ChannelPreviewScreen({
     route,
 }: StaticScreenProps<{ target: string }>): ReactElement {
     const t = useT();
     const stack = useStack();
-    const { channels } = useMessenger();
+    const { channels, groups } = useMessenger();
     const { target } = route.params;
     const channelId = parseInvite(target)?.conversationId ?? target;
-    const isIn = isCurrent(useChannel(channelId));
+    const charter = useCharter(channelId);
+    const isIn = isCurrent(charter);
     const preview = useQuery({
         enabled: !isIn,
         gcTime: 0,
         queryFn: () => channels.preview(target),
         queryKey: ["channel-preview", target],
     });
+    const kind = (charter ?? preview.data)?.kind ?? "channel";
     const join = useAction(async () => {
         try {
-            await channels.join(target);
+            await (kind === "group" ? groups : channels).join(target);
         } catch (error) {
             // The invite may have ended since it was opened.
             void preview.refetch();
@@ -67,8 +71,11 @@ export function ChannelPreviewScreen({
     });
 
     useEffect(() => {
-        if (isIn) stack.replace("Channel", { channelId });
-    }, [channelId, isIn, stack]);
+        if (!isIn) return;
+        if (kind === "group")
+            stack.replace("Conversation", { chatId: channelId });
+        else stack.replace("Channel", { channelId });
+    }, [channelId, isIn, kind, stack]);
 
     const code = errorCode(preview.error);
     if (isDeadEnd(code)) {
@@ -98,16 +105,22 @@ export function ChannelPreviewScreen({
                         label={t(
                             preview.data.needsApproval
                                 ? "channels.preview.ask"
-                                : "channels.preview.join",
+                                : `${kind}s.preview.join`,
                         )}
                         onPress={join.run}
                     />
                 )
             }
-            title={t("channels.preview.title")}
+            title={t(`${kind}s.preview.title`)}
         >
             <Loaded query={preview}>
-                {(channel) => <Preview channel={channel} />}
+                {(found) =>
+                    kind === "group" ? (
+                        <GroupPreview group={found} />
+                    ) : (
+                        <Preview channel={found} />
+                    )
+                }
             </Loaded>
         </Screen>
     );
@@ -172,7 +185,7 @@ function Preview({ channel }: { channel: ChannelPreview }): ReactElement {
                     )}
                 </Section>
             )}
-            {isPublic && <ReportRow channelId={id} />}
+            {isPublic && <ReportRow conversationId={id} kind="channel" />}
         </>
     );
 }

@@ -17,10 +17,10 @@ import { useT } from "../../i18n";
 import { useStack } from "../../navigation/useStack";
 import { size } from "../../theme";
 import { Status } from "../charters/Status";
+import { useLeave } from "../charters/useLeave";
 import { ChannelTitle } from "./ChannelIdentity";
 import { Feed } from "./feed/Feed";
 import { type ChannelScreenProps } from "./useChannel";
-import { useLeave } from "./useLeave";
 import { type OpenChannel, WithChannel } from "./WithChannel";
 
 interface Arrival {
@@ -67,7 +67,9 @@ function OpenedChannel({
     };
 
     if (standing !== "member" && !chat.lastMessage)
-        return <ShutOut channel={channel} standing={standing} />;
+        return (
+            <ShutOut channel={channel} charter={charter} standing={standing} />
+        );
     return (
         <Screen
             actions={
@@ -96,7 +98,12 @@ function OpenedChannel({
                 </Touchable>
             }
         >
-            <Feed channel={channel} chat={chat} postId={postId} />
+            <Feed
+                channel={channel}
+                charter={charter}
+                chat={chat}
+                postId={postId}
+            />
             {isNew && (
                 <RecoveryPrompt
                     onClose={() => {
@@ -138,13 +145,11 @@ function RecoveryPrompt({ onClose }: { onClose: () => void }): ReactElement {
 /** Why the user is not in the channel, when there are no posts left to show. */
 function ShutOut({
     channel,
+    charter,
     standing,
-}: {
-    channel: Channel;
-    standing: Outside;
-}): ReactElement {
+}: Omit<OpenChannel, "chat"> & { standing: Outside }): ReactElement {
     const t = useT();
-    const leave = useLeave(channel);
+    const leave = useLeave(charter);
     return (
         <Screen
             footer={

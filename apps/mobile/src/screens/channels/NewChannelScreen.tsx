@@ -9,17 +9,18 @@ import {
     OptionList,
     Screen,
     Section,
-    Segmented,
     Text,
 } from "../../components";
 import { invalidText, useT } from "../../i18n";
 import { useDiscardGuard } from "../../lib/useDiscardGuard";
 import { useExitAfterSave } from "../../lib/useExitAfterSave";
 import { useStack } from "../../navigation/useStack";
-import { ChannelFields, HandleField } from "./ChannelFields";
-import { useChannelForm } from "./useChannelForm";
+import {
+    ConversationFields,
+    VisibilityFields,
+} from "../charters/ConversationFields";
+import { useConversationForm } from "../charters/useConversationForm";
 
-const VISIBILITIES = ["private", "public"] as const;
 const HISTORIES = ["last-30-days", "new-posts"] as const;
 
 export function NewChannelScreen(): ReactElement {
@@ -27,7 +28,7 @@ export function NewChannelScreen(): ReactElement {
     const stack = useStack();
     const { exit, isSaved } = useExitAfterSave();
     const { channels } = useMessenger();
-    const form = useChannelForm(async (channel) => {
+    const form = useConversationForm(async (channel) => {
         const channelId = await channels.create(channel);
         exit(() => {
             stack.replace("Channel", { channelId, isNew: true });
@@ -35,10 +36,7 @@ export function NewChannelScreen(): ReactElement {
     });
     useDiscardGuard(form.formState.isDirty && !isSaved);
     const { control } = form;
-    const { field: visibility } = useController({
-        control,
-        name: "visibility",
-    });
+
     const {
         field: history,
         fieldState: { error },
@@ -69,22 +67,8 @@ export function NewChannelScreen(): ReactElement {
             }
             title={t("channels.new")}
         >
-            <ChannelFields form={form} />
-            <Section
-                label={t("channels.form.visibility")}
-                note={t(`channels.form.${visibility.value}`)}
-            >
-                <Segmented
-                    label={t("channels.form.visibility")}
-                    onChange={visibility.onChange}
-                    options={VISIBILITIES.map((value) => ({
-                        label: t(`channels.visibility.${value}`),
-                        value,
-                    }))}
-                    value={visibility.value}
-                />
-            </Section>
-            {visibility.value === "public" && <HandleField form={form} />}
+            <ConversationFields form={form} kind="channel" />
+            <VisibilityFields form={form} kind="channel" />
             <Section
                 label={t("channels.form.history")}
                 note={t("channels.form.fixed")}

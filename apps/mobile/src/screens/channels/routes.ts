@@ -3,7 +3,6 @@ import { ChannelPreviewScreen } from "./ChannelPreviewScreen";
 import { ChannelReactionsScreen } from "./ChannelReactionsScreen";
 import { ChannelScreen } from "./ChannelScreen";
 import { ChannelSearchScreen } from "./ChannelSearchScreen";
-import { EditChannelScreen } from "./EditChannelScreen";
 import { NewChannelScreen } from "./NewChannelScreen";
 
 export const channelRoutes = {
@@ -12,6 +11,5 @@ export const channelRoutes = {
     ChannelPreview: ChannelPreviewScreen,
     ChannelReactions: ChannelReactionsScreen,
     ChannelSearch: ChannelSearchScreen,
-    EditChannel: EditChannelScreen,
     NewChannel: NewChannelScreen,
 };

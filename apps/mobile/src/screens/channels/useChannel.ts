@@ -12,7 +12,9 @@ export type ChannelScreenProps<More = unknown> = StaticScreenProps<
 >;
 
 /** Whether the user is in the channel, or waits to be let in. */
-export function isCurrent(channel: Channel | undefined): boolean {
+export function isCurrent(
+    channel: Pick<Channel, "standing"> | undefined,
+): boolean {
     return channel?.standing === "member" || channel?.standing === "requested";
 }
 

@@ -2,10 +2,9 @@ import {
     type AdminSummary,
     type Profile,
     type Right,
-    RIGHTS,
     ROLE_PRESETS,
 } from "@ems/client";
-import { xor } from "es-toolkit";
+import { intersection, xor } from "es-toolkit";
 import { type ReactElement, useState } from "react";
 
 import {
@@ -28,7 +27,7 @@ import { useExitAfterSave } from "../../lib/useExitAfterSave";
 import { useStack } from "../../navigation/useStack";
 import { usePersonAvatar } from "./PersonRow";
 import { useAdmins, useCharterAction, useKeyConsent } from "./queries";
-import { presetOf, PRESETS } from "./rights";
+import { presetOf, PRESETS, RIGHTS_IN } from "./rights";
 import { Status } from "./Status";
 import { type Charter, type CharterScreenProps } from "./useCharter";
 import { WithCharter } from "./WithCharter";
@@ -103,9 +102,11 @@ function RightsForm({
     const { memberKey, profile } = target;
     const mayGive = (rights: readonly Right[]) =>
         can({ rights, target: memberKey, type: "setRole" });
-    const initial =
-        admin?.rights ??
-        ROLE_PRESETS.poster.filter((right) => mayGive([right]));
+    const { offered, usual } = RIGHTS_IN[kind];
+    const initial = intersection(
+        admin?.rights ?? usual.filter((right) => mayGive([right])),
+        offered,
+    );
     const [chosen, setChosen] = useState<readonly Right[]>();
     const rights = chosen ?? initial;
     const changed = xor(rights, initial).length > 0;
@@ -186,7 +187,7 @@ function RightsForm({
                     )
                 }
             />
-            {presets.length > 1 && (
+            {kind === "channel" && presets.length > 1 && (
                 <Segmented
                     label={t("charters.rights.preset")}
                     onChange={(preset) => {
@@ -202,14 +203,14 @@ function RightsForm({
             <Section
                 label={t("charters.rights.label")}
                 note={
-                    mayGive(RIGHTS)
+                    mayGive(offered)
                         ? undefined
                         : t(
                               `charters.rights.${admin?.isOwner ? "ownerNote" : editable ? "partNote" : "fixedNote"}`,
                           )
                 }
             >
-                {RIGHTS.map((right) => (
+                {offered.map((right) => (
                     <SwitchRow
                         disabled={!mayGive([right])}
                         icon={ICONS[right]}

@@ -137,7 +137,7 @@ function ChooseMember({
         });
     }
 
-    const Chooser = can({ type: "manage" }) ? FromList : ByHandle;
+    const Chooser = can({ type: "listMembers" }) ? FromList : ByHandle;
     return (
         <Chooser
             charter={charter}
@@ -181,8 +181,13 @@ function FromList({ charter, onChoose, title }: ChooserProps): ReactElement {
                 query={members}
                 renderItem={(member) => (
                     <PersonRow
+                        note={
+                            member.awaited
+                                ? t("charters.members.awaited")
+                                : undefined
+                        }
                         onPress={
-                            member.isOwner
+                            member.isOwner || member.awaited
                                 ? undefined
                                 : () => {
                                       onChoose(member);

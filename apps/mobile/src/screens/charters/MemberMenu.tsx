@@ -52,6 +52,12 @@ export function MemberMenu({ charter, member, onClose }: Props): ReactElement {
             >
                 {(isAdmin || can({ rights: [], target, type: "setRole" })) && (
                     <SettingsRow
+                        disabled={member.awaited}
+                        help={
+                            member.awaited
+                                ? t("charters.members.awaited")
+                                : undefined
+                        }
                         icon="shield-checkmark-outline"
                         label={t(
                             isAdmin
@@ -99,7 +105,7 @@ function Removal({
     const t = useT();
     const toast = useToast();
     const [closeLinks, setCloseLinks] = useState(true);
-    const { activeLinks, id, kind, members, visibility } = charter;
+    const { activeLinks = 0, id, kind, members, visibility } = charter;
     const name = member.profile.displayName;
     const remove = useCharterAction(charter, async () => {
         await members.remove(id, member.profile.id, {

@@ -29,7 +29,7 @@ type Standing = "banned" | "member";
 
 export function MembersScreen({ route }: CharterScreenProps): ReactElement {
     return (
-        <WithCharter {...route.params} needs={{ type: "manage" }}>
+        <WithCharter {...route.params} needs={{ type: "listMembers" }}>
             {(charter) => <Members charter={charter} />}
         </WithCharter>
     );
@@ -97,9 +97,13 @@ function MemberList({
                             note={t("charters.members.joined", {
                                 date: format.date(member.since),
                             })}
-                            onPress={() => {
-                                setChosen(member);
-                            }}
+                            onPress={
+                                charter.can({ type: "manage" })
+                                    ? () => {
+                                          setChosen(member);
+                                      }
+                                    : undefined
+                            }
                             person={member}
                         />
                     )
@@ -130,18 +134,20 @@ function Members({ charter }: { charter: Charter }): ReactElement {
             title={title}
         >
             <ListControls>
-                <Segmented<Standing>
-                    label={title}
-                    onChange={setStanding}
-                    options={[
-                        { label: title, value: "member" },
-                        {
-                            label: t("charters.members.banned"),
-                            value: "banned",
-                        },
-                    ]}
-                    value={standing}
-                />
+                {charter.can({ type: "manage" }) && (
+                    <Segmented<Standing>
+                        label={title}
+                        onChange={setStanding}
+                        options={[
+                            { label: title, value: "member" },
+                            {
+                                label: t("charters.members.banned"),
+                                value: "banned",
+                            },
+                        ]}
+                        value={standing}
+                    />
+                )}
                 <SearchField
                     label={t("charters.members.search")}
                     onChangeText={setTyped}

@@ -42,13 +42,21 @@ export function Status({
     offline?: string;
 }): ReactElement {
     const t = useT();
-    const { can, rekeying } = charter;
+    const { can, handout, rekeying } = charter;
     return (
         <>
             <OfflineBanner text={offline ?? t("charters.offline")} />
             {rekeying && can({ type: "readLog" }) && (
                 <View style={styles.strip}>
                     <KeyProgress {...rekeying} />
+                </View>
+            )}
+            {handout && (
+                <View style={styles.strip}>
+                    <Progress
+                        fraction={handout.done / handout.total}
+                        label={t("groups.handout")}
+                    />
                 </View>
             )}
             {can({ type: "acceptOwnership" }) && (

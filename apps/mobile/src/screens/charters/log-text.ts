@@ -30,7 +30,7 @@ export function logText(
         case "edit":
         case "pin":
         case "unpin":
-            return { text: t(`charters.${kind}.log.${event.type}`, names) };
+            return { text: t(`charters.channel.log.${event.type}`, names) };
         case "found":
         case "profile":
             return {

@@ -2,6 +2,7 @@ import { AdminLogScreen } from "./AdminLogScreen";
 import { AdminRightsScreen } from "./AdminRightsScreen";
 import { AdminsScreen } from "./AdminsScreen";
 import { ChooseMemberScreen } from "./ChooseMemberScreen";
+import { EditConversationScreen } from "./EditConversationScreen";
 import { InviteLinksScreen } from "./InviteLinksScreen";
 import { JoinRequestsScreen } from "./JoinRequestsScreen";
 import { MembersScreen } from "./MembersScreen";
@@ -12,6 +13,7 @@ export const charterRoutes = {
     AdminRights: AdminRightsScreen,
     Admins: AdminsScreen,
     ChooseMember: ChooseMemberScreen,
+    EditConversation: EditConversationScreen,
     InviteLinks: InviteLinksScreen,
     JoinRequests: JoinRequestsScreen,
     Members: MembersScreen,

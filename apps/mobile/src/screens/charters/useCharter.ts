@@ -1,26 +1,32 @@
-import type { Channel, Channels, Subscribers } from "@ems/client";
+import type { Channel, Channels, Group, Subscribers } from "@ems/client";
 import type { StaticScreenProps } from "@react-navigation/native";
 
 import { useMessenger } from "../../app/hooks";
 import { useChannel } from "../channels/useChannel";
+import { useGroup } from "../groups/useGroup";
 
 /** What the screens in this folder know of a conversation, whichever kind it is. */
 export interface Charter
     extends
+        Partial<Pick<Channel, "activeLinks" | "rekeying">>,
+        Partial<Pick<Group, "handout">>,
         Pick<
             Channel,
-            | "activeLinks"
             | "can"
+            | "history"
             | "id"
             | "ownership"
             | "profile"
-            | "rekeying"
+            | "shareUrl"
+            | "standing"
             | "visibility"
         >,
         Pick<Channels, "invites" | "roles"> {
-    /** Names the group of strings under `charters` that holds its own words. */
-    kind: "channel";
+    actions: Pick<Channels, "delete" | "leave" | "setProfile">;
+    /** Its own words are the strings under `charters.${kind}` and `${kind}s`. */
+    kind: "channel" | "group";
     members: Subscribers;
+    role: (Channel | Group)["role"];
 }
 
 export type CharterScreenProps<More = unknown> = StaticScreenProps<
@@ -31,15 +37,25 @@ export type CharterScreenProps<More = unknown> = StaticScreenProps<
 export const SOMEONE_ELSE = "";
 
 export function useCharter(conversationId: string): Charter | undefined {
-    const { channels } = useMessenger();
+    const { channels, groups } = useMessenger();
     const channel = useChannel(conversationId);
+    const group = useGroup(conversationId);
+    const actions = group ? groups : channels;
+    const shared = { actions, invites: actions.invites, roles: actions.roles };
+    if (group)
+        return {
+            ...group,
+            ...shared,
+            history: "new-posts",
+            kind: "group",
+            members: groups.members,
+        };
     return (
         channel && {
             ...channel,
-            invites: channels.invites,
+            ...shared,
             kind: "channel",
             members: channels.subscribers,
-            roles: channels.roles,
         }
     );
 }

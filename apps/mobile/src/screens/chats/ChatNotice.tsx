@@ -31,6 +31,11 @@ export function ChatNotice({
     let text = previewOf(t, message);
     if (content.kind === "screenshot")
         text = t("chats.burn.screenshot", { name: name ?? "" });
+    else if (
+        content.kind === "safety-number-changed" &&
+        message.authorId !== message.conversationId
+    )
+        text = t("groups.newKey", { name: name ?? "" });
     else if (content.kind === "burn-default") {
         text = t(
             `chats.burn.${content.seconds === null ? "turnedOff" : "turnedOn"}.${who}`,

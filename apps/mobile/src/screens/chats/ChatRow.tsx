@@ -14,6 +14,7 @@ import {
 } from "../../components";
 import { type Translate, useFormat, useT } from "../../i18n";
 import { useAvatars } from "../../lib/useAvatars";
+import { useAuthors } from "../groups/useGroup";
 import { isMuted } from "./Mute";
 import { excerpt, isNotice, oneLine, previewOf } from "./preview";
 import { Ticks } from "./timeline";
@@ -36,9 +37,10 @@ export function ChatRow({
     const format = useFormat();
     const openChat = useOpenChat();
     const avatar = useAvatars().ofChat(chat);
+    const profileOf = useAuthors();
     const subtitle = useIsTyping(chat.id)
         ? t("chats.typing")
-        : lastLine(t, chat);
+        : lastLine(t, chat, profileOf);
     const { lastMessage, unreadCount } = chat;
     const muted = isMuted(chat);
     const time = format.recent(chat.activeAt);
@@ -123,6 +125,7 @@ export function HitRow({
 function lastLine(
     t: Translate,
     { draft, lastMessage, type, unreadCount }: ChatSummary,
+    profileOf: ReturnType<typeof useAuthors>,
 ): string {
     if (draft?.text.trim() && unreadCount === 0)
         return t("chats.draft", { text: oneLine(draft.text) });
@@ -132,7 +135,12 @@ function lastLine(
         lastMessage.state !== "received" &&
         type !== "channel" &&
         !isNotice(lastMessage);
-    return isOwn ? t("chats.fromYou", { text }) : text;
+    if (isOwn) return t("chats.fromYou", { text });
+    const author =
+        type === "group" &&
+        !isNotice(lastMessage) &&
+        profileOf(lastMessage.authorId);
+    return author ? t("groups.from", { name: author.displayName, text }) : text;
 }
 
 const styles = StyleSheet.create({

@@ -20,6 +20,7 @@ import { useAction } from "../../lib/useAction";
 import { useAvatars } from "../../lib/useAvatars";
 import { useStack } from "../../navigation/useStack";
 import { size } from "../../theme";
+import { GroupScreen } from "../groups/GroupScreen";
 import { ChatThread } from "./ChatThread";
 import { BottomBar } from "./timeline";
 import { useIsBlocked, useIsTyping } from "./useChat";
@@ -34,13 +35,21 @@ export function ConversationScreen({
     const { chatId, messageId } = route.params;
     return (
         <WithChat chatId={chatId}>
-            {(chat) => (
-                <DirectChat
-                    chat={chat}
-                    key={`${chatId}/${messageId ?? ""}`}
-                    messageId={messageId}
-                />
-            )}
+            {(chat) =>
+                chat.type === "group" ? (
+                    <GroupScreen
+                        groupId={chatId}
+                        key={`${chatId}/${messageId ?? ""}`}
+                        messageId={messageId}
+                    />
+                ) : (
+                    <DirectChat
+                        chat={chat}
+                        key={`${chatId}/${messageId ?? ""}`}
+                        messageId={messageId}
+                    />
+                )
+            }
         </WithChat>
     );
 }

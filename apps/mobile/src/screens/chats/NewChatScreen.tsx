@@ -4,6 +4,7 @@ import { Screen } from "../../components";
 import { useT } from "../../i18n";
 import { NewChannelRow } from "../channels/NewChannelRow";
 import { AddByHandleRow, ContactList } from "../contacts/ContactList";
+import { NewGroupRow } from "../groups/NewGroupRow";
 
 export function NewChatScreen(): ReactElement {
     const t = useT();
@@ -11,6 +12,7 @@ export function NewChatScreen(): ReactElement {
         <Screen scroll={false} title={t("chats.new")}>
             <ContactList>
                 <AddByHandleRow />
+                <NewGroupRow />
                 <NewChannelRow />
             </ContactList>
         </Screen>

@@ -27,18 +27,17 @@ import { useAction } from "../../lib/useAction";
 import { useSettled } from "../../lib/useSettled";
 import { useStack } from "../../navigation/useStack";
 import { audience } from "../channels/ChannelIdentity";
-import {
-    isCurrent,
-    useChannel,
-    useChannelAvatar,
-} from "../channels/useChannel";
+import { isCurrent, useChannelAvatar } from "../channels/useChannel";
+import { useCharter } from "../charters/useCharter";
+import { useOpenChat } from "../chats/useOpenChat";
+import { headcount } from "../groups/GroupIdentity";
 
 type Page = Awaited<ReturnType<Channels["discover"]>>;
 
 /** Even part of a link may hold its secret, so such text is never sent as a search. */
 const LINK_LIKE = /ems:|join\/|\?server=|[\w-]{43}/i;
 
-/** Popular public channels and a search, whose field also takes a pasted link. */
+/** Popular public channels and groups, and a search, whose field also takes a pasted link. */
 export function ChannelDirectory(): ReactElement {
     const t = useT();
     const stack = useStack();
@@ -86,13 +85,14 @@ function ListingRow({
     const t = useT();
     const stack = useStack();
     const format = useFormat();
-    const { channels } = useMessenger();
-    const { handle, id, memberCount, name } = listing;
-    const channel = useChannel(id);
-    const isIn = isCurrent(channel);
+    const { channels, groups } = useMessenger();
+    const openChat = useOpenChat();
+    const { handle, id, kind, memberCount, name } = listing;
+    const isGroup = kind === "group";
+    const isIn = isCurrent(useCharter(id));
     const avatar = useChannelAvatar(id, listing);
     const join = useAction(async () => {
-        await channels.join(id);
+        await (isGroup ? groups : channels).join(id);
         onJoined();
     });
     return (
@@ -111,11 +111,12 @@ function ListingRow({
             }
             leading={<Avatar {...avatar} />}
             onPress={() => {
-                if (isIn) stack.navigate("Channel", { channelId: id });
+                if (isIn) openChat({ id, type: kind });
                 else stack.navigate("ChannelPreview", { target: id });
             }}
-            subtitle={`@${handle ?? ""} · ${audience(t, format, memberCount)}`}
+            subtitle={`@${handle ?? ""} · ${(isGroup ? headcount : audience)(t, format, memberCount)}`}
             title={name}
+            titleIcon={isGroup ? "people" : undefined}
             trailing={
                 isIn && (
                     <Icon

@@ -7,6 +7,7 @@ import common from "./common.json";
 import contacts from "./contacts.json";
 import discover from "./discover.json";
 import errors from "./errors.json";
+import groups from "./groups.json";
 import invalid from "./invalid.json";
 import lock from "./lock.json";
 import me from "./me.json";
@@ -27,6 +28,7 @@ export const en = {
     contacts,
     discover,
     errors,
+    groups,
     invalid,
     lock,
     me,

@@ -6,10 +6,10 @@ import type { OpenChannel } from "../WithChannel";
 import { Button, EmptyState } from "../../../components";
 import { useT } from "../../../i18n";
 import { useStack } from "../../../navigation/useStack";
+import { useLeave } from "../../charters/useLeave";
 import { History, type HistoryHandle } from "../../chats/History";
 import { BottomBar } from "../../chats/timeline";
 import { useMessage } from "../../chats/useMessage";
-import { useLeave } from "../useLeave";
 import { MuteBar } from "./MuteBar";
 import { PinnedBar } from "./PinnedBar";
 import { allowedNow, Post } from "./Post";
@@ -17,12 +17,12 @@ import { EditComposer, PostComposer } from "./PostComposer";
 import { PostMenu } from "./PostMenu";
 import { useViews } from "./useViews";
 
-interface Props extends Omit<OpenChannel, "charter"> {
+interface Props extends OpenChannel {
     /** The post to open at. */
     postId: string | undefined;
 }
 
-export function Feed({ channel, chat, postId }: Props): ReactElement {
+export function Feed({ channel, charter, chat, postId }: Props): ReactElement {
     const history = useRef<HistoryHandle>(null);
     const [menuId, setMenuId] = useState<string>();
     const [editedId, setEditedId] = useState<string>();
@@ -72,7 +72,7 @@ export function Feed({ channel, chat, postId }: Props): ReactElement {
                         onPost={() => history.current?.showLatest()}
                     />
                 ) : (
-                    <ReaderBar channel={channel} chat={chat} />
+                    <ReaderBar charter={charter} chat={chat} />
                 )}
             </View>
             {menuPost && (
@@ -119,10 +119,13 @@ function NoPosts({ channel }: Pick<Props, "channel">): ReactElement {
     );
 }
 
-function ReaderBar({ channel, chat }: Omit<Props, "postId">): ReactElement {
+function ReaderBar({
+    charter,
+    chat,
+}: Omit<OpenChannel, "channel">): ReactElement {
     const t = useT();
-    const leave = useLeave(channel);
-    const { standing } = channel;
+    const leave = useLeave(charter);
+    const { standing } = charter;
     if (standing === "member") return <MuteBar chat={chat} />;
     return (
         <BottomBar text={t(`channels.standing.${standing}.body`)}>

@@ -28,16 +28,16 @@ const schema = z.discriminatedUnion("visibility", [
     }),
 ]);
 
-export type ChannelForm = SchemaForm<
+export type ConversationForm = SchemaForm<
     z.input<typeof schema>,
     z.output<typeof schema>
 >;
 
-/** The form for a new channel or, given one, for its details. A new picture is uploaded before `save`. */
-export function useChannelForm(
+/** The form for a new conversation or, given one, for its details. A new picture is uploaded before `save`. */
+export function useConversationForm(
     save: (channel: NewChannel) => Promise<void>,
     existing?: NewChannel,
-): ChannelForm {
+): ConversationForm {
     const { profile } = useMessenger();
     const {
         avatarId = null,

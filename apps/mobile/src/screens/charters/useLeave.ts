@@ -1,34 +1,34 @@
-import type { Channel } from "@ems/client";
+import type { Charter } from "./useCharter";
 
-import { useMessenger } from "../../app/hooks";
 import { useConfirm } from "../../components";
 import { useT } from "../../i18n";
 import { type Action, useAction } from "../../lib/useAction";
 import { useStack } from "../../navigation/useStack";
 
-/** Leaves a channel, takes back a request to join it, or clears it away once it has ended. */
+/** Leaves a channel or group, takes back a request to join it, or clears it away once it has ended. */
 export function useLeave({
+    actions,
     id,
+    kind,
     profile,
     role,
     standing,
     visibility,
-}: Channel): Action<[]> & { label: string } {
+}: Charter): Action<[]> & { label: string } {
     const t = useT();
     const stack = useStack();
     const confirm = useConfirm();
-    const { channels } = useMessenger();
     const way =
         standing === "member"
             ? visibility
             : standing === "requested"
               ? "request"
               : "ended";
-    const label = t(`channels.leave.${way}.label`);
+    const label = t(`${kind}s.leave.${way}.label`);
 
     const leave = useAction(async () => {
         const losses = [
-            t(`channels.leave.${way}.body`),
+            t(`${kind}s.leave.${way}.body`),
             standing === "member" &&
                 role === "admin" &&
                 t("channels.leave.admin"),
@@ -37,10 +37,10 @@ export function useLeave({
             action: label,
             body: losses.filter(Boolean).join(" "),
             danger: true,
-            title: t(`channels.leave.${way}.title`, { name: profile.name }),
+            title: t(`${kind}s.leave.${way}.title`, { name: profile.name }),
         });
         if (!sure) return;
-        await channels.leave(id);
+        await actions.leave(id);
         stack.popToTop();
     });
     return { ...leave, label };

@@ -1,33 +1,43 @@
-import type { Channel } from "@ems/client";
 import type { ReactElement } from "react";
 
 import { useController, useWatch } from "react-hook-form";
 
-import type { ChannelForm } from "./useChannelForm";
+import type { Charter } from "./useCharter";
+import type { ConversationForm } from "./useConversationForm";
 
 import { useAvatarUrl, useMessenger } from "../../app/hooks";
-import { AvatarPicker, Field, Icon } from "../../components";
+import {
+    AvatarPicker,
+    Field,
+    Icon,
+    Section,
+    Segmented,
+} from "../../components";
 import { useT } from "../../i18n";
 import { useHandleCheck } from "../me/useHandleCheck";
 
+const VISIBILITIES = ["private", "public"] as const;
+
 interface Props {
-    /** Left out for a channel that is still being made. */
-    channel?: Channel;
-    form: ChannelForm;
+    /** Left out for one that is still being made. */
+    charter?: Charter;
+    form: ConversationForm;
+    kind: Charter["kind"];
 }
 
-export function ChannelFields({
-    channel,
+export function ConversationFields({
+    charter,
     form: { control },
+    kind,
 }: Props): ReactElement {
     const t = useT();
-    const savedAvatar = useAvatarUrl(channel?.profile.avatarId);
+    const savedAvatar = useAvatarUrl(charter?.profile.avatarId);
     const { field: avatar } = useController({ control, name: "avatar" });
     const name = useWatch({ control, name: "name" });
     return (
         <>
             <AvatarPicker
-                id={channel?.id ?? "channel"}
+                id={charter?.id ?? kind}
                 name={name}
                 onChange={avatar.onChange}
                 uri={
@@ -52,14 +62,15 @@ export function ChannelFields({
 }
 
 export function HandleField({
-    channel,
+    charter,
     form: { control },
+    kind,
 }: Props): ReactElement {
     const t = useT();
     const { channels } = useMessenger();
     const typed = useWatch({ control, name: "handle" });
     const { error, free } = useHandleCheck(typed, {
-        current: channel?.profile.handle,
+        current: charter?.profile.handle,
         isFree: (handle) => channels.isHandleFree(handle),
     });
     return (
@@ -72,7 +83,7 @@ export function HandleField({
             help={
                 free
                     ? t("me.profile.handleFree", { handle: free })
-                    : t("channels.form.handleHelp")
+                    : t(`${kind}s.form.handleHelp`)
             }
             label={t("charters.handle")}
             leading={
@@ -84,5 +95,35 @@ export function HandleField({
             }
             name="handle"
         />
+    );
+}
+
+export function VisibilityFields({ form, kind }: Props): ReactElement {
+    const t = useT();
+    const { field: visibility } = useController({
+        control: form.control,
+        name: "visibility",
+    });
+    return (
+        <>
+            {" "}
+            <Section
+                label={t("channels.form.visibility")}
+                note={t(`${kind}s.form.${visibility.value}`)}
+            >
+                <Segmented
+                    label={t("channels.form.visibility")}
+                    onChange={visibility.onChange}
+                    options={VISIBILITIES.map((value) => ({
+                        label: t(`channels.visibility.${value}`),
+                        value,
+                    }))}
+                    value={visibility.value}
+                />
+            </Section>
+            {visibility.value === "public" && (
+                <HandleField form={form} kind={kind} />
+            )}
+        </>
     );
 }

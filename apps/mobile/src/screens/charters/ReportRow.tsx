@@ -5,6 +5,8 @@ import {
 } from "@ems/client";
 import { type ReactElement, useState } from "react";
 
+import type { Charter } from "./useCharter";
+
 import { useMessenger } from "../../app/hooks";
 import {
     Button,
@@ -17,7 +19,13 @@ import {
 import { useT } from "../../i18n";
 import { useAction } from "../../lib/useAction";
 
-export function ReportRow({ channelId }: { channelId: string }): ReactElement {
+export function ReportRow({
+    conversationId,
+    kind,
+}: {
+    conversationId: string;
+    kind: Charter["kind"];
+}): ReactElement {
     const t = useT();
     const toast = useToast();
     const { channels } = useMessenger();
@@ -26,7 +34,7 @@ export function ReportRow({ channelId }: { channelId: string }): ReactElement {
     const [note, setNote] = useState("");
     const send = useAction(async () => {
         if (!reason) return;
-        await channels.report(channelId, reason, note);
+        await channels.report(conversationId, reason, note);
         setIsOpen(false);
         toast(t("channels.report.done"));
     });
@@ -35,7 +43,7 @@ export function ReportRow({ channelId }: { channelId: string }): ReactElement {
         <>
             <SettingsRow
                 icon="flag-outline"
-                label={t("channels.report.label")}
+                label={t(`${kind}s.report.label`)}
                 onPress={() => {
                     setIsOpen(true);
                 }}
@@ -45,7 +53,7 @@ export function ReportRow({ channelId }: { channelId: string }): ReactElement {
                     onClose={() => {
                         setIsOpen(false);
                     }}
-                    title={t("channels.report.label")}
+                    title={t(`${kind}s.report.label`)}
                 >
                     <OptionList
                         label={t("channels.report.why")}
@@ -57,7 +65,7 @@ export function ReportRow({ channelId }: { channelId: string }): ReactElement {
                         value={reason}
                     />
                     <TextField
-                        help={t("channels.report.noteHelp")}
+                        help={t(`${kind}s.report.noteHelp`)}
                         label={t("channels.report.note")}
                         maxLength={CHARTER_LIMITS.reportLength}
                         onChangeText={setNote}

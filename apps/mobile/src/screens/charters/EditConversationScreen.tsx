@@ -1,36 +1,36 @@
 import type { ReactElement } from "react";
 
-import type { ChannelScreenProps } from "./useChannel";
+import type { Charter, CharterScreenProps } from "./useCharter";
 
-import { useMessenger } from "../../app/hooks";
 import { Button, Screen, useToast } from "../../components";
 import { useT } from "../../i18n";
 import { useDiscardGuard } from "../../lib/useDiscardGuard";
 import { useExitAfterSave } from "../../lib/useExitAfterSave";
 import { useStack } from "../../navigation/useStack";
-import { Status } from "../charters/Status";
-import { ChannelFields, HandleField } from "./ChannelFields";
-import { useChannelForm } from "./useChannelForm";
-import { type OpenChannel, WithChannelSettings } from "./WithChannel";
+import { ConversationFields, HandleField } from "./ConversationFields";
+import { Status } from "./Status";
+import { useConversationForm } from "./useConversationForm";
+import { WithCharter } from "./WithCharter";
 
-export function EditChannelScreen({ route }: ChannelScreenProps): ReactElement {
+export function EditConversationScreen({
+    route,
+}: CharterScreenProps): ReactElement {
     return (
-        <WithChannelSettings {...route.params}>
-            {(open) => <EditChannel {...open} />}
-        </WithChannelSettings>
+        <WithCharter {...route.params} needs={{ type: "changeSettings" }}>
+            {(charter) => <EditConversation charter={charter} />}
+        </WithCharter>
     );
 }
 
-function EditChannel({ channel, charter }: OpenChannel): ReactElement {
+function EditConversation({ charter }: { charter: Charter }): ReactElement {
     const t = useT();
     const stack = useStack();
     const { exit, isSaved } = useExitAfterSave();
     const toast = useToast();
-    const { channels } = useMessenger();
-    const { history, id, profile, visibility } = channel;
-    const form = useChannelForm(
+    const { actions, history, id, kind, profile, visibility } = charter;
+    const form = useConversationForm(
         async ({ avatarId, description, handle, name }) => {
-            await channels.setProfile(id, {
+            await actions.setProfile(id, {
                 avatarId,
                 description,
                 handle,
@@ -57,11 +57,11 @@ function EditChannel({ channel, charter }: OpenChannel): ReactElement {
                     onPress={form.submit}
                 />
             }
-            title={t("channels.edit")}
+            title={t(`${kind}s.edit`)}
         >
-            <ChannelFields channel={channel} form={form} />
+            <ConversationFields charter={charter} form={form} kind={kind} />
             {visibility === "public" && (
-                <HandleField channel={channel} form={form} />
+                <HandleField charter={charter} form={form} kind={kind} />
             )}
         </Screen>
     );
