@@ -36,6 +36,7 @@ catalog:
     "@fastify/helmet": ^13.0.2
     "@fastify/static": ^11.0.0
     "@hookform/resolvers": ^7.0.0
+    "@nats-io/transport-node": ^3.3.0
     "@noble/ciphers": ^2.4.0
     "@noble/curves": ^2.4.0
     "@noble/hashes": ^2.4.0
@@ -56,9 +57,11 @@ catalog:
     "@testing-library/react-native": ^14.1.0
     "@types/better-sqlite3": ^9.6.0
     "@types/nodemailer": ^8.0.2
+    "@types/pg": ^8.20.0
     "@types/react": ~19.3.0
     "@types/smtp-server": ^3.5.13
     "@types/ws": ^8.18.1
+    aws4fetch: ^1.0.20
     axios: ^1.20.0
     babel-preset-expo: ~58.0.0
     better-sqlite3: ^13.1.0
@@ -113,7 +116,9 @@ catalog:
     msgpackr: ^2.1.0
     nodemailer: ^11.2.0
     openai: ^7.70.0
+    pg: ^8.20.0
     pino: ^10.3.0
+    prom-client: ^15.1.3
     react: 19.3.0
     react-dom: 19.3.0
     react-hook-form: ^7.90.0
