@@ -169,6 +169,17 @@ export function createDirectory(core: Core): Directory {
     };
 }
 
+/** For your own entry: a list that an earlier account key signed names devices that must get nothing more. */
+export async function forgetUnlessSignedBy(
+    tx: Transaction,
+    userId: string,
+    accountKey: Uint8Array,
+): Promise<void> {
+    const pinned = await people.get(tx, userId);
+    if (pinned && !equalBytes(pinned.accountKey, accountKey))
+        await people.delete(tx, userId);
+}
+
 /** The device that a message claims to come from, if its owner's key ever vouched for it. */
 export function senderDevice(
     { former = [], list }: KnownPerson,

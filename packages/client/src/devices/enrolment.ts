@@ -23,6 +23,7 @@ import type { OwnKeys } from "./identity.ts";
 
 import { ClientError } from "../errors.ts";
 import { forgetSessions } from "../sessions/session-cache.ts";
+import { forgetUnlessSignedBy } from "./directory.ts";
 import { forgetPreKeys, makePreKeys, notePublished } from "./prekeys.ts";
 
 /** The account's key and devices, as the server has them. */
@@ -55,6 +56,7 @@ export async function enrol(
     // Stored first: if the reply is lost, the next start finds this device listed and resumes.
     const preKeys = await storage.write(async (tx) => {
         await identity.replace(tx, keys);
+        await forgetUnlessSignedBy(tx, userId, account.publicKey);
         await forgetSessions(tx);
         await forgetPreKeys(tx);
         return makePreKeys(tx, core, keys.signing, LIMITS.oneTimePreKeys);

@@ -5,7 +5,7 @@ import type { DeviceOptions, TestDevice } from "./device.ts";
 import type { Person } from "./people.ts";
 
 import { startDevice } from "./device.ts";
-import { addDevice, signUp } from "./people.ts";
+import { addDevice, reachStage, signIn, signUp, whenReady } from "./people.ts";
 
 /** A server and its devices for one test, which fails if any of them reported an error. */
 export async function createWorld(
@@ -45,6 +45,15 @@ export async function createWorld(
         },
         person,
         server,
+        /** A new device takes the account with only a sign-in code, which signs the owner's out. */
+        async startFresh(owner: Person) {
+            const device = await track(startDevice(server.url));
+            await signIn(device, owner.handle);
+            await reachStage(device, "needs-key");
+            await device.messenger.account.startFresh();
+            await reachStage(owner, "signed-out");
+            return whenReady(device, owner.handle);
+        },
         track,
     };
 }
