@@ -18,6 +18,7 @@ import {
 } from "../timeline/messages.ts";
 import { deletedHere, deletion } from "./payloads.ts";
 import { addTombstone, removeOldTombstones } from "./tombstones.ts";
+import { isInReach } from "./transport.ts";
 
 export interface DeleteActions {
     /** Leaves "Message deleted" on every device. Your own message, or any if you moderate the chat. */
@@ -143,7 +144,9 @@ export function createDeleting(
                         utf8ToBytes(id),
                         signature,
                     );
-                if (isSigned) await apply(tx, { conversationId, id }, from);
+                const message = await findMessage(tx, conversationId, id);
+                if (isSigned && (!message || isInReach(source, message)))
+                    await apply(tx, { conversationId, id }, from);
             });
         },
     };

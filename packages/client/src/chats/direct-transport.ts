@@ -12,6 +12,7 @@ import { ClientError } from "../errors.ts";
 import { findConversation } from "../timeline/conversations.ts";
 import { ensureDirectChat, refreshPerson } from "./direct-chat.ts";
 import { burnDefault, chatMessage } from "./payloads.ts";
+import { isFromUnacceptedKey } from "./safety.ts";
 
 /** The payloads that leave a line in the timeline, and so begin a chat. */
 const OPENERS = [chatMessage.name, burnDefault.name];
@@ -28,9 +29,10 @@ export function createDirectTransport(
 
     async function admit(
         tx: Transaction,
-        { envelope, isOwn, peerId, sender }: Origin,
+        origin: Origin,
         opensChat: boolean,
     ): Promise<Source | undefined> {
+        const { envelope, isOwn, peerId, sender } = origin;
         const { from, fromDevice, id, sentAt, to } = envelope;
         if (peerId === identity.get().userId) return;
         if (!isOwn && hasBlocked(peerId)) return;
@@ -45,7 +47,18 @@ export function createDirectTransport(
             });
         }
         const signingKey = senderDevice(sender, fromDevice)?.signingKey;
-        return { conversationId: peerId, from, id, sentAt, signingKey, to };
+        const reach = isFromUnacceptedKey(origin)
+            ? chat?.keyChangePosition
+            : undefined;
+        return {
+            conversationId: peerId,
+            from,
+            id,
+            reach,
+            sentAt,
+            signingKey,
+            to,
+        };
     }
 
     return {

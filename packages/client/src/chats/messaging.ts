@@ -27,6 +27,7 @@ import { createNotes } from "./notes.ts";
 import { chatMessage, reaction } from "./payloads.ts";
 import { createReceipts } from "./receipts.ts";
 import { receiveMessages } from "./receiving.ts";
+import { isInReach } from "./transport.ts";
 
 /** What can be done with messages, alike in direct chats and groups. */
 export interface MessageActions extends BurnActions, DeleteActions {
@@ -158,7 +159,7 @@ export function createMessaging(
                     source.conversationId,
                     [messageId],
                     (message) =>
-                        isNotice(message.content)
+                        isNotice(message.content) || !isInReach(source, message)
                             ? undefined
                             : withReaction(message, source.from, choice),
                 ),

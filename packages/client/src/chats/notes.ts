@@ -9,6 +9,7 @@ import type { Note } from "./payloads.ts";
 
 import { findConversation } from "../timeline/conversations.ts";
 import { IDS_PER_PAYLOAD } from "./payloads.ts";
+import { isFromUnacceptedKey } from "./safety.ts";
 
 /** What a reader tells an author. Nobody else hears it, so a group's traffic stays linear. */
 export interface Notes {
@@ -30,10 +31,12 @@ export function createNotes({ identity }: Core, pairwise: Pairwise): Notes {
     async function locate(
         tx: Transaction,
         claimedId: string,
-        { isOwn, peerId }: Origin,
+        origin: Origin,
     ): Promise<string | undefined> {
+        const { isOwn, peerId } = origin;
         if (isOwn) return claimedId;
-        if (claimedId === identity.get().userId) return peerId;
+        if (claimedId === identity.get().userId)
+            return isFromUnacceptedKey(origin) ? undefined : peerId;
         const claimed = await findConversation(tx, claimedId);
         return claimed?.type === "group" ? claimedId : undefined;
     }

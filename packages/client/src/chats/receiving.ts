@@ -18,6 +18,7 @@ import {
 } from "../timeline/messages.ts";
 import { chatMessage } from "./payloads.ts";
 import { findTombstones } from "./tombstones.ts";
+import { isInReach } from "./transport.ts";
 
 type Arrival = Omit<Message, "position" | "sentAt" | "state">;
 
@@ -62,7 +63,8 @@ export function receiveMessages(
         const tombstones = await findTombstones(tx, message);
         if (tombstones.some(({ fate }) => fate === "hidden")) return;
 
-        if (existing) await saveMessages(tx, [{ ...existing, ...message }]);
+        if (existing && isInReach(source, existing))
+            await saveMessages(tx, [{ ...existing, ...message }]);
         else {
             await appendMessage(tx, {
                 ...message,

@@ -2,7 +2,9 @@ import { randomId, safetyNumber } from "@ems/crypto";
 
 import type { Core } from "../core.ts";
 import type { Directory } from "../devices/directory.ts";
+import type { Origin } from "../sessions/pairwise.ts";
 
+import { senderDevice } from "../devices/directory.ts";
 import {
     findConversation,
     saveConversation,
@@ -38,7 +40,7 @@ export function followPeople(
         if (!chat) return;
         await saveConversation(tx, { ...chat, ...describePerson(person) });
         if (!keyChanged) return;
-        await appendMessage(tx, {
+        const { position } = await appendMessage(tx, {
             authorId: userId,
             content: { kind: "safety-number-changed" },
             conversationId: userId,
@@ -47,7 +49,17 @@ export function followPeople(
             state: "received",
             unread: false,
         });
+        if (!chat.safetyNumberChanged)
+            await updateConversation(tx, userId, {
+                keyChangePosition: position,
+            });
     });
+}
+
+/** The relay, or anyone with a sign-in code, can make such a key. So it may change nothing from before it. */
+export function isFromUnacceptedKey({ envelope, sender }: Origin): boolean {
+    const device = senderDevice(sender, envelope.fromDevice);
+    return !!device && !!sender.former && !sender.former.includes(device);
 }
 
 export async function readSafetyNumber(

@@ -13,6 +13,8 @@ export interface Source {
     from: string;
     /** The envelope's id, which for a message is the message's. */
     id: string;
+    /** If set, it may change only the messages from this position on. */
+    reach?: number | undefined;
     sentAt: number;
     /** The sending device's. */
     signingKey: Uint8Array | undefined;
@@ -52,3 +54,10 @@ export type TransportOf = (
     reader: Reader,
     conversationId: string,
 ) => Promise<Transport>;
+
+export function isInReach(
+    { reach = 0 }: Source,
+    { position }: { position: number },
+): boolean {
+    return position >= reach;
+}

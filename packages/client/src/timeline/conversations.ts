@@ -24,6 +24,8 @@ export interface Conversation {
     handle: null | string;
     /** For a direct chat, the other person's user id. */
     id: string;
+    /** Where the timeline says that the other person's key changed. */
+    keyChangePosition?: number;
     mutedUntil: null | number;
     pinnedAt: null | number;
     /** The other person's key changed. Nothing is sent until the user accepts the new one. */
