@@ -159,18 +159,23 @@ export function createClient(
         if (logins.state.getState().login?.deviceId) connection.start();
     }
 
-    function onLock(): void {
-        const before = state.getState();
-        if (before.status !== "open") return;
-        state.setState({ status: "locked" }, true);
-        const { messenger } = before;
-        const patience = new Promise<void>((resolve) => {
+    /** Apart from `onLock`, since a closure made there would keep the messenger and its keys alive. */
+    function startPatience(): Promise<void> {
+        return new Promise((resolve) => {
             const cancel = lifetime.after(LONGEST_DRAIN_MS, resolve);
             cutDrainShort = () => {
                 cancel();
                 resolve();
             };
         });
+    }
+
+    function onLock(): void {
+        const before = state.getState();
+        if (before.status !== "open") return;
+        state.setState({ status: "locked" }, true);
+        const { messenger } = before;
+        const patience = startPatience();
         lifetime.background(() =>
             inTurn(async () => {
                 // Screens save their drafts as they unmount.

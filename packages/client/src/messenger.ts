@@ -1,3 +1,5 @@
+import { forgetPacked } from "@ems/crypto";
+
 import type { Account } from "./auth/account.ts";
 import type { Channels } from "./channels/types.ts";
 import type { Chats } from "./chats/chats.ts";
@@ -70,6 +72,7 @@ export async function openMessenger(
     async function close(): Promise<void> {
         lifetime.end();
         await storage.close();
+        forgetPacked();
         await platform.files.clearPlaintext().catch(report);
     }
 

@@ -13,6 +13,13 @@ const packr = new Packr({
     variableMapSize: true,
 });
 
+/** The library holds on to what it last wrote and read, keys included, until it has other bytes. */
+export function forgetPacked(): void {
+    // With no room left in its buffer, it takes a new one.
+    packr.position = Infinity;
+    unpack(pack(null));
+}
+
 /** Reads unpadded base64url, and throws on anything else. */
 export function fromBase64(text: string): Uint8Array {
     return base64urlnopad.decode(text);
