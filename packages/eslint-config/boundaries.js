@@ -10,7 +10,7 @@ const OWN_TRANSPORT_OR_CRYPTO = {
 
 const INTO_ANOTHER_PACKAGE = {
     message: "Import another package by its name.",
-    regex: String.raw`^\.\./.*\b(apps|packages|src)/`,
+    regex: String.raw`^\.\./(.*/)?(apps|packages|src)/`,
 };
 
 function mayImport(files, allowed, ...alsoBanned) {

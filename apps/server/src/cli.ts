@@ -1,11 +1,12 @@
 #!/usr/bin/env node
 import type { Command } from "./commands/command.ts";
 
+import { miniApps } from "./commands/mini-apps.ts";
 import { reports } from "./commands/reports.ts";
 import { serve } from "./commands/serve.ts";
 import { takedown } from "./commands/takedown.ts";
 
-const COMMANDS: Command[] = [serve, reports, takedown];
+const COMMANDS: Command[] = [serve, reports, takedown, miniApps];
 
 const [name = "help", ...args] = process.argv.slice(2);
 const command = COMMANDS.find((candidate) => candidate.name === name);

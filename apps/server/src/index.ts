@@ -15,11 +15,13 @@ import { createDevices } from "./devices/index.ts";
 import { createGroups } from "./groups/index.ts";
 import { createApp } from "./http/app.ts";
 import { createMedia } from "./media/index.ts";
+import { createMiniApps } from "./mini-apps/index.ts";
 import { createPremium } from "./premium/index.ts";
 import { createProfiles } from "./profiles/index.ts";
 import { openServices } from "./services.ts";
 import { createRelay } from "./socket/relay.ts";
 import { startSweeper } from "./sweeper.ts";
+import { createWallet } from "./wallet/index.ts";
 
 export type { ServerOptions } from "./services.ts";
 export type { Environment, Settings } from "./settings.ts";
@@ -54,6 +56,8 @@ export async function startServer(
         createGroups(services),
         createMedia(services, tokens),
         createContacts(services),
+        createMiniApps(services),
+        await createWallet(services, tokens),
         createPremium(services),
     ];
     features.push(createDeletion(services, features));

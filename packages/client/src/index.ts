@@ -35,6 +35,8 @@ export type { Attachment } from "./media/attachment.ts";
 export { blobNameOf, fileNameOf } from "./media/attachment.ts";
 export type { NewAttachment } from "./media/drafts.ts";
 export type { Messenger } from "./messenger.ts";
+export type { Bridge, BridgePrompts, HostedApp } from "./mini-apps/bridge.ts";
+export type { NearbyOffer } from "./mini-apps/mini-apps.ts";
 export type { ConnectionStatus } from "./network/connection.ts";
 export type { Notice } from "./notifications/notices.ts";
 export type { ReadonlyStore } from "./support/store.ts";
@@ -53,20 +55,32 @@ export type { ReactionTotal } from "./timeline/reactions.ts";
 export { reactionTotals } from "./timeline/reactions.ts";
 export { matcherFor } from "./timeline/search.ts";
 export type { TimelineState, TimelineWindow } from "./timeline/window.ts";
+export type { WalletHistoryPage } from "./wallet/wallet.ts";
 
 // The rules for what people type, shared with the server.
 export type {
     Action,
     ConversationProfile,
     ConversationSettings,
+    Currency,
     InviteStatus,
     Listing,
+    MiniApp,
+    MiniAppForm,
+    Offer,
+    Order,
     OwnAccount,
     OwnDevice,
+    Plan,
+    Point,
+    PremiumStatus,
     Profile,
+    Registration,
     ReportReason,
     Right,
     SignInAddress,
+    WalletSummary,
+    WalletTxn,
 } from "@ems/protocol";
 export {
     CHARTER_LIMITS,
@@ -81,8 +95,13 @@ export {
     LIMITS,
     linkNameSchema,
     MEDIA_LIMITS,
+    MINI_APP_CATEGORIES,
+    MINI_APP_LIMITS,
+    MINI_APP_PERMISSIONS,
+    miniAppFormSchema,
     MINUTE_MS,
     normalizeTyped,
+    offerSchema,
     parseInvite,
     phoneSchema,
     reportReasonSchema,
@@ -90,4 +109,7 @@ export {
     ROLE_PRESETS,
     SECOND_MS,
     signInCodeSchema,
+    TOP_UP_RANGE,
+    topUpAmountSchema,
+    WALLET_PIN_DIGITS,
 } from "@ems/protocol";

@@ -9,11 +9,15 @@ import type { Deletion } from "./deletion/deletion.ts";
 import type { Devices } from "./devices/devices.ts";
 import type { Groups } from "./groups/types.ts";
 import type { Media } from "./media/media.ts";
+import type { Developer } from "./mini-apps/developer.ts";
+import type { MiniApps } from "./mini-apps/mini-apps.ts";
+import type { Billing } from "./premium/billing.ts";
 import type { Contacts } from "./profiles/contacts.ts";
 import type { OwnProfile } from "./profiles/own-profile.ts";
 import type { Database } from "./storage/database.ts";
 import type { SealedCache } from "./storage/sealed-cache.ts";
 import type { Timeline } from "./timeline/timeline.ts";
+import type { Wallet } from "./wallet/wallet.ts";
 
 import { createAccount } from "./auth/account.ts";
 import { loadChannels } from "./channels/channels.ts";
@@ -28,7 +32,10 @@ import { loadIdentity } from "./devices/identity.ts";
 import { keepPreKeysStocked } from "./devices/prekeys.ts";
 import { loadGroups } from "./groups/groups.ts";
 import { loadMedia } from "./media/media.ts";
+import { createDeveloper } from "./mini-apps/developer.ts";
+import { createMiniApps } from "./mini-apps/mini-apps.ts";
 import { createOutbox } from "./outbox/outbox.ts";
+import { createLocalBilling } from "./premium/billing.ts";
 import { loadContacts } from "./profiles/contacts.ts";
 import { loadOwnProfile } from "./profiles/own-profile.ts";
 import { openPairwise } from "./sessions/pairwise.ts";
@@ -37,10 +44,12 @@ import { createStorage } from "./storage/storage.ts";
 import { createEmitter } from "./support/emitter.ts";
 import { createLifetime } from "./support/lifetime.ts";
 import { loadTimeline } from "./timeline/timeline.ts";
+import { createWallet } from "./wallet/wallet.ts";
 
 /** Everything that needs the data key. Dropping it drops every key and plaintext in memory. */
 export interface Messenger {
     account: Account;
+    billing: Billing;
     cache: SealedCache;
     channels: Channels;
     chats: Chats;
@@ -48,14 +57,17 @@ export interface Messenger {
     close(): Promise<void>;
     contacts: Contacts;
     deletion: Deletion;
+    developer: Developer;
     devices: Devices;
     finder: Finder;
     groups: Groups;
     media: Media;
+    miniApps: MiniApps;
     profile: OwnProfile;
     /** Resolves when every send in flight has finished or stalled. */
     sendsSettled(): Promise<void>;
     timeline: Timeline;
+    wallet: Wallet;
 }
 
 export async function openMessenger(
@@ -137,17 +149,21 @@ async function assemble(core: Core): Promise<Omit<Messenger, "close">> {
 
     return {
         account,
+        billing: createLocalBilling(core),
         cache: createSealedCache(platform.preferences, storage),
         channels,
         chats,
         contacts,
         deletion,
+        developer: createDeveloper(core, deletion),
         devices: createDevices(core, directory),
         finder: createFinder(core, directory, profile),
         groups,
         media,
+        miniApps: createMiniApps(core),
         profile,
         sendsSettled: () => outbox.idle(),
         timeline,
+        wallet: createWallet(core, deletion),
     };
 }

@@ -31,6 +31,8 @@ export * from "./groups/limits.ts";
 export * from "./groups/routes.ts";
 export * from "./limits.ts";
 export * from "./media/routes.ts";
+export * from "./mini-apps/places.ts";
+export * from "./mini-apps/routes.ts";
 export * from "./premium/routes.ts";
 export * from "./profiles/routes.ts";
 export * from "./routes.ts";
@@ -38,6 +40,9 @@ export * from "./socket/events.ts";
 export * from "./socket/frames.ts";
 export * from "./typed-input.ts";
 export * from "./values.ts";
+export * from "./wallet/amounts.ts";
+export * from "./wallet/pin.ts";
+export * from "./wallet/routes.ts";
 
 // All the cryptography that the relay needs: it checks signatures and makes ids, and opens nothing.
 export type { Primitives } from "@ems/crypto";

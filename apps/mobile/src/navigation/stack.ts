@@ -11,6 +11,8 @@ import { groupRoutes } from "../screens/groups/routes";
 import { lockRoutes } from "../screens/lock/routes";
 import { meRoutes } from "../screens/me/routes";
 import { notificationRoutes } from "../screens/notifications/routes";
+import { premiumRoutes } from "../screens/premium/routes";
+import { walletRoutes } from "../screens/wallet/routes";
 import { LAYER_OPTIONS, layerScreen } from "./ScreenLayer";
 import { TabsScreen } from "./TabsScreen";
 
@@ -33,6 +35,8 @@ export const stack = createNativeStackNavigator({
         ...lockRoutes,
         ...meRoutes,
         ...notificationRoutes,
+        ...premiumRoutes,
+        ...walletRoutes,
     },
 });
 

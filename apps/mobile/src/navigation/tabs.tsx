@@ -1,14 +1,13 @@
-import type { ComponentType, ReactElement } from "react";
+import type { ComponentType } from "react";
 
 import type { IconName } from "../components";
 import type { StringKey } from "../i18n";
 
-import { EmptyState, Screen } from "../components";
-import { useT } from "../i18n";
 import { ChatsScreen } from "../screens/chats/ChatsScreen";
 import { ContactsScreen } from "../screens/contacts/ContactsScreen";
 import { DiscoverScreen } from "../screens/discover/DiscoverScreen";
 import { MeScreen } from "../screens/me/MeScreen";
+import { WalletScreen } from "../screens/wallet/WalletScreen";
 
 interface Tab {
     activeIcon: IconName;
@@ -45,7 +44,7 @@ export const TABS: Tab[] = [
         icon: "wallet-outline",
         label: "tabs.wallet",
         name: "Wallet",
-        screen: unfilled("tabs.wallet", "wallet-outline"),
+        screen: WalletScreen,
     },
     {
         activeIcon: "person-circle",
@@ -60,18 +59,3 @@ export type TabRoutes = Record<
     "Chats" | "Contacts" | "Discover" | "Me" | "Wallet",
     undefined
 >;
-
-function unfilled(title: StringKey, icon: IconName): ComponentType {
-    return function Unfilled(): ReactElement {
-        const t = useT();
-        return (
-            <Screen title={t(title)}>
-                <EmptyState
-                    body={t("tabs.unavailable.body")}
-                    icon={icon}
-                    title={t("tabs.unavailable.title")}
-                />
-            </Screen>
-        );
-    };
-}

@@ -10,8 +10,10 @@ import type { DeletionTables } from "../deletion/tables.ts";
 import type { DeviceTables } from "../devices/tables.ts";
 import type { GroupTables } from "../groups/tables.ts";
 import type { MediaTables } from "../media/tables.ts";
+import type { MiniAppTables } from "../mini-apps/tables.ts";
 import type { PremiumTables } from "../premium/tables.ts";
 import type { ProfileTables } from "../profiles/tables.ts";
+import type { WalletTables } from "../wallet/tables.ts";
 import type { Sql } from "./database.ts";
 
 import { createAuthTables } from "../auth/tables.ts";
@@ -22,8 +24,10 @@ import { createDeletionTables } from "../deletion/tables.ts";
 import { createDeviceTables } from "../devices/tables.ts";
 import { createGroupTables } from "../groups/tables.ts";
 import { createMediaTables } from "../media/tables.ts";
+import { createMiniAppTables } from "../mini-apps/tables.ts";
 import { createPremiumTables } from "../premium/tables.ts";
 import { createProfileTables } from "../profiles/tables.ts";
+import { createWalletTables } from "../wallet/tables.ts";
 
 export type Tables = AuthTables &
     ChannelTables &
@@ -33,8 +37,10 @@ export type Tables = AuthTables &
     DeviceTables &
     GroupTables &
     MediaTables &
+    MiniAppTables &
     PremiumTables &
-    ProfileTables;
+    ProfileTables &
+    WalletTables;
 
 /** Run in the order of their names. One that has been released never changes. */
 const MIGRATIONS: Record<string, Migration> = {
@@ -48,6 +54,8 @@ const MIGRATIONS: Record<string, Migration> = {
     "008-deletion": { up: createDeletionTables },
     "009-groups": { up: createGroupTables },
     "010-premium": { up: createPremiumTables },
+    "011-wallet": { up: createWalletTables },
+    "012-mini-apps": { up: createMiniAppTables },
 };
 
 export async function migrate(sql: Sql): Promise<void> {

@@ -19,6 +19,8 @@ const CONTENT_SECURITY_POLICY = {
     "font-src": ["'self'", "data:"],
     "form-action": ["'none'"],
     "frame-ancestors": ["'none'"],
+    // A mini-app is framed by a page of ours, whose own policy names its origin.
+    "frame-src": ["'self'"],
     "img-src": ["'self'", "blob:", "data:"],
     "manifest-src": ["'self'"],
     "media-src": ["'self'", "blob:"],

@@ -38,10 +38,19 @@ export const RATES = {
     joins: { count: 2000, perMs: HOUR_MS, what: "joins" },
     /** Each copy of an envelope counts as its size in KiB, rounded up. */
     mailKiB: { count: 500_000, perMs: HOUR_MS, what: "messages" },
+    miniAppChanges: {
+        count: 500,
+        perMs: HOUR_MS,
+        what: "changes to mini-apps",
+    },
+    payments: { count: 1000, perMs: HOUR_MS, what: "payments" },
     preKeyBundles: { count: 100_000, perMs: HOUR_MS, what: "prekey claims" },
+    purchases: { count: 20, perMs: DAY_MS, what: "purchases" },
     /** Each record counts as its size in KiB, rounded up. */
     recordKiB: { count: 200_000, perMs: HOUR_MS, what: "posts" },
     reports: { count: 50, perMs: DAY_MS, what: "reports" },
     requests: { count: 30_000, perMs: 5 * MINUTE_MS, what: "requests" },
     searches: { count: 600, perMs: 10 * MINUTE_MS, what: "searches" },
+    topUps: { count: 100, perMs: DAY_MS, what: "top-ups" },
+    walletPins: { count: 1000, perMs: HOUR_MS, what: "wallet PINs" },
 } satisfies Record<string, Rate>;

@@ -1,17 +1,16 @@
 import type { Plan, PremiumStatus } from "@ems/protocol";
 
-import { DAY_MS, demand, premiumRoutes } from "@ems/protocol";
+import { demand, premiumRoutes } from "@ems/protocol";
 
 import type { Sql } from "../database/database.ts";
 import type { Feature } from "../feature.ts";
 import type { Services } from "../services.ts";
 
 import { endpoint } from "../http/endpoint.ts";
+import { RATES } from "../limits/rates.ts";
 import { lockUser } from "../profiles/users.ts";
 import { findSubscription, hasLocalBilling, hasPremium } from "./access.ts";
 import { periodEnd, PLAN_MONTHS } from "./periods.ts";
-
-const PURCHASES = { count: 20, perMs: DAY_MS, what: "purchases" };
 
 export function createPremium(services: Services): Feature {
     const { database, limiter, now, settings } = services;
@@ -103,7 +102,7 @@ export function createPremium(services: Services): Feature {
                     "This server sells no plans",
                     "billing_off",
                 );
-                await limiter.take(PURCHASES, userId);
+                await limiter.take(RATES.purchases, userId);
                 return change(userId, (sql) => grant(sql, userId, order));
             }),
             endpoint(premiumRoutes.cancel, (_, { userId }) =>

@@ -15,7 +15,7 @@ export interface Concern {
     /** The account cannot be deleted while this stands. */
     blocks: boolean;
     id: string;
-    kind: "admin-role" | Holding["kind"];
+    kind: "admin-role" | "balance" | "mini-app" | Holding["kind"];
     /** Empty if this device does not know it. */
     name: string;
 }

@@ -24,8 +24,10 @@ import { useAsOwner } from "../lock/owner";
 
 const ICONS = {
     "admin-role": "key-outline",
+    balance: "wallet-outline",
     channel: "megaphone-outline",
     group: "people-outline",
+    "mini-app": "apps-outline",
 } as const;
 
 const OUTCOMES = [

@@ -49,6 +49,14 @@ export function MeScreen(): ReactElement {
                         stack.navigate("Notifications");
                     }}
                 />
+                <SettingsRow
+                    help={t("premium.help")}
+                    icon="diamond-outline"
+                    label={t("premium.title")}
+                    onPress={() => {
+                        stack.navigate("Premium");
+                    }}
+                />
             </Section>
             <Section label={t("me.security")}>
                 <SettingsRow

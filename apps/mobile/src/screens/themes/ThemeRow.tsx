@@ -17,6 +17,7 @@ import {
 import { useT } from "../../i18n";
 import { useAction } from "../../lib/useAction";
 import { useSchemaForm } from "../../lib/useSchemaForm";
+import { useStack } from "../../navigation/useStack";
 import { palette, radius, space } from "../../theme";
 import {
     accentOf,
@@ -115,6 +116,7 @@ function ThemeSheet({
 }): ReactElement {
     const t = useT();
     const { timeline } = useMessenger();
+    const stack = useStack();
     const mayChooseAccent = useMayChooseAccent();
     const chosen = presetOf(chat.theme);
 
@@ -169,10 +171,20 @@ function ThemeSheet({
                     );
                 })}
             </View>
-            {mayChooseAccent && (
+            {mayChooseAccent ? (
                 <CustomAccent
                     current={chosen ? "" : (chat.theme ?? "")}
                     onChoose={choose}
+                />
+            ) : (
+                <SettingsRow
+                    help={t("premium.needed")}
+                    icon="diamond-outline"
+                    label={t("premium.seePlans")}
+                    onPress={() => {
+                        onClose();
+                        stack.navigate("Premium");
+                    }}
                 />
             )}
         </Sheet>

@@ -2,6 +2,7 @@ import { normalizeTyped } from "@ems/client";
 import { z } from "zod";
 
 import { type Accent, accentFrom, palette, THEME_COLORS } from "../../theme";
+import { usePremium } from "../premium/usePremium";
 
 export type Preset = keyof typeof THEME_COLORS;
 
@@ -35,5 +36,5 @@ export function presetOf(theme: null | string | undefined): Preset | undefined {
 
 /** The one place that decides who may choose a colour of their own. */
 export function useMayChooseAccent(): boolean {
-    return true;
+    return usePremium().data?.hasPremium ?? false;
 }

@@ -14,9 +14,11 @@ import me from "./me.json";
 import media from "./media.json";
 import notifications from "./notifications.json";
 import onboarding from "./onboarding.json";
+import premium from "./premium.json";
 import tabs from "./tabs.json";
 import timeline from "./timeline.json";
 import units from "./units.json";
+import wallet from "./wallet.json";
 
 export const en = {
     app,
@@ -35,7 +37,9 @@ export const en = {
     media,
     notifications,
     onboarding,
+    premium,
     tabs,
     timeline,
     units,
+    wallet,
 };

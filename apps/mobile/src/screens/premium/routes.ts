@@ -1,0 +1,3 @@
+import { PremiumScreen } from "./PremiumScreen";
+
+export const premiumRoutes = { Premium: PremiumScreen };

@@ -1,0 +1,3 @@
+import { WalletPinScreen } from "./WalletPinScreen";
+
+export const walletRoutes = { WalletPin: WalletPinScreen };

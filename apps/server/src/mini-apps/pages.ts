@@ -1,0 +1,68 @@
+import type { MiniApp } from "@ems/protocol";
+import type { FastifyInstance, FastifyReply } from "fastify";
+
+import { MINI_APP_FRAME_PATH } from "@ems/protocol";
+import serveStatic from "@fastify/static";
+import { escape } from "es-toolkit";
+import { fileURLToPath } from "node:url";
+
+import type { Services } from "../services.ts";
+
+import { requireLive } from "./catalog.ts";
+import { liveSamples, SAMPLES_PATH } from "./samples.ts";
+
+const PUBLIC = fileURLToPath(new URL("../../mini-apps", import.meta.url));
+
+/** `sandbox` gives the page an origin of its own, which matches no other, wherever it is opened. */
+const SAMPLE_POLICY =
+    "sandbox allow-scripts allow-forms; default-src 'none'; script-src 'self'; style-src 'self'; connect-src 'self'; form-action 'none'; base-uri 'none'";
+
+export function mountPages(
+    app: FastifyInstance,
+    { database, settings }: Services,
+): void {
+    app.get("/mini-app-bridge.js", (_, reply) =>
+        reply.sendFile("bridge.js", PUBLIC),
+    );
+
+    // A frame can go only where its parent's policy allows. This parent allows one origin.
+    app.get<{ Params: { miniAppId: string } }>(
+        MINI_APP_FRAME_PATH,
+        async ({ params: { miniAppId } }, reply) => {
+            const live = await requireLive(settings, database.read, miniAppId);
+            const source =
+                live.developer === null ? "'self'" : new URL(live.url).origin;
+            allowFraming(
+                reply,
+                `default-src 'none'; frame-src ${source}; style-src 'unsafe-inline'`,
+            );
+            return reply
+                .header("cache-control", "no-store")
+                .type("text/html; charset=utf-8")
+                .send(framePage(live));
+        },
+    );
+
+    if (liveSamples(settings).length === 0) return;
+    app.register(serveStatic, {
+        decorateReply: false,
+        prefix: SAMPLES_PATH,
+        root: `${PUBLIC}/samples`,
+        setHeaders(reply) {
+            allowFraming(reply, SAMPLE_POLICY);
+        },
+    });
+}
+
+/** In place of the web app's own policy, under which nothing can be framed. */
+function allowFraming(reply: FastifyReply, policy: string): void {
+    reply.raw.removeHeader("x-frame-options");
+    reply.header("content-security-policy", policy);
+}
+
+function framePage({ name, url }: MiniApp): string {
+    return `<!doctype html>
+<title>${escape(name)}</title>
+<style>:root { color-scheme: dark } iframe { border: 0; height: 100%; inset: 0; position: fixed; width: 100% }</style>
+<iframe sandbox="allow-scripts allow-forms allow-same-origin" src="${escape(url)}" title="${escape(name)}"></iframe>`;
+}

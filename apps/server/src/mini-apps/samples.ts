@@ -1,0 +1,38 @@
+import type { MiniApp } from "@ems/protocol";
+
+import type { Settings } from "../settings.ts";
+
+export const SAMPLES_PATH = "/mini-app-samples/";
+
+const SAMPLES = [
+    sample("hotels", "Hotels", "travel", ["pay", "profile", "close"]),
+    sample("flights", "Flights", "travel", ["pay", "profile", "close"]),
+    sample("bills", "Bills", "bills", ["pay", "close"]),
+    sample("credit", "Mobile credit", "top-up", ["pay", "close"]),
+    sample("crypto", "Crypto holdings", "crypto", ["storage"]),
+];
+
+/** Taken even while the samples are off, so that nobody inherits what one of them stored. */
+export function isSampleId(id: string): boolean {
+    return SAMPLES.some((each) => each.id === id);
+}
+
+export function liveSamples(settings: Settings): MiniApp[] {
+    return (settings.EMS_SAMPLE_MINI_APPS ?? settings.demo) ? SAMPLES : [];
+}
+
+function sample(
+    page: string,
+    name: string,
+    category: MiniApp["category"],
+    permissions: MiniApp["permissions"],
+): MiniApp {
+    return {
+        category,
+        developer: null,
+        id: `sample-${page}`.padEnd(22, "-"),
+        name,
+        permissions,
+        url: `${SAMPLES_PATH}${page}.html`,
+    };
+}
