@@ -25,7 +25,7 @@ export * from "./devices/device-list.ts";
 export * from "./devices/routes.ts";
 export * from "./errors.ts";
 export * from "./groups/admissions.ts";
-export { admits, doorOf, mayAdmit } from "./groups/door.ts";
+export { admits, doorOf, isVoid, mayAdmit } from "./groups/door.ts";
 export * from "./groups/events.ts";
 export * from "./groups/limits.ts";
 export * from "./groups/routes.ts";

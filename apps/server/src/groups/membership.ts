@@ -2,12 +2,13 @@ import type { RouteInput } from "@ems/protocol";
 
 import {
     demand,
-    documentHash,
     doorOf,
     equalBytes,
     fromBase64,
     groupRoutes,
+    isVoid,
     openAdmission,
+    personIn,
 } from "@ems/protocol";
 import { compact } from "es-toolkit";
 
@@ -140,11 +141,9 @@ export function membershipEndpoints(services: Services): Endpoint[] {
                         await appendEntry(edit, crypto, entry);
                         const member = await memberOrThrow(edit, subjectId);
                         demand(
-                            member.admission &&
-                                documentHash(crypto, member.admission) ===
-                                    change.admission,
-                            "The entry does not void this member's admission",
-                            "members_changed",
+                            personIn(crypto, conversationId, subjectId) ===
+                                change.person,
+                            "The entry removes someone else",
                         );
                         await dismiss(edit, member, ban);
                     },
@@ -253,6 +252,18 @@ async function takePlace(
 ): Promise<void> {
     if ((await findMember(edit, edit.userId))?.standing !== "member")
         await requirePlace(services, edit);
+    demand(
+        !isVoid(
+            edit.charter,
+            openAdmission(
+                services.crypto,
+                edit.charter.id,
+                credentials.admission,
+            ),
+        ),
+        "The admission is from before a removal",
+        "charter_changed",
+    );
     await logJoin(edit, services.crypto, credentials.admission);
     await enter(edit, credentials, "member");
 }

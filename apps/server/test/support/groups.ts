@@ -149,10 +149,15 @@ function makeMember(
             signingKey: signing.publicKey,
         },
     ];
-    const admission = signAdmission(crypto, link, groupId, {
-        accountKey: toBase64(account.publicKey),
-        userId,
-    });
+    const admission = signAdmission(
+        crypto,
+        link,
+        { door: null, id: groupId },
+        {
+            accountKey: toBase64(account.publicKey),
+            userId,
+        },
+    );
     const hash = documentHash(crypto, admission);
     return {
         hash,

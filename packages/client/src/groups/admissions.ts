@@ -27,7 +27,8 @@ export interface Admissions {
     ): Promise<Item[]>;
 }
 
-type Signed = Pick<Admission, "hash" | "signer">;
+/** What a roster keeps of an admission. */
+export type Signed = Pick<Admission, "hash" | "person" | "removal" | "signer">;
 
 /** Nothing unless it is signed, and for this account and, if one is given, this account key. */
 export function admissionFor(

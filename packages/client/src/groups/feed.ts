@@ -42,10 +42,10 @@ export function createCatchUp(
         );
     }
 
-    function adminKeysIn(
+    function adminsIn(
         charter: Charter,
         cards: Uint8Array[],
-    ): Replica["adminKeys"] {
+    ): Replica["admins"] {
         const opened = cards.flatMap(
             (card) =>
                 unlessRefused(() => openCard(crypto, charter.id, card)) ?? [],
@@ -53,7 +53,10 @@ export function createCatchUp(
         return Object.fromEntries(
             opened
                 .filter(({ memberKey }) => memberKey in charter.admins)
-                .map(({ memberKey, userId }) => [userId, memberKey]),
+                .map(({ accountKey, memberKey, userId }) => [
+                    userId,
+                    { accountKey, memberKey },
+                ]),
         );
     }
 
@@ -72,10 +75,7 @@ export function createCatchUp(
         doorOf(charter);
         const replica: Replica = {
             ...pick(page, ["memberCount", "owns", "requests", "revision"]),
-            adminKeys: {
-                ...known?.adminKeys,
-                ...adminKeysIn(charter, page.adminCards),
-            },
+            admins: { ...known?.admins, ...adminsIn(charter, page.adminCards) },
             charter,
             ending: undefined,
             memberKey: ownMember(core, charter).memberKey,

@@ -48,6 +48,7 @@ export async function loadGroups(
     const handOut = createHandOut(core, rosters, views.showHandout);
     const { inlet, transport } = createGroupTransport(
         core,
+        directory,
         pairwise,
         replicas,
         createGroupCourier(core, replicas, handOut, refresh),

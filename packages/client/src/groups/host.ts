@@ -1,6 +1,6 @@
 import type { Change } from "@ems/protocol";
 
-import { charterRoutes, groupRoutes } from "@ems/protocol";
+import { charterRoutes, groupRoutes, personIn } from "@ems/protocol";
 
 import type { Acting, CharterHost } from "../charters/host.ts";
 import type { Core } from "../core.ts";
@@ -16,11 +16,11 @@ import { requireMember } from "./replicas.ts";
 const RETIRING: Change["type"][] = ["expel", "revoke", "role"];
 
 export interface GroupHost extends CharterHost {
-    /** Removes a member, and voids the admission with this hash. */
+    /** Removes a member, and voids their admissions. */
     expel(
         acting: Acting,
         userId: string,
-        admission: string,
+
         ban: boolean,
     ): Promise<void>;
 }
@@ -71,9 +71,12 @@ export function createHost(
             catchUp,
             inTurn: (id, task) => replicas.inTurn(id, task),
         }),
-        async expel(acting, userId, admission, ban) {
+        async expel(acting, userId, ban) {
             const conversationId = acting.charter.id;
-            const entry = await sign(acting, { admission, type: "expel" });
+            const entry = await sign(acting, {
+                person: personIn(core.crypto, conversationId, userId),
+                type: "expel",
+            });
             await http.call(groupRoutes.remove, {
                 ban,
                 conversationId,

@@ -78,11 +78,11 @@ export async function presentCard(
 
 function admitSelf(
     { crypto, identity }: Core,
-    { id }: Charter,
+    charter: Charter,
     signer: KeyPair,
 ): Uint8Array {
     const { account, userId } = identity.get();
-    return signAdmission(crypto, signer, id, {
+    return signAdmission(crypto, signer, charter, {
         accountKey: toBase64(account.publicKey),
         userId,
     });

@@ -23,7 +23,7 @@ import { dismissAdmin } from "../charters/roles.ts";
 import { ClientError } from "../errors.ts";
 import { mapInSteps } from "../support/steps.ts";
 import { admissionFor } from "./admissions.ts";
-import { requireMember } from "./replicas.ts";
+import { adminKeyOf, requireMember } from "./replicas.ts";
 
 const MANAGE = { type: "manage" } as const;
 
@@ -83,19 +83,15 @@ export function createGroupMembers(
                 userId,
             })),
         );
-        await manage(conversationId, async ({ me }) =>
+        await manage(conversationId, async ({ charter, me }) =>
             http.call(groupRoutes.add, {
                 admissions: await mapInSteps(people, (person) =>
-                    signAdmission(crypto, me.signing, conversationId, person),
+                    signAdmission(crypto, me.signing, charter, person),
                 ),
                 conversationId,
             }),
         );
     };
-
-    const find = async (conversationId: string, userId: string) =>
-        (await http.call(groupRoutes.members, { conversationId, userId }))
-            .members[0];
 
     async function listAdmitted(
         conversationId: string,
@@ -108,7 +104,8 @@ export function createGroupMembers(
         });
         // Afterwards, so that the charter has every key that admitted one of them.
         await replicas.inTurn(conversationId, () => catchUp(conversationId));
-        const { adminKeys, charter } = requireMember(replicas, conversationId);
+        const replica = requireMember(replicas, conversationId);
+        const { charter } = replica;
         const claims = await mapInSteps(members, (row) => ({
             ...row,
             admission: admissionFor(core, conversationId, row.admission, {
@@ -121,9 +118,13 @@ export function createGroupMembers(
             ({ admission }) => admission,
         );
         return {
-            members: honoured.map(({ hasCard, profile, since }) => {
+            members: honoured.map(({ admission, hasCard, profile, since }) => {
                 // Only an admin's member key is of any use, and only those are handed round.
-                const memberKey = adminKeys[profile.id] ?? "";
+                const memberKey = adminKeyOf(
+                    replica,
+                    profile.id,
+                    admission?.accountKey,
+                );
                 return {
                     awaited: !hasCard,
                     isOwner: memberKey === charter.owner,
@@ -157,8 +158,13 @@ export function createGroupMembers(
                     userId,
                 }),
             ),
-        includes: async (groupId, userId) =>
-            (await find(groupId, userId)) !== undefined,
+        async includes(conversationId, userId) {
+            const { members } = await http.call(groupRoutes.members, {
+                conversationId,
+                userId,
+            });
+            return members.length > 0;
+        },
         list: (groupId, query) =>
             query.standing === "member"
                 ? listAdmitted(groupId, query)
@@ -180,31 +186,13 @@ export function createGroupMembers(
                     "Leave instead",
                     "forbidden",
                 );
-                const row = await find(conversationId, userId);
-                if (!row)
-                    return (
-                        ban &&
-                        http.call(charterRoutes.dismiss, {
-                            ban,
-                            conversationId,
-                            userId,
-                        })
-                    );
-                const admission = admissionFor(
-                    core,
-                    conversationId,
-                    row.admission,
-                    { userId },
-                );
-                if (!admission) throw new ClientError("untrusted_reply");
-                await dismissAdmin(
-                    core,
-                    host,
-                    acting,
-                    requireMember(replicas, conversationId).adminKeys[userId] ??
-                        "",
-                );
-                return host.expel(acting, userId, admission.hash, ban);
+                const admin = requireMember(replicas, conversationId).admins[
+                    userId
+                ];
+                if (admin)
+                    await dismissAdmin(core, host, acting, admin.memberKey);
+                // Even if the relay says that they have gone: they may have left to keep their admission.
+                await host.expel(acting, userId, ban);
             }),
         unban: (conversationId, userId) =>
             manage(conversationId, () =>

@@ -1,16 +1,11 @@
 import type { SenderChain } from "@ems/crypto";
-import type { Admission, ListedDevice } from "@ems/protocol";
+import type { ListedDevice } from "@ems/protocol";
 
 import type { Records } from "../storage/records.ts";
 import type { Transaction } from "../storage/storage.ts";
+import type { Signed } from "./admissions.ts";
 
 import { defineRecords } from "../storage/records.ts";
-
-/** Some of the devices that this device's chain is for. It is stored before the chain leaves. */
-export interface HolderBatch {
-    delivered: boolean;
-    holders: string[];
-}
 
 export interface OwnChain {
     chain: SenderChain;
@@ -25,12 +20,18 @@ export interface RosterEntry {
     checked:
         | undefined
         | {
-              admission: Pick<Admission, "hash" | "signer">;
+              admission: Signed;
               devices: ListedDevice[];
               /** When this device first saw this admission. */
               knownSince: number;
           };
     userId: string;
+}
+
+/** Some of the devices that this device's chain is for. It is stored before the chain leaves. */
+interface HolderBatch {
+    delivered: boolean;
+    holders: string[];
 }
 
 export const ownChains = defineRecords<OwnChain>("group-own-chain");

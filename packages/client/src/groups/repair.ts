@@ -1,5 +1,5 @@
 import { pack } from "@ems/crypto";
-import { doorOf } from "@ems/protocol";
+import { isVoid } from "@ems/protocol";
 
 import type { Core } from "../core.ts";
 import type { Pairwise } from "../sessions/pairwise.ts";
@@ -28,11 +28,7 @@ export function repairLostKeys(
             if (!isMember(replica) || sender.former) return;
             const own = await ownChains.get(tx, groupId);
             const member = (await rosterOf(groupId).get(tx, from))?.checked;
-            if (
-                !own ||
-                !member ||
-                member.admission.hash in doorOf(replica.charter).voided
-            )
+            if (!own || !member || isVoid(replica.charter, member.admission))
                 return;
             // Asking must not be a way in: only a device that the chain was for gets it again.
             const holder = `${member.admission.hash}/${onlyDevice}`;

@@ -1,4 +1,4 @@
-import type { Charter, Ending, GroupPage } from "@ems/protocol";
+import type { Card, Charter, Ending, GroupPage } from "@ems/protocol";
 
 import { demand } from "@ems/protocol";
 
@@ -13,8 +13,8 @@ export interface Replica extends Pick<
     GroupPage,
     "memberCount" | "owns" | "requests" | "revision" | "standing"
 > {
-    /** The member key of each account that is or was an admin, from their card. */
-    adminKeys: Record<string, string>;
+    /** By user id: the card of each account that is or was an admin. */
+    admins: Record<string, Pick<Card, "accountKey" | "memberKey">>;
     charter: Charter;
     ending: Exclude<Ending, "left"> | undefined;
     /** This account's. */
@@ -23,6 +23,16 @@ export interface Replica extends Pick<
 }
 
 export type Replicas = ReplicaStore<Replica>;
+
+/** Empty if there is none. Starting fresh takes only a sign-in code, so the role must not come with it. */
+export function adminKeyOf(
+    { admins }: Replica,
+    userId: string,
+    accountKey: string | undefined,
+): string {
+    const card = admins[userId];
+    return card && card.accountKey === accountKey ? card.memberKey : "";
+}
 
 export function isMember(replica: Replica | undefined): replica is Replica {
     return replica?.standing === "member" && !replica.ending;

@@ -2,6 +2,7 @@ import type { ListedDevice, RosterRow } from "@ems/protocol";
 
 import { equalBytes, unlessRefused } from "@ems/crypto";
 import { groupResults, openDeviceList } from "@ems/protocol";
+import { pick } from "es-toolkit";
 
 import type { Core } from "../core.ts";
 import type { Directory } from "../devices/directory.ts";
@@ -90,7 +91,7 @@ export function createRosters(
             const people = await directory.pinAll(tx, genuine);
             for (const {
                 accountKey,
-                admission: { hash, signer, userId },
+                admission: { hash, userId, ...signed },
             } of genuine) {
                 const person = people.get(userId);
                 if (!person || !equalBytes(person.accountKey, accountKey))
@@ -102,7 +103,10 @@ export function createRosters(
                         ? earlier.knownSince
                         : clock.now();
                 const checked = {
-                    admission: { hash, signer },
+                    admission: {
+                        hash,
+                        ...pick(signed, ["person", "removal", "signer"]),
+                    },
                     devices: person.list.devices,
                     knownSince,
                 };

@@ -1,8 +1,9 @@
-import { pack, randomId } from "@ems/crypto";
+import { pack, randomId, toBase64 } from "@ems/crypto";
 import { GROUP_LIMITS, may } from "@ems/protocol";
 
 import type { Receiver, Transport } from "../chats/transport.ts";
 import type { Core } from "../core.ts";
+import type { Directory } from "../devices/directory.ts";
 import type { Courier } from "../outbox/courier.ts";
 import type { Pairwise } from "../sessions/pairwise.ts";
 import type { Transaction } from "../storage/storage.ts";
@@ -10,7 +11,7 @@ import type { GroupParcel } from "./courier.ts";
 import type { Replicas } from "./replicas.ts";
 
 import { readPlaintext } from "../sessions/payloads.ts";
-import { requireMember } from "./replicas.ts";
+import { adminKeyOf, requireMember } from "./replicas.ts";
 
 export const MODERATE = { own: false, type: "deletePost" } as const;
 
@@ -26,6 +27,7 @@ type Unreadable = Parameters<Transport["onUnreadable"]>[0];
 /** Many people, on sender keys. Only an admin may delete what someone else wrote. */
 export function createGroupTransport(
     { crypto, identity, outbox }: Core,
+    directory: Directory,
     pairwise: Pairwise,
     replicas: Replicas,
     courier: Courier<GroupParcel>,
@@ -81,14 +83,20 @@ export function createGroupTransport(
                     (replicas.get(groupId)?.memberCount ?? Infinity) <=
                         GROUP_LIMITS.smallGroup,
                 ),
-            moderates(_, groupId, userId) {
+            async moderates(reader, groupId, userId) {
                 const replica = replicas.get(groupId);
-                const key =
-                    userId === identity.get().userId
-                        ? replica?.memberKey
-                        : replica?.adminKeys[userId];
-                return Promise.resolve(
-                    !!replica && may(replica.charter, key ?? "", MODERATE),
+                if (!replica) return false;
+                if (userId === identity.get().userId)
+                    return may(replica.charter, replica.memberKey, MODERATE);
+                const person = await directory.find(reader, userId);
+                return may(
+                    replica.charter,
+                    adminKeyOf(
+                        replica,
+                        userId,
+                        person && toBase64(person.accountKey),
+                    ),
+                    MODERATE,
                 );
             },
             on({ name, schema }, receiver) {

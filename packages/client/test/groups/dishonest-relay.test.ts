@@ -8,8 +8,8 @@ import { expect, test } from "vitest";
 import type { Person } from "../support/people.ts";
 
 import { expectTexts } from "../support/chatting.ts";
-import { textsOf } from "../support/people.ts";
-import { groupOf, openLink, say, startGroup } from "./support.ts";
+import { reachStage, signIn, textsOf, whenReady } from "../support/people.ts";
+import { groupOf, openLink, PROFILE, say, startGroup } from "./support.ts";
 
 type Server = Awaited<ReturnType<typeof startGroup>>["world"]["server"];
 
@@ -176,4 +176,49 @@ test("the relay cannot put one member's message under another's name", async () 
     cat.setOnline(true);
     await groupOf(cat, id);
     await expectTexts(cat, id, ["from Ann", "[undecryptable]"]);
+});
+
+test("a removal also voids the admission of an earlier stay", async () => {
+    const { ann, bob, cat, id, world } = await startGroup();
+    const [first] = world.server.query<{ admission: Uint8Array }>(
+        "select admission from members where userId = ?",
+        cat.id,
+    );
+    await cat.messenger.groups.leave(id);
+    await ann.messenger.groups.members.add(id, [cat.id]);
+    await ann.messenger.groups.members.remove(id, cat.id);
+    world.server.query(
+        "update members set admission = ? where userId = ?",
+        first?.admission,
+        cat.id,
+    );
+    reinstate(world.server, id, cat.id);
+    await bob.messenger.groups.refresh(id);
+    await say(bob, id, "after", [ann]);
+    expect(keysSentTo(bob)).toHaveLength(1);
+});
+
+test("whoever starts fresh on an admin's account does not moderate", async () => {
+    const { ann, bob, world } = await startGroup();
+    const id = await ann.messenger.groups.create({
+        ...PROFILE,
+        handle: "hikers",
+        visibility: "public",
+    });
+    await bob.messenger.groups.join(id);
+    const device = await world.device();
+    await signIn(device, "ann");
+    await reachStage(device, "needs-key");
+    await device.messenger.account.startFresh();
+    const taker = await whenReady(device, "ann");
+    await groupOf(taker, id, ({ standing }) => standing === "member");
+    const mine = await say(bob, id, "mine", [taker]);
+    expect((await groupOf(taker, id)).moderates).toBe(false);
+    await expect(
+        taker.messenger.chats.deleteForEveryone(id, mine),
+    ).rejects.toMatchObject({ code: "forbidden" });
+    const { members } = await bob.messenger.groups.members.list(id, {
+        standing: "member",
+    });
+    expect(members.flatMap(({ rights }) => rights)).toEqual([]);
 });

@@ -241,3 +241,27 @@ test("without the promotion, a group grows past 1,000 only if its owner has prem
         standing: "member",
     });
 });
+
+test("handing out keys carries on after a restart", async () => {
+    const { ann, bob, id, world } = await startGroup();
+    seedMembers(world.server.dataDir, await openLink(ann, id), 600);
+    await ann.messenger.groups.members.remove(id, bob.id);
+    await ann.messenger.groups.members.add(id, [bob.id]);
+    // Bob is in the last batch, and the first two get through.
+    const { promise: interrupted, resolve } =
+        Promise.withResolvers<undefined>();
+    let batches = 0;
+    ann.onOutgoing = (event) => {
+        if (event.type !== "group.keys" || (batches += 1) <= 2) return [event];
+        resolve(undefined);
+        return [];
+    };
+    await ann.messenger.chats.sendText(id, "hello all");
+    await interrupted;
+    ann.onOutgoing = undefined;
+    await ann.restart();
+    await expectTexts(bob, id, ["hello all"]);
+    await expect
+        .poll(() => world.server.query("select count(*) as count from mailbox"))
+        .toEqual([{ count: 600 }]);
+});

@@ -3,7 +3,15 @@ import { expect, test } from "vitest";
 import type { Person } from "../support/people.ts";
 
 import { reactionTotals } from "../../src/index.ts";
+import { createPhone, PIN } from "../lock/phone.ts";
+import {
+    filesUnder,
+    plaintextOf,
+    received,
+    sendFile,
+} from "../media/support.ts";
 import { expectTexts } from "../support/chatting.ts";
+import { until } from "../support/people.ts";
 import { groupOf, say, startGroup } from "./support.ts";
 
 const find = (person: Person, id: string, messageId: string) =>
@@ -151,4 +159,35 @@ test("a key that was lost on the way is given again, with the message", async ()
     await say(ann, id, "one", [bob]);
     await say(ann, id, "two", [bob]);
     await expectTexts(bob, id, ["one", "two"]);
+});
+
+test("a file reaches every member, and then leaves the relay", async () => {
+    const { ann, bob, cat, id, world } = await startGroup();
+    const bytes = Buffer.alloc(100_000, "trail map");
+    const sent = await sendFile(ann, { id }, bytes);
+    for (const reader of [bob, cat]) {
+        const { content } = await received(reader, id, sent.id);
+        expect(
+            (await plaintextOf(reader, content.attachment)).equals(bytes),
+        ).toBe(true);
+    }
+    await expect
+        .poll(() => filesUnder(world.server.dataDir, "media"))
+        .toEqual([]);
+});
+
+test("a locked app hears that something came, and reads it once unlocked", async () => {
+    const { ann, bob, id, world } = await startGroup();
+    const dan = await world.person("dan", { adapt: createPhone().adapt });
+    await dan.client.lock.setPasscode("pin", PIN);
+    await ann.messenger.groups.members.add(id, [dan.id]);
+    await dan.restart();
+    await until(dan.client.connection, ({ status }) => status === "online");
+    const notice = new Promise((resolve) =>
+        dan.client.notifications.onNotice(resolve),
+    );
+    await say(ann, id, "wake up", [bob]);
+    expect(await notice).toEqual({ conversationId: id });
+    await dan.client.lock.unlock(PIN);
+    await expectTexts(dan, id, ["wake up"]);
 });

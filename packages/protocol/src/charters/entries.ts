@@ -117,8 +117,8 @@ const changeSchema = z.discriminatedUnion("type", [
     /** Null withdraws the offer or, from the heir, declines it. */
     z.object({ heir: digestSchema.nullable(), type: z.literal("offer") }),
     z.object({ type: z.literal("accept") }),
-    /** Removes a member of a group, by the hash of their admission. */
-    z.object({ admission: digestSchema, type: z.literal("expel") }),
+    /** Removes a member of a group, named by `personIn`. */
+    z.object({ person: digestSchema, type: z.literal("expel") }),
     z.object({ key: digestSchema, link: linkSchema, type: z.literal("link") }),
     z.object({
         keys: z.array(digestSchema).min(1).max(CHARTER_LIMITS.links),

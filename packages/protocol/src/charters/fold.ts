@@ -40,7 +40,12 @@ export function foldEntry(
         "too_large",
     );
     const version = charter.version + 1;
-    const after = { ...charter, ...effectOf(charter, entry), head, version };
+    const after = {
+        ...charter,
+        ...effectOf(charter, entry, head),
+        head,
+        version,
+    };
     return retireKeys(charter, after, entry.joins);
 }
 
@@ -79,6 +84,7 @@ function checkedProfile(
 function effectOf(
     charter: Charter,
     { at, change, signer }: Entry,
+    hash: string,
 ): Partial<Charter> {
     demand(change.type !== "found", "A charter is founded once");
     switch (change.type) {
@@ -90,7 +96,7 @@ function effectOf(
             return startEpoch(charter, change, at);
         case "expel":
             requirePermission(charter, signer, { type: "manage" });
-            return expel(charter, change.admission);
+            return expel(charter, change.person, hash);
         case "link":
             requirePermission(charter, signer, { type: "manage" });
             return addLink(charter, signer, change);
@@ -130,7 +136,7 @@ function found({ at, change, signer }: Entry, id: string): Charter {
         },
         door:
             kind === "group"
-                ? { joins: EMPTY_CHAIN, retired: {}, voided: {} }
+                ? { joins: EMPTY_CHAIN, removals: {}, retired: {} }
                 : null,
         founder: signer,
         head: id,

@@ -9,24 +9,24 @@ import { demand } from "../charters/rules.ts";
 export interface Door {
     /** The join log is final up to here. */
     joins: Mark;
+    /** For each person who was removed, the hash of the entry that last did it. */
+    removals: Record<string, string>;
     /** Keys that can no longer admit anyone, with the join log's length at that time. */
     retired: Record<string, number>;
-    /** The admissions of those who were removed, by hash. */
-    voided: Record<string, true>;
 }
 
 /** `position` is its place in the join log, from 0. It only matters once its signer has retired. */
 export function admits(
     charter: Charter,
-    { hash, signer }: Pick<Admission, "hash" | "signer">,
+    admission: Pick<Admission, "person" | "removal" | "signer">,
     position = Infinity,
 ): boolean {
-    const { retired, voided } = doorOf(charter);
-    if (hash in voided) return false;
+    const { signer } = admission;
+    if (isVoid(charter, admission)) return false;
     return (
         charter.visibility === "public" ||
         mayAdmit(charter, signer) ||
-        position < (retired[signer] ?? 0)
+        position < (doorOf(charter).retired[signer] ?? 0)
     );
 }
 
@@ -36,10 +36,14 @@ export function doorOf({ door }: Charter): Door {
 }
 
 /** Open links come to need approval, or whoever was removed could walk back in. */
-export function expel(charter: Charter, admission: string): Partial<Charter> {
+export function expel(
+    charter: Charter,
+    person: string,
+    entryHash: string,
+): Partial<Charter> {
     const door = doorOf(charter);
     return {
-        door: { ...door, voided: { ...door.voided, [admission]: true } },
+        door: { ...door, removals: { ...door.removals, [person]: entryHash } },
         links: Object.fromEntries(
             Object.entries(charter.links).map(([key, link]) => [
                 key,
@@ -47,6 +51,14 @@ export function expel(charter: Charter, admission: string): Partial<Charter> {
             ]),
         ),
     };
+}
+
+/** A removal voids every admission that the person had, since none of them can name it. */
+export function isVoid(
+    charter: Charter,
+    { person, removal }: Pick<Admission, "person" | "removal">,
+): boolean {
+    return (doorOf(charter).removals[person] ?? null) !== removal;
 }
 
 /** A manager, or an open link. */

@@ -68,6 +68,6 @@ export const groupRoutes = {
         output: z.object({}),
         path: "/groups/:conversationId/members/:userId/remove",
         summary:
-            "For managers: remove a member, with the entry that voids their admission",
+            "For managers: remove a member, with the entry that voids their admissions",
     },
 } as const satisfies Record<string, Route>;
