@@ -15,17 +15,31 @@ module.exports = {
         allowBackup: false,
         blockedPermissions: BLOCKED_ON_ANDROID,
         package: APP_ID,
-        permissions: ["android.permission.POST_NOTIFICATIONS"],
+        permissions: [
+            "FOREGROUND_SERVICE",
+            "FOREGROUND_SERVICE_MICROPHONE",
+            "POST_NOTIFICATIONS",
+        ].map((name) => `android.permission.${name}`),
     },
     backgroundColor: PAGE_COLOR,
     icon: "./assets/icon.png",
     ios: {
         bundleIdentifier: APP_ID,
-        infoPlist: { NSLocalNetworkUsageDescription: REASONS.localNetwork },
+        infoPlist: {
+            NSLocalNetworkUsageDescription: REASONS.localNetwork,
+            UIBackgroundModes: ["audio"],
+        },
         supportsTablet: true,
     },
     name: "EMS Messenger",
     plugins: [
+        [
+            "@config-plugins/react-native-webrtc",
+            {
+                cameraPermission: REASONS.camera,
+                microphonePermission: REASONS.microphone,
+            },
+        ],
         [
             "expo-audio",
             {
@@ -47,6 +61,7 @@ module.exports = {
                 imageWidth: 200,
             },
         ],
+        "./plugins/with-call-service",
         "./plugins/with-hidden-recents",
         "./plugins/with-no-backup",
         "./plugins/with-notifee-repository",

@@ -6,6 +6,7 @@ import type { Settings } from "./settings.ts";
 
 import { createAuth } from "./auth/index.ts";
 import { createTokens } from "./auth/tokens.ts";
+import { createCalls } from "./calls/index.ts";
 import { createChannels } from "./channels/index.ts";
 import { createCharters } from "./charters/index.ts";
 import { createChats } from "./chats/index.ts";
@@ -54,6 +55,7 @@ export async function startServer(
         createCharters(services),
         createChannels(services),
         createGroups(services),
+        createCalls(services, tokens),
         createMedia(services, tokens),
         createContacts(services),
         createMiniApps(services),

@@ -48,6 +48,26 @@ const settingsSchema = z
                 ),
             )
             .optional(),
+        EMS_TURN_HOST: z
+            .ipv4()
+            .refine(
+                (ip) => ip !== "0.0.0.0",
+                "Name one address of this machine",
+            )
+            .default("127.0.0.1"),
+        EMS_TURN_PORT: z.coerce.number().int().min(0).max(65535).default(0),
+        EMS_TURN_SECRET: z.string().min(32).optional(),
+        EMS_TURN_URLS: z
+            .string()
+            .transform((list) => list.split(/\s*,\s*/))
+            .pipe(
+                z.array(
+                    z
+                        .string()
+                        .regex(/^turns?:\S+$/, "Not a turn: or turns: URL"),
+                ),
+            )
+            .optional(),
         EMS_WEB_DIR: z.string().default(WEB_BUILD),
         PORT: z.coerce.number().int().min(0).max(65535).default(8080),
     })
@@ -56,6 +76,14 @@ const settingsSchema = z
         {
             error: "Needed with EMS_SMTP_URL",
             path: ["EMS_MAIL_FROM"],
+        },
+    )
+    .refine(
+        ({ EMS_TURN_SECRET, EMS_TURN_URLS }) =>
+            !EMS_TURN_SECRET || EMS_TURN_URLS,
+        {
+            error: "Needed with EMS_TURN_SECRET",
+            path: ["EMS_TURN_URLS"],
         },
     );
 

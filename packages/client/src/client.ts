@@ -3,6 +3,7 @@ import { delay } from "es-toolkit";
 import { createStore } from "zustand/vanilla";
 
 import type { SignIn } from "./auth/sign-in.ts";
+import type { Calls } from "./calls/types.ts";
 import type { DeviceServices } from "./core.ts";
 import type { FailureCode } from "./errors.ts";
 import type { Lock } from "./lock/lock.ts";
@@ -16,6 +17,7 @@ import type { ReadonlyStore } from "./support/store.ts";
 import { createLogins } from "./auth/logins.ts";
 import { createSignIn, revokeLogin } from "./auth/sign-in.ts";
 import { createBurner } from "./burn/burner.ts";
+import { createCalls } from "./calls/calls.ts";
 import { failureCode } from "./errors.ts";
 import { commitToErase, openInstall } from "./lock/install.ts";
 import { createLock } from "./lock/lock.ts";
@@ -32,6 +34,7 @@ const LONGEST_DRAIN_MS = 30 * SECOND_MS;
 
 /** One device. Screens call its actions and read its stores. */
 export interface Client {
+    calls: Calls;
     /** For good: it lets go of the socket and the database. */
     close(): Promise<void>;
     connection: ReadonlyStore<{ status: ConnectionStatus }>;
@@ -97,6 +100,10 @@ export function createClient(
     const notifier = createNotifications(services, lifetime, {
         database: () => database,
         isLocked: () => keeper.checkAbsence().then(isLocked),
+    });
+    const calling = createCalls(services, lifetime, {
+        isMuted: notifier.isMuted,
+        report,
     });
 
     /** Whatever the lock was still waiting to send gives way to `step`. */
@@ -212,6 +219,11 @@ export function createClient(
         });
     }
 
+    state.subscribe((now) => {
+        calling.setDesk(
+            now.status === "open" ? now.messenger.calls.desk : undefined,
+        );
+    });
     logins.state.subscribe(({ login }) => {
         if (!login && isLocked()) connection.stop();
     });
@@ -225,8 +237,10 @@ export function createClient(
     });
 
     return {
+        calls: calling.calls,
         close: () =>
             next(async () => {
+                calling.calls.hangUp();
                 await shut();
                 lifetime.end();
             }),

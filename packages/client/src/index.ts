@@ -2,6 +2,8 @@ export type { AccountState } from "./auth/account.ts";
 export { serverAddressSchema } from "./auth/server-address.ts";
 export type { CodeDelivery } from "./auth/sign-in.ts";
 export { BURN_CHOICES_SEC, concealed, isUnopened } from "./burn/timers.ts";
+export type { CallLine } from "./calls/lines.ts";
+export type * from "./calls/types.ts";
 export {
     allowsReaction,
     postActions,
@@ -83,6 +85,7 @@ export type {
     WalletTxn,
 } from "@ems/protocol";
 export {
+    CALL_LIMITS,
     CHARTER_LIMITS,
     conversationProfileSchema,
     DAY_MS,

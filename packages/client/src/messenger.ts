@@ -1,6 +1,8 @@
 import { forgetPacked } from "@ems/crypto";
 
 import type { Account } from "./auth/account.ts";
+import type { CallDesk } from "./calls/context.ts";
+import type { CallLog } from "./calls/types.ts";
 import type { Channels } from "./channels/types.ts";
 import type { Chats } from "./chats/chats.ts";
 import type { Finder } from "./contacts/finder.ts";
@@ -20,6 +22,7 @@ import type { Timeline } from "./timeline/timeline.ts";
 import type { Wallet } from "./wallet/wallet.ts";
 
 import { createAccount } from "./auth/account.ts";
+import { openCallDesk } from "./calls/desk.ts";
 import { loadChannels } from "./channels/channels.ts";
 import { warnOfAdminRoles } from "./charters/departure.ts";
 import { createChats } from "./chats/chats.ts";
@@ -51,6 +54,7 @@ export interface Messenger {
     account: Account;
     billing: Billing;
     cache: SealedCache;
+    calls: CallLog & { desk: CallDesk };
     channels: Channels;
     chats: Chats;
     /** Stops syncing, lets the database finish, and wipes the data key. */
@@ -116,6 +120,7 @@ async function assemble(core: Core): Promise<Omit<Messenger, "close">> {
     const timeline = await loadTimeline(core, pairwise);
     const contacts = await loadContacts(core, directory, pairwise);
     const messaging = createMessaging(core, pairwise, profile, timeline);
+    const calls = await openCallDesk(core, directory, pairwise, messaging);
     const chats = createChats(core, directory, pairwise, profile, messaging);
     const channels = await loadChannels(core, directory, profile, timeline);
     const { groups, transport: groupTransport } = await loadGroups(
@@ -151,6 +156,7 @@ async function assemble(core: Core): Promise<Omit<Messenger, "close">> {
         account,
         billing: createLocalBilling(core),
         cache: createSealedCache(platform.preferences, storage),
+        calls,
         channels,
         chats,
         contacts,

@@ -1,7 +1,9 @@
 import type { Primitives } from "@ems/crypto";
 
+import type { Rtc } from "./calls/rtc.ts";
 import type { Files } from "./media/files.ts";
 
+export type * from "./calls/rtc.ts";
 export type { ByteSource, Files } from "./media/files.ts";
 import type { ReadonlyStore } from "./support/store.ts";
 
@@ -63,6 +65,7 @@ export interface Platform {
     /** Not secret, and gone after an uninstall. Whatever is private is sealed before it goes here. */
     preferences: KeyValueStore & { clear(): Promise<void> };
     presence: ReadonlyStore<Presence>;
+    rtc: Rtc;
     /** The keychain: small values, on this device only. A failed read throws; null means absent. */
     secrets: KeyValueStore;
     sqlite: SqliteFile;

@@ -2,6 +2,7 @@ export * from "./accounts/approval.ts";
 export * from "./accounts/recovery-code.ts";
 export * from "./accounts/safety-number.ts";
 export * from "./bytes.ts";
+export * from "./calls/call-keys.ts";
 export * from "./channels/epoch-keys.ts";
 export * from "./channels/reaction-tokens.ts";
 export * from "./channels/seat-tree.ts";

@@ -1,4 +1,6 @@
 export * from "./auth/routes.ts";
+export * from "./calls/events.ts";
+export * from "./calls/routes.ts";
 export * from "./channels/events.ts";
 export { requireKeyring } from "./channels/keyring.ts";
 export * from "./channels/limits.ts";

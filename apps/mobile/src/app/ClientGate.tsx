@@ -4,6 +4,7 @@ import { useStore } from "zustand";
 
 import { OverlayHost } from "../components";
 import { useT } from "../i18n";
+import { CallBar } from "../screens/calls/CallBar";
 import { Cover } from "../screens/lock/Cover";
 import { KeyTroubleScreen } from "../screens/lock/KeyTroubleScreen";
 import { LockScreen } from "../screens/lock/LockScreen";
@@ -49,7 +50,9 @@ export function ClientGate(): ReactElement {
         case "locked":
             return (
                 <OverlayHost>
-                    <LockScreen />
+                    <CallBar>
+                        <LockScreen />
+                    </CallBar>
                 </OverlayHost>
             );
         case "open":

@@ -5,6 +5,7 @@ import { AppState } from "react-native";
 import { collectDestinations } from "../navigation/destinations";
 import { platform } from "../platform";
 import { defaultServer } from "../platform/default-server";
+import { announceCalls } from "../screens/calls/announce";
 import { announceMessages } from "../screens/notifications/announce";
 import { createLocalPush } from "../screens/notifications/push";
 import { reportFailure } from "./report";
@@ -29,6 +30,7 @@ export function createAppClient(): Client {
 
     const push = createLocalPush(client);
     announceMessages(client, push);
+    announceCalls(client, push);
     collectDestinations(push);
     return client;
 }

@@ -1,6 +1,9 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useSyncExternalStore } from "react";
+import { createContext, use, useSyncExternalStore } from "react";
 import { AppState } from "react-native";
+
+/** Whether something, such as a call, lies over the whole navigator. */
+export const CoveredContext = createContext(false);
 
 /** Whether the user can see this screen: it is on top, and the app is in front. */
 export function useIsWatched(): boolean {
@@ -9,7 +12,8 @@ export function useIsWatched(): boolean {
         subscribe,
         () => AppState.currentState === "active",
     );
-    return isOnTop && isInFront;
+    const isCovered = use(CoveredContext);
+    return isOnTop && isInFront && !isCovered;
 }
 
 function subscribe(listener: () => void): () => void {

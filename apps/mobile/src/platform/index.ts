@@ -1,6 +1,7 @@
 import type { Platform } from "@ems/client/platform";
 
 import { biometrics } from "./biometrics";
+import { rtc } from "./calls/rtc";
 import { deviceName } from "./device-name";
 import { files } from "./files";
 import { network } from "./network";
@@ -22,6 +23,7 @@ export const platform: Platform = {
     openSocket,
     preferences,
     presence,
+    rtc,
     secrets,
     sqlite,
 };

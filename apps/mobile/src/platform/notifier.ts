@@ -79,7 +79,7 @@ export const notifier: Notifier = {
 };
 
 /** On Android, notifee reads its text as HTML. */
-function asPlainText(text: string): string {
+export function asPlainText(text: string): string {
     return Platform.OS === "android" ? escape(text) : text;
 }
 

@@ -19,7 +19,11 @@ import { REASONS } from "../../plugins/permissions.js";
 import { APP_ROOT, runExpo } from "../../scripts/expo.mjs";
 
 const ANDROID_PERMISSIONS = {
+    ACCESS_NETWORK_STATE: "moving a call between networks",
+    BLUETOOTH: "headsets in calls before Android 12",
     CAMERA: "photos, QR codes and video calls",
+    FOREGROUND_SERVICE: "calls in the background",
+    FOREGROUND_SERVICE_MICROPHONE: "calls in the background",
     INTERNET: "the server",
     MODIFY_AUDIO_SETTINGS: "the speaker in calls",
     POST_NOTIFICATIONS: "new messages",
@@ -28,6 +32,7 @@ const ANDROID_PERMISSIONS = {
     USE_BIOMETRIC: "the app lock",
     USE_FINGERPRINT: "the app lock before Android 9",
     VIBRATE: "haptics",
+    WAKE_LOCK: "turning the screen off at the ear",
 };
 
 const scratch = mkdtempSync(path.join(tmpdir(), "ems-phone-build-"));
@@ -96,6 +101,17 @@ describe("the generated projects", () => {
         assert.match(
             read("android/app/src/main/java/**/MainActivity.kt"),
             /class MainActivity[^]*setRecentsScreenshotEnabled\(false\)/,
+        );
+    });
+
+    test("a call keeps the microphone in the background", () => {
+        assert.match(
+            read("android/app/src/main/AndroidManifest.xml"),
+            /<service(?=[^>]*notifee\.core\.ForegroundService)[^>]*foregroundServiceType="microphone"/,
+        );
+        assert.match(
+            read("ios/*/Info.plist"),
+            /UIBackgroundModes<\/key>\s*<array>\s*<string>audio/,
         );
     });
 

@@ -27,3 +27,8 @@ jest.mock("expo-audio", () => ({
     useAudioRecorder: () => ({}),
 }));
 jest.mock("expo-video", () => ({}));
+jest.mock(
+    "react-native-incall-manager",
+    () => require("../calls/native").inCallManager,
+);
+jest.mock("react-native-webrtc", () => require("../calls/native").webRtc);

@@ -30,8 +30,8 @@ async function startWorld() {
             if (server.kill()) await once(server, "close");
             rmSync(folder, { force: true, recursive: true });
         },
-        async person(handle) {
-            const person = await signUp(url, handle);
+        async person(handle, options) {
+            const person = await signUp(url, handle, options);
             people.push(person);
             return person;
         },

@@ -3,6 +3,7 @@ import type { Migration } from "kysely/migration";
 import { Migrator } from "kysely/migration";
 
 import type { AuthTables } from "../auth/tables.ts";
+import type { CallTables } from "../calls/tables.ts";
 import type { ChannelTables } from "../channels/tables.ts";
 import type { CharterTables } from "../charters/tables.ts";
 import type { ChatTables } from "../chats/tables.ts";
@@ -17,6 +18,7 @@ import type { WalletTables } from "../wallet/tables.ts";
 import type { Sql } from "./database.ts";
 
 import { createAuthTables } from "../auth/tables.ts";
+import { createCallTables } from "../calls/tables.ts";
 import { createChannelTables } from "../channels/tables.ts";
 import { createCharterTables } from "../charters/tables.ts";
 import { createChatTables } from "../chats/tables.ts";
@@ -30,6 +32,7 @@ import { createProfileTables } from "../profiles/tables.ts";
 import { createWalletTables } from "../wallet/tables.ts";
 
 export type Tables = AuthTables &
+    CallTables &
     ChannelTables &
     CharterTables &
     ChatTables &
@@ -56,6 +59,7 @@ const MIGRATIONS: Record<string, Migration> = {
     "010-premium": { up: createPremiumTables },
     "011-wallet": { up: createWalletTables },
     "012-mini-apps": { up: createMiniAppTables },
+    "013-calls": { up: createCallTables },
 };
 
 export async function migrate(sql: Sql): Promise<void> {

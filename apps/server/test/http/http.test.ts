@@ -1,6 +1,7 @@
 import {
     approvalRoutes,
     authRoutes,
+    callRoutes,
     channelRoutes,
     charterRoutes,
     contactRoutes,
@@ -21,6 +22,7 @@ import { ownServer, sharedServer } from "../fixtures.ts";
 import { outcomeOf, signIn } from "../support/index.ts";
 
 const ROUTES = [
+    callRoutes,
     channelRoutes,
     charterRoutes,
     approvalRoutes,

@@ -7,6 +7,7 @@ import type { Origin, Pairwise } from "../sessions/pairwise.ts";
 import type { Transaction } from "../storage/storage.ts";
 import type { Source, Transport } from "./transport.ts";
 
+import { callInvitation } from "../calls/payloads.ts";
 import { senderDevice } from "../devices/directory.ts";
 import { ClientError } from "../errors.ts";
 import { findConversation } from "../timeline/conversations.ts";
@@ -15,7 +16,7 @@ import { burnDefault, chatMessage } from "./payloads.ts";
 import { isFromUnacceptedKey } from "./safety.ts";
 
 /** The payloads that leave a line in the timeline, and so begin a chat. */
-const OPENERS = [chatMessage.name, burnDefault.name];
+const OPENERS = [chatMessage.name, burnDefault.name, callInvitation.name];
 
 /** Two people, over their sessions. Either may delete anything. */
 export function createDirectTransport(

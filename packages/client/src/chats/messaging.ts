@@ -5,6 +5,7 @@ import type { BurnActions } from "../burn/burning.ts";
 import type { Core } from "../core.ts";
 import type { OwnProfile } from "../profiles/own-profile.ts";
 import type { Pairwise } from "../sessions/pairwise.ts";
+import type { Subscribe } from "../support/emitter.ts";
 import type { SentContent } from "../timeline/content.ts";
 import type { ConversationType } from "../timeline/conversations.ts";
 import type { Timeline } from "../timeline/timeline.ts";
@@ -13,6 +14,7 @@ import type { Transport, TransportOf } from "./transport.ts";
 
 import { createBurning } from "../burn/burning.ts";
 import { createBurnDefaults } from "../burn/defaults.ts";
+import { createEmitter } from "../support/emitter.ts";
 import { cleanText, isNotice } from "../timeline/content.ts";
 import { clearDraft, findConversation } from "../timeline/conversations.ts";
 import {
@@ -57,6 +59,9 @@ export interface Messaging {
     actions: MessageActions;
     /** Makes the actions work in conversations of this type. */
     attach(type: ConversationType, transport: Transport): void;
+    /** Hears of each transport that is attached from now on. */
+    onTransport: Subscribe<Transport>;
+    transportOf: TransportOf;
 }
 
 export interface SendOptions {
@@ -75,6 +80,7 @@ export function createMessaging(
 ): Messaging {
     const { clock, crypto, identity, storage } = core;
     const transports = new Map<string | undefined, Transport>();
+    const attached = createEmitter<Transport>();
 
     function transportFor(type: ConversationType | undefined): Transport {
         const transport = transports.get(type);
@@ -167,6 +173,9 @@ export function createMessaging(
             timeline.onRead(type, (tx, chatId, messages) =>
                 receipts.confirm(tx, chatId, messages, "read"),
             );
+            attached.emit(transport);
         },
+        onTransport: attached.on,
+        transportOf,
     };
 }

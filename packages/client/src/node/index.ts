@@ -6,6 +6,7 @@ import { createStore } from "zustand/vanilla";
 
 import type { BiometricResult, Platform, Presence } from "../platform.ts";
 
+import { ClientError } from "../errors.ts";
 import { nodePrimitives } from "./crypto.ts";
 import { nodeFiles } from "./files.ts";
 import { folderStore } from "./folder-store.ts";
@@ -58,6 +59,10 @@ export function createNodePlatform(
             errands: 0,
             visibility: "foreground",
         })),
+        rtc: {
+            capture: () =>
+                Promise.reject(new ClientError("microphone_unavailable")),
+        },
         secrets: folderStore(join(folder, "secrets")),
         sqlite: nodeSqliteFile(join(folder, "messages.db")),
     };

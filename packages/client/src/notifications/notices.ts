@@ -39,6 +39,7 @@ export function createNotifications(
     sources: Sources,
 ): {
     follow(messenger: Messenger): void;
+    isMuted: (conversationId: string) => Promise<boolean>;
     load(): Promise<void>;
     notifications: Notifications;
 } {
@@ -136,6 +137,7 @@ export function createNotifications(
                 announceIfListed();
             });
         },
+        isMuted,
         async load() {
             state.setState({
                 previews: (await preferences.get(PREVIEWS_KEY)) !== "off",

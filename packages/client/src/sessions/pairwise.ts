@@ -98,7 +98,8 @@ export async function openPairwise(
         const { copyOf, id = randomId(crypto), tracked, ...routing } = options;
         const plaintext = pack([name, body]);
         return enqueue(tx, {
-            conversationId: to,
+            // A ring must not wait behind an upload.
+            conversationId: type === "call.signal" ? `calls/${to}` : to,
             copyOf,
             messageId: tracked ? id : undefined,
             payload: { ...routing, audience, hint, id, plaintext, to, type },

@@ -1,6 +1,8 @@
 import { LIMITS } from "@ems/protocol";
 import { z } from "zod";
 
+import type { CallLine } from "../calls/lines.ts";
+
 import { ClientError } from "../errors.ts";
 import { attachmentSchema } from "../media/attachment.ts";
 
@@ -29,6 +31,7 @@ export type SentContent = z.infer<typeof sentContentSchema>;
 
 /** Lines that only this device writes. */
 type Notice =
+    | CallLine
     | { kind: "burn-default"; seconds: null | number }
     | { kind: "burned" }
     | { kind: "deleted" }
@@ -38,6 +41,7 @@ type Notice =
 const NOTICES: readonly string[] = [
     "burn-default",
     "burned",
+    "call",
     "deleted",
     "safety-number-changed",
     "screenshot",

@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { callClientEvents, callServerEvents } from "../calls/events.ts";
 import {
     channelClientEvents,
     channelServerEvents,
@@ -32,6 +33,7 @@ export const clientEventSchema = z.discriminatedUnion("type", [
         type: z.literal("hello"),
     }),
     z.object({ type: z.literal("ping") }),
+    ...callClientEvents,
     ...chatClientEvents,
     ...channelClientEvents,
     ...groupClientEvents,
@@ -59,6 +61,7 @@ export const serverEventSchema = z.discriminatedUnion("type", [
     z.object({ type: z.literal("account.changed") }),
     /** Sent after `hello`, and when fewer than half of the one-time prekeys remain. */
     z.object({ remaining: z.int(), type: z.literal("prekeys.count") }),
+    ...callServerEvents,
     ...chatServerEvents,
     ...charterServerEvents,
     ...channelServerEvents,

@@ -5,6 +5,7 @@ import { type Message, type MessageContent, SECOND_MS } from "@ems/client";
 import type { IconName } from "../../components";
 
 import { useFormat, useT } from "../../i18n";
+import { CallNotice } from "../calls/CallNotice";
 import { previewOf } from "./preview";
 import { Notice } from "./timeline";
 
@@ -26,6 +27,8 @@ export function ChatNotice({
     const t = useT();
     const format = useFormat();
     const { content } = message;
+    if (content.kind === "call")
+        return <CallNotice at={message.sentAt} line={content} />;
     const who = name === null ? "byYou" : "byOther";
 
     let text = previewOf(t, message);

@@ -20,6 +20,7 @@ import { useAction } from "../../lib/useAction";
 import { useAvatars } from "../../lib/useAvatars";
 import { useStack } from "../../navigation/useStack";
 import { size } from "../../theme";
+import { CallButtons } from "../calls/CallButtons";
 import { GroupScreen } from "../groups/GroupScreen";
 import { ChatThread } from "./ChatThread";
 import { BottomBar } from "./timeline";
@@ -123,11 +124,14 @@ function DirectChat({
     return (
         <Screen
             actions={
-                <IconButton
-                    icon="information-circle-outline"
-                    label={t("chats.info.title")}
-                    onPress={openInfo}
-                />
+                <>
+                    {!barrier && <CallButtons chatId={chatId} />}
+                    <IconButton
+                        icon="information-circle-outline"
+                        label={t("chats.info.title")}
+                        onPress={openInfo}
+                    />
+                </>
             }
             banner={<OfflineBanner />}
             scroll={false}

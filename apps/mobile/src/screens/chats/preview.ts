@@ -8,6 +8,7 @@ import {
 
 import type { Translate } from "../../i18n";
 
+import { describeCall } from "../calls/describe";
 import { describeMedia } from "../media/describe";
 
 const PREVIEW_LENGTH = 200;
@@ -49,6 +50,8 @@ export function previewOf(t: Translate, message: Message): string {
             return t("chats.content.burnDefault");
         case "burned":
             return t("chats.content.burned");
+        case "call":
+            return describeCall(t, content);
         case "concealed":
             return t("chats.content.concealed");
         case "deleted":

@@ -16,6 +16,8 @@ import { useFormat, useT } from "../../i18n";
 import { useAvatars } from "../../lib/useAvatars";
 import { useStack } from "../../navigation/useStack";
 import { size } from "../../theme";
+import { CallButtons } from "../calls/CallButtons";
+import { JoinBanner } from "../calls/JoinBanner";
 import { Status } from "../charters/Status";
 import { useLeave } from "../charters/useLeave";
 import { ChatThread } from "../chats/ChatThread";
@@ -98,13 +100,21 @@ function GroupChat({
     return (
         <Screen
             actions={
-                <IconButton
-                    icon="information-circle-outline"
-                    label={t("chats.info.title")}
-                    onPress={openInfo}
-                />
+                <>
+                    {isMember && <CallButtons chatId={groupId} />}
+                    <IconButton
+                        icon="information-circle-outline"
+                        label={t("chats.info.title")}
+                        onPress={openInfo}
+                    />
+                </>
             }
-            banner={<Status charter={charter} offline={t("common.offline")} />}
+            banner={
+                <>
+                    <Status charter={charter} offline={t("common.offline")} />
+                    {isMember && <JoinBanner chatId={groupId} />}
+                </>
+            }
             scroll={false}
             title={
                 <Touchable onPress={openInfo} style={styles.title}>

@@ -1,5 +1,6 @@
 import app from "./app.json";
 import avatar from "./avatar.json";
+import calls from "./calls.json";
 import channels from "./channels.json";
 import charters from "./charters.json";
 import chats from "./chats.json";
@@ -23,6 +24,7 @@ import wallet from "./wallet.json";
 export const en = {
     app,
     avatar,
+    calls,
     channels,
     charters,
     chats,

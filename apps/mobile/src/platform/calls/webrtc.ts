@@ -1,0 +1,49 @@
+import { noop } from "es-toolkit";
+import InCallManager from "react-native-incall-manager";
+import * as Native from "react-native-webrtc";
+
+import type { RtcSystem } from "./system";
+
+/** react-native-webrtc follows the standard, but declares types of its own for it. */
+const standard = Native as unknown as {
+    mediaDevices: MediaDevices;
+    MediaStream: typeof MediaStream;
+    RTCPeerConnection: typeof RTCPeerConnection;
+};
+
+const asNative = (stream: unknown): Native.MediaStream =>
+    stream as Native.MediaStream;
+
+export const webRtc: RtcSystem = {
+    createConnection: (configuration) =>
+        new standard.RTCPeerConnection(configuration),
+    getUserMedia: (constraints) =>
+        standard.mediaDevices.getUserMedia(constraints),
+    openAudio() {
+        InCallManager.start({ media: "audio" });
+        return {
+            close() {
+                InCallManager.stop();
+            },
+            // A phone plays each remote track by itself.
+            play: () => noop,
+            setSpeaker(on) {
+                // False would force the earpiece, even with headphones on. Null leaves it to the system.
+                InCallManager.setForceSpeakerphoneOn((on || null) as boolean);
+            },
+        };
+    },
+    release(stream) {
+        for (const track of stream.getTracks()) track.stop();
+        asNative(stream).release();
+    },
+    wrap(track) {
+        const stream = new standard.MediaStream([track]);
+        return {
+            free() {
+                asNative(stream).release(false);
+            },
+            stream,
+        };
+    },
+};

@@ -1,0 +1,107 @@
+import type { Address, Allocation } from "turn-server";
+
+import { SECOND_MS } from "@ems/protocol";
+import { createSocket } from "node:dgram";
+import { once } from "node:events";
+
+import type { Services } from "../services.ts";
+
+const UDP = 17;
+const MAX_CLIENTS = 20_000;
+/** A full call takes seven for each network that the device is on, and as many again to reconnect. */
+const ALLOCATIONS_PER_DEVICE = 100;
+
+export interface EmbeddedTurn {
+    stop(): Promise<void>;
+    url: string;
+}
+
+interface AllocationRequest {
+    evenPort: unknown;
+    transport: number;
+    username: string;
+}
+
+/** TURN over UDP on one address. It relays between its own allocations, and to nothing else. */
+export async function startEmbeddedTurn(
+    { log, now, settings }: Services,
+    passwordOf: (username: string) => string,
+): Promise<EmbeddedTurn> {
+    const { EMS_TURN_HOST: ip, EMS_TURN_PORT: port } = settings;
+    const { createServer } = await import("turn-server");
+    const socket = createSocket("udp4");
+    await once(socket.bind(port, ip), "listening").catch((error: unknown) => {
+        socket.close();
+        throw error;
+    });
+    const options = {
+        allowLoopback: ip.startsWith("127."),
+        auth: { mechanism: "long-term", realm: "ems" } as const,
+        maxConnections: MAX_CLIENTS,
+        relay: { ip },
+        secureStun: true,
+        socket,
+    };
+    const server = createServer(options);
+    const holders = new Map<number, string>();
+
+    /** The library allows whatever a hook has not refused by the time that it returns. */
+    function allow(hook: string, rule: (info: never) => boolean): void {
+        server.on(hook, (info: unknown, decide: (allowed: boolean) => void) => {
+            decide(rule(info as never));
+        });
+    }
+    const isOwn = ({ peer }: { peer: Address }): boolean =>
+        peer.ip === ip && holders.has(peer.port);
+
+    allow("beforeAllocate", (request: AllocationRequest) => {
+        const { alias, expiresAt } = readUsername(request.username);
+        const held = [...holders.values()].filter((each) => each === alias);
+        return (
+            expiresAt > now() &&
+            request.transport === UDP &&
+            !request.evenPort &&
+            held.length < ALLOCATIONS_PER_DEVICE
+        );
+    });
+    allow("beforePermission", ({ peer }: { peer: Address }) => peer.ip === ip);
+    allow("beforeChannelBind", isOwn);
+    allow("beforeRelay", isOwn);
+    allow("beforeData", isOwn);
+    allow("beforeConnect", () => false);
+
+    server.on(
+        "authenticate",
+        (username: string, _, answer: (password: string) => void) => {
+            answer(passwordOf(username));
+        },
+    );
+    server.on("allocate", (_, { relayAddress, username }: Allocation) => {
+        holders.set(relayAddress.port, readUsername(username ?? "").alias);
+    });
+    server.on("allocate:expired", (_, { relayAddress }: Allocation) => {
+        holders.delete(relayAddress.port);
+    });
+
+    const note = (err: Error): void => {
+        log.debug({ err }, "A TURN packet was dropped");
+    };
+    server.on("error", note);
+    socket.on("error", note);
+    socket.on("message", (packet, from) => {
+        server.handlePacket(packet, from);
+    });
+
+    return {
+        async stop() {
+            server.stop();
+            await once(socket.close(), "close");
+        },
+        url: `turn:${ip}:${socket.address().port}?transport=udp`,
+    };
+}
+
+function readUsername(username: string): { alias: string; expiresAt: number } {
+    const [expiry, alias = ""] = username.split(":");
+    return { alias, expiresAt: Number(expiry) * SECOND_MS };
+}
