@@ -17,6 +17,8 @@ onlyBuiltDependencies:
 # On the web, a query of several rows returned corrupt BLOBs.
 patchedDependencies:
     expo-sqlite: patches/expo-sqlite.patch
+    # On Android, any page got the microphone and camera unasked if the app itself had them.
+    react-native-webview: patches/react-native-webview.patch
 
 catalog:
     "@axe-core/playwright": ^4.13.0
@@ -91,6 +93,7 @@ catalog:
     expo-linking: ~58.0.0
     expo-local-authentication: ~58.0.0
     expo-localization: ~58.0.0
+    expo-location: ~58.0.0
     expo-screen-capture: ~58.0.0
     expo-secure-store: ~58.0.0
     expo-sharing: ~58.0.0
@@ -136,6 +139,7 @@ catalog:
     react-native-svg: 15.16.0
     react-native-web: ~0.21.4
     react-native-webrtc: ^155.0.2
+    react-native-webview: 14.0.1
     react-native-worklets: 0.13.3
     smtp-server: ^3.20.0
     test-renderer: 1.3.0

@@ -52,6 +52,17 @@ module.exports = {
         ["expo-image-picker", { photosPermission: REASONS.photos }],
         ["expo-local-authentication", { faceIDPermission: REASONS.faceId }],
         "expo-localization",
+        [
+            "expo-location",
+            {
+                isIosReducedAccuracyByDefault: true,
+                locationAlwaysAndWhenInUsePermission: false,
+                locationAlwaysPermission: false,
+                locationFullAccuracyPermission: false,
+                locationWhenInUsePermission: REASONS.location,
+                motionUsagePermission: false,
+            },
+        ],
         ["expo-secure-store", { configureAndroidBackup: false }],
         [
             "expo-splash-screen",

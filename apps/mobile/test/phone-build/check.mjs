@@ -19,6 +19,7 @@ import { REASONS } from "../../plugins/permissions.js";
 import { APP_ROOT, runExpo } from "../../scripts/expo.mjs";
 
 const ANDROID_PERMISSIONS = {
+    ACCESS_COARSE_LOCATION: "nearby offers",
     ACCESS_NETWORK_STATE: "moving a call between networks",
     BLUETOOTH: "headsets in calls before Android 12",
     CAMERA: "photos, QR codes and video calls",

@@ -32,3 +32,9 @@ jest.mock(
     () => require("../calls/native").inCallManager,
 );
 jest.mock("react-native-webrtc", () => require("../calls/native").webRtc);
+jest.mock("expo-location", () => ({
+    Accuracy: { Low: 2 },
+    getCurrentPositionAsync: jest.fn(),
+    requestForegroundPermissionsAsync: jest.fn(),
+}));
+jest.mock("react-native-webview", () => ({ WebView: "WebView" }));
