@@ -7,6 +7,8 @@ import type { SocketFeature } from "./socket/connection.ts";
 
 /** A feature's part in deleting an account. Rows that belong to `users` go without being named. */
 export interface Departure {
+    /** Other accounts that are deleted with this one, such as its bot. */
+    dependents?: (sql: Sql, userId: string) => Promise<string[]>;
     /** Runs in the transaction that deletes the user, just before. */
     erase?: (sql: Sql, userId: string) => Promise<void>;
     /** While there are any, the account cannot be deleted. */

@@ -4,8 +4,11 @@ import type { Feature } from "./feature.ts";
 import type { ServerOptions } from "./services.ts";
 import type { Settings } from "./settings.ts";
 
+import { createTranslation } from "./ai/index.ts";
+import { createAssistant } from "./assistant/index.ts";
 import { createAuth } from "./auth/index.ts";
 import { createTokens } from "./auth/tokens.ts";
+import { createBusiness } from "./business/index.ts";
 import { createCalls } from "./calls/index.ts";
 import { createChannels } from "./channels/index.ts";
 import { createCharters } from "./charters/index.ts";
@@ -60,6 +63,9 @@ export async function startServer(
         createContacts(services),
         createMiniApps(services),
         await createWallet(services, tokens),
+        createTranslation(services),
+        createAssistant(services, tokens),
+        createBusiness(services, tokens),
         createPremium(services),
     ];
     features.push(createDeletion(services, features));

@@ -1,3 +1,4 @@
+import { LONGEST_MODEL_WAIT_MS, SECOND_MS } from "@ems/protocol";
 import { fileURLToPath } from "node:url";
 import { z } from "zod";
 
@@ -11,6 +12,7 @@ const standIn = z.enum(["local", "off"]).optional();
 const settingsSchema = z
     .object({
         EMS_BILLING: standIn,
+        EMS_BOT_TOKEN: z.string().min(32).optional(),
         EMS_CODES_PER_IP_HOUR: count.default(60),
         EMS_CURRENCY: z
             .string()
@@ -28,6 +30,14 @@ const settingsSchema = z
             .default("info"),
         EMS_MAIL_FROM: z.string().optional(),
         EMS_MEDIA_QUOTA_MIB: count.default(4096),
+        EMS_MODEL_KEY: z.string().optional(),
+        EMS_MODEL_NAME: z.string().optional(),
+        EMS_MODEL_TIMEOUT_SEC: z.coerce
+            .number()
+            .positive()
+            .max(LONGEST_MODEL_WAIT_MS / SECOND_MS)
+            .default(60),
+        EMS_MODEL_URL: z.url({ protocol: /^https?$/ }).optional(),
         EMS_PREMIUM_PROMOTION: z.stringbool().default(true),
         EMS_REQUESTS_PER_IP_MINUTE: count.default(6000),
         EMS_SAMPLE_MINI_APPS: z.stringbool().optional(),
@@ -71,6 +81,10 @@ const settingsSchema = z
         EMS_WEB_DIR: z.string().default(WEB_BUILD),
         PORT: z.coerce.number().int().min(0).max(65535).default(8080),
     })
+    .refine(
+        ({ EMS_MODEL_NAME, EMS_MODEL_URL }) => !EMS_MODEL_URL || EMS_MODEL_NAME,
+        { error: "Needed with EMS_MODEL_URL", path: ["EMS_MODEL_NAME"] },
+    )
     .refine(
         ({ EMS_MAIL_FROM, EMS_SMTP_URL }) => !EMS_SMTP_URL || EMS_MAIL_FROM,
         {

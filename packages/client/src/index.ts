@@ -1,7 +1,14 @@
+export type { Consent } from "./ai/consent.ts";
+export { translatableText, translationKey } from "./ai/translator.ts";
+export { ASSISTANT_ID } from "./assistant/assistant.ts";
+export { localTime } from "./assistant/turns.ts";
 export type { AccountState } from "./auth/account.ts";
 export { serverAddressSchema } from "./auth/server-address.ts";
 export type { CodeDelivery } from "./auth/sign-in.ts";
 export { BURN_CHOICES_SEC, concealed, isUnopened } from "./burn/timers.ts";
+export type { Answer, BotOrders, Question } from "./business/desk.ts";
+export type { Case } from "./business/inbox.ts";
+export { listBots } from "./business/service.ts";
 export type { CallLine } from "./calls/lines.ts";
 export type * from "./calls/types.ts";
 export {
@@ -62,10 +69,12 @@ export type { WalletHistoryPage } from "./wallet/wallet.ts";
 // The rules for what people type, shared with the server.
 export type {
     Action,
+    Bot,
     ConversationProfile,
     ConversationSettings,
     Currency,
     InviteStatus,
+    KnowledgeDocument,
     Listing,
     MiniApp,
     MiniAppForm,
@@ -80,16 +89,23 @@ export type {
     Registration,
     ReportReason,
     Right,
+    Rule,
     SignInAddress,
+    Task,
     WalletSummary,
     WalletTxn,
 } from "@ems/protocol";
 export {
+    ASSISTANT_LIMITS,
+    botSettingsSchema,
+    BUSINESS_LIMITS,
     CALL_LIMITS,
     CHARTER_LIMITS,
     conversationProfileSchema,
     DAY_MS,
     displayNameSchema,
+    documentSchema,
+    dueSchema,
     emailSchema,
     foldText,
     GROUP_LIMITS,
@@ -104,14 +120,17 @@ export {
     miniAppFormSchema,
     MINUTE_MS,
     normalizeTyped,
+    noteTextSchema,
     offerSchema,
     parseInvite,
     phoneSchema,
     reportReasonSchema,
     RIGHTS,
     ROLE_PRESETS,
+    ruleSchema,
     SECOND_MS,
     signInCodeSchema,
+    taskTitleSchema,
     TOP_UP_RANGE,
     topUpAmountSchema,
     WALLET_PIN_DIGITS,

@@ -1,6 +1,11 @@
 import { forgetPacked } from "@ems/crypto";
 
+import type { Translator } from "./ai/translator.ts";
+import type { Assistant } from "./assistant/assistant.ts";
 import type { Account } from "./auth/account.ts";
+import type { Business } from "./business/business.ts";
+import type { Desk } from "./business/desk.ts";
+import type { Inbox } from "./business/inbox.ts";
 import type { CallDesk } from "./calls/context.ts";
 import type { CallLog } from "./calls/types.ts";
 import type { Channels } from "./channels/types.ts";
@@ -21,7 +26,12 @@ import type { SealedCache } from "./storage/sealed-cache.ts";
 import type { Timeline } from "./timeline/timeline.ts";
 import type { Wallet } from "./wallet/wallet.ts";
 
+import { loadTranslator } from "./ai/translator.ts";
+import { loadAssistant } from "./assistant/assistant.ts";
 import { createAccount } from "./auth/account.ts";
+import { createBusiness } from "./business/business.ts";
+import { createDesk } from "./business/desk.ts";
+import { loadInbox } from "./business/inbox.ts";
 import { openCallDesk } from "./calls/desk.ts";
 import { loadChannels } from "./channels/channels.ts";
 import { warnOfAdminRoles } from "./charters/departure.ts";
@@ -52,7 +62,9 @@ import { createWallet } from "./wallet/wallet.ts";
 /** Everything that needs the data key. Dropping it drops every key and plaintext in memory. */
 export interface Messenger {
     account: Account;
+    assistant: Assistant;
     billing: Billing;
+    business: Business;
     cache: SealedCache;
     calls: CallLog & { desk: CallDesk };
     channels: Channels;
@@ -61,16 +73,19 @@ export interface Messenger {
     close(): Promise<void>;
     contacts: Contacts;
     deletion: Deletion;
+    desk: Desk;
     developer: Developer;
     devices: Devices;
     finder: Finder;
     groups: Groups;
+    inbox: Inbox;
     media: Media;
     miniApps: MiniApps;
     profile: OwnProfile;
     /** Resolves when every send in flight has finished or stalled. */
     sendsSettled(): Promise<void>;
     timeline: Timeline;
+    translator: Translator;
     wallet: Wallet;
 }
 
@@ -129,6 +144,10 @@ async function assemble(core: Core): Promise<Omit<Messenger, "close">> {
         pairwise,
     );
     const media = await loadMedia(core);
+    const translator = await loadTranslator(core);
+    const assistant = await loadAssistant(core);
+    const inbox = await loadInbox(core, pairwise);
+    const desk = createDesk(core, directory, pairwise, chats, timeline);
     const account = createAccount(core, directory, profile);
     const deletion = createDeletion(core, timeline);
 
@@ -154,22 +173,27 @@ async function assemble(core: Core): Promise<Omit<Messenger, "close">> {
 
     return {
         account,
+        assistant,
         billing: createLocalBilling(core),
+        business: createBusiness(core),
         cache: createSealedCache(platform.preferences, storage),
         calls,
         channels,
         chats,
         contacts,
         deletion,
+        desk,
         developer: createDeveloper(core, deletion),
         devices: createDevices(core, directory),
         finder: createFinder(core, directory, profile),
         groups,
+        inbox,
         media,
         miniApps: createMiniApps(core),
         profile,
         sendsSettled: () => outbox.idle(),
         timeline,
+        translator,
         wallet: createWallet(core, deletion),
     };
 }

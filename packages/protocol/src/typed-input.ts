@@ -76,6 +76,13 @@ export function digitCodeSchema(digits: number): z.ZodString {
         .regex(new RegExp(`^\\d{${digits}}$`), "code_invalid");
 }
 
+/** As `proseSchema`, on one line. */
+export function lineSchema(maxLength: number): z.ZodString {
+    return proseSchema(maxLength).overwrite((text) =>
+        text.replace(/\s+/g, " "),
+    );
+}
+
 /** One visible line, kept as written but for spacing and marks that could reverse its neighbours. */
 export function nameSchema(maxLength: number): z.ZodString {
     return z
@@ -90,6 +97,23 @@ export function nameSchema(maxLength: number): z.ZodString {
         )
         .regex(/[^\s\p{Cf}]/u, "name_required")
         .max(maxLength, "name_too_long");
+}
+
+/** Writing of any number of lines, with plain line breaks and no control characters. */
+export function proseSchema(
+    maxLength: number,
+    tooLong = "text_too_long",
+): z.ZodString {
+    return z
+        .string()
+        .overwrite((text) =>
+            text
+                .replace(/\r\n?|[\v\f\u0085]/g, "\n")
+                .replace(/[^\P{Cc}\n\t]/gu, "")
+                .trim(),
+        )
+        .min(1, "text_required")
+        .max(maxLength, tooLong);
 }
 
 export const emojiSchema = z

@@ -8,6 +8,7 @@ export { CodeBlock } from "./CodeBlock";
 export { Column } from "./Column";
 export { CornerMarks } from "./CornerMarks";
 export { Divider } from "./Divider";
+export { EditorScreen } from "./EditorScreen";
 export { Field, TextField } from "./Field";
 export { Hero } from "./Hero";
 export { Icon, type IconName } from "./Icon";

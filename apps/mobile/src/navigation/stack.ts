@@ -2,6 +2,8 @@ import type { StaticParamList } from "@react-navigation/native";
 
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 
+import { assistantRoutes } from "../screens/assistant/routes";
+import { businessRoutes } from "../screens/business/routes";
 import { channelRoutes } from "../screens/channels/routes";
 import { charterRoutes } from "../screens/charters/routes";
 import { chatRoutes } from "../screens/chats/routes";
@@ -25,6 +27,8 @@ export const stack = createNativeStackNavigator({
     screenLayout: layerScreen,
     screenOptions: { ...LAYER_OPTIONS, headerShown: false },
     screens: {
+        ...assistantRoutes,
+        ...businessRoutes,
         ...channelRoutes,
         ...charterRoutes,
         ...chatRoutes,

@@ -2,7 +2,9 @@ import type { Migration } from "kysely/migration";
 
 import { Migrator } from "kysely/migration";
 
+import type { AssistantTables } from "../assistant/tables.ts";
 import type { AuthTables } from "../auth/tables.ts";
+import type { BusinessTables } from "../business/tables.ts";
 import type { CallTables } from "../calls/tables.ts";
 import type { ChannelTables } from "../channels/tables.ts";
 import type { CharterTables } from "../charters/tables.ts";
@@ -17,7 +19,9 @@ import type { ProfileTables } from "../profiles/tables.ts";
 import type { WalletTables } from "../wallet/tables.ts";
 import type { Sql } from "./database.ts";
 
+import { createAssistantTables } from "../assistant/tables.ts";
 import { createAuthTables } from "../auth/tables.ts";
+import { createBusinessTables } from "../business/tables.ts";
 import { createCallTables } from "../calls/tables.ts";
 import { createChannelTables } from "../channels/tables.ts";
 import { createCharterTables } from "../charters/tables.ts";
@@ -31,7 +35,9 @@ import { createPremiumTables } from "../premium/tables.ts";
 import { createProfileTables } from "../profiles/tables.ts";
 import { createWalletTables } from "../wallet/tables.ts";
 
-export type Tables = AuthTables &
+export type Tables = AssistantTables &
+    AuthTables &
+    BusinessTables &
     CallTables &
     ChannelTables &
     CharterTables &
@@ -60,6 +66,8 @@ const MIGRATIONS: Record<string, Migration> = {
     "011-wallet": { up: createWalletTables },
     "012-mini-apps": { up: createMiniAppTables },
     "013-calls": { up: createCallTables },
+    "014-assistant": { up: createAssistantTables },
+    "015-business": { up: createBusinessTables },
 };
 
 export async function migrate(sql: Sql): Promise<void> {

@@ -29,7 +29,7 @@ export function createDeletion(
         sql: Sql,
         userId: string,
         signature: Uint8Array,
-    ): Promise<void> {
+    ): Promise<string[]> {
         await lockUser(sql, userId);
         const list = await findDeviceList(sql, userId);
         demand(
@@ -48,6 +48,14 @@ export function createDeletion(
             "Hand over or delete what you own first",
             "still_owner",
         );
+        const ids = [userId];
+        for (const { dependents } of departures)
+            ids.push(...((await dependents?.(sql, userId)) ?? []));
+        for (const id of ids) await remove(sql, id);
+        return ids;
+    }
+
+    async function remove(sql: Sql, userId: string): Promise<void> {
         for (const departure of departures)
             await departure.erase?.(sql, userId);
         await sql.deleteFrom("users").where("id", "=", userId).execute();
@@ -77,19 +85,21 @@ export function createDeletion(
             endpoint(
                 deletionRoutes.deleteAccount,
                 async ({ signature }, { userId }) => {
-                    await database.write((sql) =>
+                    const ids = await database.write((sql) =>
                         erase(sql, userId, signature),
                     );
-                    bus.publish(accountTopic(userId), {
-                        kind: "logins-changed",
-                    });
-                    // The account is gone either way, and the next sweep tries again.
-                    await settle(userId).catch((err: unknown) => {
-                        log.error(
-                            { err },
-                            "A deleted account is not yet cleared",
-                        );
-                    });
+                    for (const id of ids) {
+                        bus.publish(accountTopic(id), {
+                            kind: "logins-changed",
+                        });
+                        // The account is gone either way, and the next sweep tries again.
+                        await settle(id).catch((err: unknown) => {
+                            log.error(
+                                { err },
+                                "A deleted account is not yet cleared",
+                            );
+                        });
+                    }
                 },
             ),
         ],

@@ -1,6 +1,6 @@
 import type { RouteOutput, SignInAddress } from "@ems/protocol";
 
-import { authRoutes, parseInput } from "@ems/protocol";
+import { authRoutes, botRoutes, parseInput, SECOND_MS } from "@ems/protocol";
 
 import type { DeviceServices } from "../core.ts";
 import type { Login } from "./logins.ts";
@@ -11,6 +11,8 @@ import { serverAddressSchema } from "./server-address.ts";
 export type CodeDelivery = RouteOutput<typeof authRoutes.requestCode>;
 
 export interface SignIn {
+    /** For the bot service, which holds the server's `EMS_BOT_TOKEN`. It replaces any login. */
+    asBot(serverUrl: string, id: string, token: string): Promise<void>;
     chooseServer(typedAddress: string): Promise<void>;
     /** How the chosen server can send codes. It also shows that the server is there. */
     methods(): Promise<RouteOutput<typeof authRoutes.signInMethods>>;
@@ -23,6 +25,14 @@ export interface SignIn {
 
 export function createSignIn({ http, logins }: DeviceServices): SignIn {
     return {
+        async asBot(serverUrl, id, token) {
+            const server = { serverUrl, timeoutMs: 15 * SECOND_MS };
+            const tokens = await requestRoute(server, botRoutes.signIn, {
+                id,
+                token,
+            });
+            await logins.replace({ ...tokens, serverUrl });
+        },
         chooseServer: async (typedAddress) =>
             logins.chooseServer(parseInput(serverAddressSchema, typedAddress)),
         methods: () => http.call(authRoutes.signInMethods, {}),

@@ -11,7 +11,11 @@ export const burnAfterSchema = z.int().min(5).max(3600);
 export function concealed(message: Message): Message {
     return message.burnAfterSec === undefined
         ? message
-        : { ...message, content: { kind: "concealed" } };
+        : {
+              ...message,
+              content: { kind: "concealed" },
+              translation: undefined,
+          };
 }
 
 /** Someone else's burn message, whose timer starts when it is revealed. */

@@ -99,6 +99,7 @@ function revised(
             ...message,
             content: { kind: "deleted" },
             post: { ...rest, revision, tally: NO_TALLY },
+            translation: undefined,
             unread: false,
         };
     }
@@ -115,5 +116,6 @@ function revised(
         ...message,
         content,
         post: { ...post, authorName, editedAt: at, reactionKey, revision },
+        translation: undefined,
     };
 }

@@ -1,3 +1,5 @@
+import type { Task } from "@ems/protocol";
+
 import { LIMITS } from "@ems/protocol";
 import { z } from "zod";
 
@@ -25,7 +27,7 @@ export const sentContentSchema = z.discriminatedUnion("kind", [
     }),
 ]);
 
-export type MessageContent = Notice | SentContent | StandIn;
+export type MessageContent = Notice | SentContent | StandIn | TaskChange;
 
 export type SentContent = z.infer<typeof sentContentSchema>;
 
@@ -55,6 +57,12 @@ type StandIn =
     | { kind: "undecryptable" }
     /** It opened, but was written by a newer app. */
     | { kind: "unsupported" };
+
+/** The assistant added this task or, if it is done, completed it. */
+interface TaskChange {
+    kind: "task";
+    task: Task;
+}
 
 /** Text as it is sent: plain line breaks, no outer blank space, and within the limit. */
 export function cleanText(typed: string): string {

@@ -33,10 +33,12 @@ export interface Conversation {
     /** A preset's name, or a custom accent as #rrggbb. Only you see it. */
     theme?: null | string;
     title: string;
+    /** The language that its messages are translated into, if not the device's. */
+    translateTo?: null | string;
     type: ConversationType;
 }
 
-export type ConversationType = "channel" | "direct" | "group";
+export type ConversationType = "assistant" | "channel" | "direct" | "group";
 
 export interface Draft {
     /** Null for none. Left out, it is the chat's default. */

@@ -3,6 +3,7 @@ import type { Selectable } from "kysely";
 import { context } from "@ems/crypto";
 import { chunk } from "es-toolkit";
 
+import type { Translation } from "../ai/translator.ts";
 import type { PostDetails } from "../channels/types.ts";
 import type { FailureCode } from "../errors.ts";
 import type { Schema } from "../storage/schema.ts";
@@ -38,7 +39,10 @@ export interface Message {
     /** Only the id is kept, so a quote vanishes with its original. */
     replyTo?: string | undefined;
     sentAt: number;
+    /** The demo's stand-in wrote it, and no model. */
+    standIn?: boolean;
     state: MessageState;
+    translation?: Translation | undefined;
     unread: boolean;
     /** Its author had read receipts on. */
     wantsReceipt?: boolean;

@@ -4,6 +4,7 @@ import type { ChannelScreenProps } from "./useChannel";
 
 import { Screen, Section } from "../../components";
 import { useT } from "../../i18n";
+import { TranslationRow } from "../ai/TranslationRow";
 import { EditButton, Exits, ShareRow } from "../charters/InfoRows";
 import { Status } from "../charters/Status";
 import { MuteRow } from "../chats/Mute";
@@ -36,6 +37,7 @@ function ChannelInfo({ channel, charter, chat }: OpenChannel): ReactElement {
                     <PeopleSection channel={channel} charter={charter} />
                     <PostsSection channel={channel} />
                     <Section label={t("channels.info.forYou")}>
+                        <TranslationRow chat={chat} />
                         <MuteRow chat={chat} />
                         <PinRow chat={chat} />
                     </Section>

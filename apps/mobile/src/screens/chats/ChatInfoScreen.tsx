@@ -14,6 +14,7 @@ import { useT } from "../../i18n";
 import { useAction } from "../../lib/useAction";
 import { useAvatars } from "../../lib/useAvatars";
 import { useStack } from "../../navigation/useStack";
+import { TranslationRow } from "../ai/TranslationRow";
 import { BurnDefaultRow } from "../burn/BurnChoice";
 import { ContactRow } from "../contacts/ContactRow";
 import { ThemeRow } from "../themes/ThemeRow";
@@ -79,6 +80,7 @@ function ChatInfo({ chat }: { chat: ChatSummary }): ReactElement {
             <Section label={t("chats.info.chat")}>
                 <ThemeRow chat={chat} />
                 <BurnDefaultRow chat={chat} disabled={chat.accountDeleted} />
+                <TranslationRow chat={chat} />
                 <MuteRow chat={chat} />
                 <PinRow chat={chat} />
             </Section>

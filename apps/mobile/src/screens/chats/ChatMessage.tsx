@@ -12,6 +12,7 @@ import { useMessenger } from "../../app/hooks";
 import { type AvatarProps, Text } from "../../components";
 import { codeText, useT } from "../../i18n";
 import { useAction } from "../../lib/useAction";
+import { Translated } from "../ai/Translated";
 import { BurnMark } from "../burn/BurnMark";
 import { Unopened } from "../burn/Unopened";
 import { useSecondsLeft } from "../burn/useSecondsLeft";
@@ -119,6 +120,7 @@ export const ChatMessage = memo(function ChatMessage({
             below={
                 <>
                     {isClosed && <Unopened message={message} />}
+                    <Translated message={message} />
                     <BurnMark message={message} secondsLeft={secondsLeft} />
                     <ReactionPills
                         onToggle={

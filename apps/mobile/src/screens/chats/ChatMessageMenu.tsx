@@ -9,6 +9,7 @@ import { type SheetAction, useConfirm } from "../../components";
 import { useT } from "../../i18n";
 import { useAction } from "../../lib/useAction";
 import { useCopy } from "../../lib/useCopy";
+import { useTranslateActions } from "../ai/useTranslate";
 import { previewOf } from "./preview";
 import { MessageMenu } from "./timeline";
 
@@ -27,6 +28,7 @@ export function ChatMessageMenu({
     thread,
 }: Props): ReactElement {
     const t = useT();
+    const translating = useTranslateActions(message);
     const copy = useCopy();
     const confirm = useConfirm();
     const { chats, timeline } = useMessenger();
@@ -77,6 +79,7 @@ export function ChatMessageMenu({
                         label: t("timeline.reply"),
                         onPress: onReply,
                     },
+                ...translating,
                 text !== "" && {
                     icon: "copy-outline",
                     label: t("common.copy"),

@@ -22,6 +22,7 @@ import { useIsTyping } from "./useChat";
 import { useOpenChat } from "./useOpenChat";
 
 const TYPE_ICONS: Partial<Record<ConversationType, IconName>> = {
+    assistant: "sparkles",
     channel: "megaphone",
     group: "people",
 };

@@ -20,6 +20,7 @@ import { useAction } from "../../lib/useAction";
 import { useAvatars } from "../../lib/useAvatars";
 import { useStack } from "../../navigation/useStack";
 import { size } from "../../theme";
+import { BotNotice } from "../business/BotNotice";
 import { CallButtons } from "../calls/CallButtons";
 import { GroupScreen } from "../groups/GroupScreen";
 import { ChatThread } from "./ChatThread";
@@ -133,7 +134,12 @@ function DirectChat({
                     />
                 </>
             }
-            banner={<OfflineBanner />}
+            banner={
+                <>
+                    <OfflineBanner />
+                    <BotNotice userId={chatId} />
+                </>
+            }
             scroll={false}
             title={
                 <Touchable onPress={openInfo} style={styles.title}>

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 
 import { Screen } from "../../components";
 import { useT } from "../../i18n";
+import { AssistantRow } from "../assistant/AssistantRow";
 import { NewChannelRow } from "../channels/NewChannelRow";
 import { AddByHandleRow, ContactList } from "../contacts/ContactList";
 import { NewGroupRow } from "../groups/NewGroupRow";
@@ -14,6 +15,7 @@ export function NewChatScreen(): ReactElement {
                 <AddByHandleRow />
                 <NewGroupRow />
                 <NewChannelRow />
+                <AssistantRow />
             </ContactList>
         </Screen>
     );

@@ -60,6 +60,13 @@ export function previewOf(t: Translate, message: Message): string {
             return t("chats.content.safetyNumberChanged");
         case "screenshot":
             return t("chats.content.screenshot");
+        case "task":
+            return t(
+                content.task.done
+                    ? "assistant.tasks.completedPreview"
+                    : "assistant.tasks.addedPreview",
+                { title: content.task.title },
+            );
         case "text":
             return oneLine(plainTextOf(message));
         case "undecryptable":

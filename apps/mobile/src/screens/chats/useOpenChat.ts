@@ -11,7 +11,9 @@ export function useOpenChat(): (
 ) => void {
     const stack = useStack();
     return (chat, messageId) => {
-        if (chat.type === "channel")
+        if (chat.type === "assistant")
+            stack.navigate("Assistant", { messageId });
+        else if (chat.type === "channel")
             stack.navigate("Channel", {
                 channelId: chat.id,
                 postId: messageId,

@@ -6,6 +6,7 @@ import { GROUP_LIMITS } from "@ems/client";
 import { Screen, Section, SettingsRow } from "../../components";
 import { useFormat, useT } from "../../i18n";
 import { useStack } from "../../navigation/useStack";
+import { TranslationRow } from "../ai/TranslationRow";
 import { BurnDefaultRow } from "../burn/BurnChoice";
 import { EditButton, Exits, ShareRow } from "../charters/InfoRows";
 import { InviteLinksRow } from "../charters/InviteLinksRow";
@@ -49,6 +50,7 @@ function GroupInfo({ charter, chat, group }: OpenGroup): ReactElement {
             >
                 <ThemeRow chat={chat} />
                 <BurnDefaultRow chat={chat} disabled={!group.moderates} />
+                <TranslationRow chat={chat} />
                 <MuteRow chat={chat} />
                 <PinRow chat={chat} />
             </Section>

@@ -4,6 +4,8 @@ import { useAvatarUrl, useOwnAccount } from "../../app/hooks";
 import { Identity, Screen, Section, SettingsRow } from "../../components";
 import { LANGUAGES, useLanguage, useT } from "../../i18n";
 import { useStack } from "../../navigation/useStack";
+import { AssistantRow } from "../assistant/AssistantRow";
+import { BusinessRow } from "../business/BusinessRow";
 import { useLock } from "../lock/useLock";
 import { usePendingApprovals } from "./devices/queries";
 import { SignOutRows } from "./SignOutRows";
@@ -89,6 +91,10 @@ export function MeScreen(): ReactElement {
                         stack.navigate("Devices");
                     }}
                 />
+            </Section>
+            <Section label={t("me.tools")}>
+                <AssistantRow />
+                <BusinessRow />
             </Section>
             <Section label={t("me.leave")}>
                 <SignOutRows />

@@ -1,5 +1,8 @@
+import ai from "./ai.json";
 import app from "./app.json";
+import assistant from "./assistant.json";
 import avatar from "./avatar.json";
+import business from "./business.json";
 import calls from "./calls.json";
 import channels from "./channels.json";
 import charters from "./charters.json";
@@ -22,8 +25,11 @@ import units from "./units.json";
 import wallet from "./wallet.json";
 
 export const en = {
+    ai,
     app,
+    assistant,
     avatar,
+    business,
     calls,
     channels,
     charters,

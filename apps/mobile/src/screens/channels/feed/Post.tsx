@@ -14,6 +14,7 @@ import { Icon, Text } from "../../../components";
 import { codeText, useFormat, useT } from "../../../i18n";
 import { useAction } from "../../../lib/useAction";
 import { space } from "../../../theme";
+import { Translated } from "../../ai/Translated";
 import { previewOf } from "../../chats/preview";
 import {
     MessageRow,
@@ -97,6 +98,7 @@ export function PostFrame({
             author={avatar}
             below={
                 <>
+                    <Translated message={message} />
                     {!isOnItsWay && (
                         <ReactionPills
                             onAdd={onReact && onMenu}

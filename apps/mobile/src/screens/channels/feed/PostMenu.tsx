@@ -13,6 +13,7 @@ import { useConfirm } from "../../../components";
 import { useT } from "../../../i18n";
 import { useAction } from "../../../lib/useAction";
 import { useCopy } from "../../../lib/useCopy";
+import { useTranslateActions } from "../../ai/useTranslate";
 import { previewOf } from "../../chats/preview";
 import { MessageMenu } from "../../chats/timeline";
 import { allowedNow } from "./Post";
@@ -31,6 +32,7 @@ export function PostMenu({
     onEdit,
 }: Props): ReactElement {
     const t = useT();
+    const translating = useTranslateActions(message);
     const copy = useCopy();
     const confirm = useConfirm();
     const {
@@ -69,6 +71,7 @@ export function PostMenu({
     return (
         <MessageMenu
             actions={[
+                ...translating,
                 // A failed post keeps its marks, to be posted again.
                 text !== "" && {
                     icon: "copy-outline",
