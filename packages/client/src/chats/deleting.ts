@@ -29,6 +29,8 @@ export interface DeleteActions {
 
 export interface Deleting {
     actions: DeleteActions;
+    /** Tells every other device to delete it. One that never got it shows nothing. */
+    announce(tx: Transaction, key: MessageKey): Promise<void>;
     /** False if this person may not delete it. */
     apply(tx: Transaction, key: MessageKey, userId: string): Promise<boolean>;
     listen(transport: Transport): void;
@@ -80,6 +82,24 @@ export function createDeleting(
         return true;
     };
 
+    const announce: Deleting["announce"] = async (
+        tx,
+        { conversationId, id },
+    ) => {
+        const { signing, userId } = identity.get();
+        const signature = sign(
+            crypto,
+            signing.secretKey,
+            deletionContext(userId, conversationId),
+            utf8ToBytes(id),
+        );
+        const transport = await transportOf(tx, conversationId);
+        await transport.broadcast(tx, deletion, conversationId, {
+            messageId: id,
+            signature,
+        });
+    };
+
     async function hide(tx: Transaction, key: MessageKey): Promise<void> {
         const { userId } = identity.get();
         await removeMessage(tx, key.conversationId, key.id);
@@ -102,24 +122,14 @@ export function createDeleting(
         actions: {
             deleteForEveryone: (conversationId, id) =>
                 storage.write(async (tx) => {
-                    const { signing, userId } = identity.get();
+                    const { userId } = identity.get();
                     if (!(await apply(tx, { conversationId, id }, userId))) {
                         throw new ProtocolError(
                             "forbidden",
                             "Only its sender or an admin can delete it",
                         );
                     }
-                    const signature = sign(
-                        crypto,
-                        signing.secretKey,
-                        deletionContext(userId, conversationId),
-                        utf8ToBytes(id),
-                    );
-                    const transport = await transportOf(tx, conversationId);
-                    await transport.broadcast(tx, deletion, conversationId, {
-                        messageId: id,
-                        signature,
-                    });
+                    await announce(tx, { conversationId, id });
                 }),
             deleteForMe: (conversationId, id) =>
                 storage.write(async (tx) => {
@@ -130,6 +140,7 @@ export function createDeleting(
                     });
                 }),
         },
+        announce,
         apply,
         listen(transport) {
             transport.on(deletion, async (tx, body, source) => {

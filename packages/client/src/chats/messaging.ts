@@ -78,7 +78,7 @@ export function createMessaging(
     profile: OwnProfile,
     timeline: Timeline,
 ): Messaging {
-    const { clock, crypto, identity, storage } = core;
+    const { clock, crypto, identity, outbox, storage } = core;
     const transports = new Map<string | undefined, Transport>();
     const attached = createEmitter<Transport>();
 
@@ -96,6 +96,11 @@ export function createMessaging(
     const burning = createBurning(core, notes);
     const burnDefaults = createBurnDefaults(core, transportOf);
     const deleting = createDeleting(core, pairwise, transportOf);
+
+    outbox.onDiscard(async (tx, key) => {
+        const chat = await findConversation(tx, key.conversationId);
+        if (transports.has(chat?.type)) await deleting.announce(tx, key);
+    });
 
     const send: MessageActions["send"] = (chatId, content, options = {}) =>
         storage.write(async (tx) => {

@@ -6,6 +6,7 @@ import type { Connection } from "../network/connection.ts";
 import type { Clock } from "../platform.ts";
 import type { Storage, Transaction } from "../storage/storage.ts";
 import type { Lifetime } from "../support/lifetime.ts";
+import type { MessageKey } from "../timeline/messages.ts";
 import type { Courier } from "./courier.ts";
 import type { Job, NewJob } from "./jobs.ts";
 
@@ -35,6 +36,8 @@ export interface Outbox {
     discard(conversationId: string, messageId: string): Promise<void>;
     /** Resolves when nothing is on its way: all is sent, or waits for the network or the user. */
     idle(): Promise<void>;
+    /** Runs in the transaction that discards a message. The relay may have it, its answer lost. */
+    onDiscard(listener: DiscardListener): void;
     /** Adds a courier, and returns how to queue a job for it. */
     register<Payload>(courier: Courier<Payload>): Enqueue<Payload>;
     /** Queues a failed message again, at the end of its conversation. */
@@ -45,6 +48,8 @@ export interface Outbox {
     uploadWith(upload: Upload): void;
     wake(conversationId: string): void;
 }
+
+type DiscardListener = (tx: Transaction, key: MessageKey) => Promise<void>;
 
 type Enqueue<Payload> = (
     tx: Transaction,
@@ -70,6 +75,7 @@ export function createOutbox(
     lifetime: Lifetime,
 ): Outbox {
     const couriers = new Map<string, Courier<unknown>>();
+    const discardListeners: DiscardListener[] = [];
     const lanes = new Map<string, Lane>();
     const laneStopped = createEmitter();
     let upload: undefined | Upload;
@@ -214,6 +220,8 @@ export function createOutbox(
                 if (jobs.length === 0) return;
                 await removeJobs(tx, jobs);
                 await removeMessage(tx, conversationId, messageId);
+                for (const listener of discardListeners)
+                    await listener(tx, { conversationId, id: messageId });
                 tx.afterCommit(() => {
                     wake(conversationId);
                 });
@@ -229,6 +237,7 @@ export function createOutbox(
                 }
                 check();
             }),
+        onDiscard: (listener) => discardListeners.push(listener),
         register(courier) {
             couriers.set(courier.name, courier);
             return (tx, job) => enqueue(tx, { ...job, courier: courier.name });
