@@ -1,5 +1,5 @@
 import { randomId } from "@ems/crypto";
-import { parseInput, ProtocolError } from "@ems/protocol";
+import { DAY_MS, parseInput, ProtocolError } from "@ems/protocol";
 
 import type { Source, Transport, TransportOf } from "../chats/transport.ts";
 import type { Core } from "../core.ts";
@@ -12,6 +12,9 @@ import {
     saveConversation,
 } from "../timeline/conversations.ts";
 import { appendMessage, findMessage } from "../timeline/messages.ts";
+
+/** Beyond any clock that is merely wrong. A choice dated at the end of time could never be replaced. */
+const FURTHEST_AHEAD_MS = 36_500 * DAY_MS;
 
 export interface BurnDefaults {
     listen(transport: Transport): void;
@@ -56,7 +59,8 @@ export function createBurnDefaults(
     return {
         listen(transport) {
             transport.on(burnDefault, async (tx, choice, source) => {
-                const { conversationId, from } = source;
+                const { conversationId, from, sentAt } = source;
+                if (choice.at > sentAt + FURTHEST_AHEAD_MS) return;
                 if (await transport.moderates(tx, conversationId, from))
                     await apply(tx, choice, source);
             });
