@@ -52,6 +52,7 @@ test("a second device is refused, approved by its code, then removed", async ({
     ).toBeVisible();
     await typedCode.fill(code);
     await press(first, "Approve");
+    await press(added, "It was approved");
     await expectChats(added);
 
     await press(first, /^Remove Chrome/);

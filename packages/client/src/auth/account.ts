@@ -21,9 +21,13 @@ import { createSerial } from "../support/serial.ts";
 export interface Account {
     /** Takes the next step that needs nothing from the user. Call it to retry from `stalled`. */
     advance(): Promise<void>;
-    /** From `needs-key`: waits for another device, and calls `showCode` when it has answered. */
+    /**
+     * From `needs-key`: waits for another device, and calls `showCode` when it has answered. That
+     * resolves once the user has seen the other device accept the code: until then, whoever
+     * answered may be the relay, offering an account key of its own.
+     */
     requestApproval(
-        showCode: (code: string) => void,
+        showCode: (code: string) => Promise<void>,
         signal?: AbortSignal,
     ): Promise<void>;
     restoreWithRecoveryCode(code: string): Promise<void>;
@@ -158,9 +162,17 @@ export function createAccount(
         advance,
         async requestApproval(showCode, signal) {
             const { userId } = currentLogin();
-            await adoptKey(
-                await requestAccountKey(core, userId, showCode, signal),
+            let accepted: Promise<void> | undefined;
+            const secretKey = await requestAccountKey(
+                core,
+                userId,
+                (code) => {
+                    accepted = showCode(code);
+                },
+                signal,
             );
+            await accepted;
+            await adoptKey(secretKey);
         },
         async restoreWithRecoveryCode(code) {
             const secretKey = readRecoveryCode(crypto, code);

@@ -46,6 +46,31 @@ describe("a second device", () => {
         await expect.poll(() => textsOf(bob, ann.id)).toEqual(["to both"]);
     });
 
+    test("takes no key until its user has seen the other device accept the code", async () => {
+        const world = await createWorld();
+        const ann = await world.person("ann");
+        const device = await newDeviceOf(world, ann);
+        const shown = Promise.withResolvers();
+        const seen = Promise.withResolvers();
+        const outcome = device.messenger.account.requestApproval((code) => {
+            shown.resolve(code);
+            return seen.promise;
+        });
+        const { devices } = ann.messenger;
+        await expect.poll(() => devices.pendingApprovals()).toHaveLength(1);
+        const [{ id }] = await devices.pendingApprovals();
+
+        // A relay can play the other device, and needs no code to do so.
+        await (await devices.approve(id)).confirm(await shown.promise);
+        await expect
+            .poll(() => world.server.query("SELECT id FROM approvals"))
+            .toEqual([]);
+        seen.reject(new Error("It never asked for the code"));
+
+        await expect(outcome).rejects.toThrow("It never asked");
+        expect(await devices.list()).toHaveLength(1);
+    });
+
     test("is told when it is refused", async () => {
         const world = await createWorld();
         const ann = await world.person("ann");

@@ -7,6 +7,8 @@ import { errorCode, errorText, useT } from "../../i18n";
 import { Step } from "./Step";
 
 interface Progress {
+    /** Until the user has said that the other device took the code. */
+    accept?: () => void;
     code?: string;
     error?: unknown;
 }
@@ -14,16 +16,26 @@ interface Progress {
 export function ApprovalStep({ onBack }: { onBack: () => void }): ReactElement {
     const t = useT();
     const { account } = useMessenger();
-    const [{ code, error }, setProgress] = useState<Progress>({});
+    const [{ accept, code, error }, setProgress] = useState<Progress>({});
     const hasFailed = error !== undefined;
 
     useEffect(() => {
         if (hasFailed) return undefined;
         const request = new AbortController();
         account
-            .requestApproval((shown) => {
-                setProgress({ code: shown });
-            }, request.signal)
+            .requestApproval(
+                (shown) =>
+                    new Promise((resolve) => {
+                        setProgress({
+                            accept() {
+                                setProgress({ code: shown });
+                                resolve();
+                            },
+                            code: shown,
+                        });
+                    }),
+                request.signal,
+            )
             .catch((failure: unknown) => {
                 if (!request.signal.aborted) setProgress({ error: failure });
             });
@@ -61,6 +73,15 @@ export function ApprovalStep({ onBack }: { onBack: () => void }): ReactElement {
                     ? "onboarding.approval.typeCode"
                     : "onboarding.approval.body",
             )}
+            footer={
+                code && (
+                    <Button
+                        busy={!accept}
+                        label={t("onboarding.approval.accepted")}
+                        onPress={() => accept?.()}
+                    />
+                )
+            }
             icon="phone-portrait-outline"
             onBack={onBack}
             title={t("onboarding.approval.title")}
