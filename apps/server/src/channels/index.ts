@@ -9,6 +9,7 @@ import type { Connection, EventHandlers } from "../socket/connection.ts";
 import { approach, requireMember } from "../charters/access.ts";
 import { RATES } from "../limits/rates.ts";
 import { createAcks } from "./acks.ts";
+import { alertOfWaitingPosts } from "./alerts.ts";
 import { channelDeparture } from "./departure.ts";
 import { readFeeds, readPreview } from "./feeds.ts";
 import { keyEndpoints } from "./keys.ts";
@@ -131,6 +132,10 @@ export function createChannels(services: Services): Feature {
                     await presence.refresh(connection);
             },
             close: presence.leave,
+            async greet(connection) {
+                if (connection.isLocked)
+                    await alertOfWaitingPosts(services, connection);
+            },
             handlers,
             async open(connection) {
                 if (connection.isLocked) await presence.follow(connection);

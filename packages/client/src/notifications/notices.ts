@@ -63,6 +63,23 @@ export function createNotifications(
         return (row?.muted_until ?? 0) > clock.now();
     }
 
+    /** A published post's position is its seq. */
+    async function hasPost(channelId: string, seq: number): Promise<boolean> {
+        const row = await sources
+            .database()
+            ?.read((sql) =>
+                sql
+                    .selectFrom("messages")
+                    .select("id")
+                    .where("conversation_id", "=", channelId)
+                    .where("position", ">=", seq)
+                    .where("state", "=", "received")
+                    .limit(1)
+                    .executeTakeFirst(),
+            );
+        return row !== undefined;
+    }
+
     async function announce(
         conversationId: string,
         preview?: () => Notice["preview"],
@@ -81,13 +98,17 @@ export function createNotifications(
     lifetime.onEnd(
         connection.onEvent((event) => {
             if (event.type !== "alert" || event.hint !== "notify") return;
-            const { conversationId, waiting } = event;
-            const isOldNews =
-                waiting &&
-                (alerted.has(conversationId) ||
-                    presence.getState().visibility === "foreground");
-            alerted.add(conversationId);
-            if (!isOldNews) lifetime.background(() => announce(conversationId));
+            const { conversationId, seq, waiting } = event;
+            lifetime.background(async () => {
+                if (seq !== undefined && (await hasPost(conversationId, seq)))
+                    return;
+                const isOldNews =
+                    waiting &&
+                    (alerted.has(conversationId) ||
+                        presence.getState().visibility === "foreground");
+                alerted.add(conversationId);
+                if (!isOldNews) await announce(conversationId);
+            });
         }),
     );
 

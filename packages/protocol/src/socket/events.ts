@@ -53,6 +53,8 @@ export const serverEventSchema = z.discriminatedUnion("type", [
     z.object({
         conversationId: z.string(),
         hint: hintSchema,
+        /** Of a waiting channel post, which the device may have stored before it locked. */
+        seq: z.int().optional(),
         type: z.literal("alert"),
         /** It came before this socket opened, so an earlier socket may have heard of it. */
         waiting: z.literal(true).optional(),
