@@ -1,6 +1,7 @@
 import type { Mark } from "@ems/protocol";
 
 import {
+    demand,
     EMPTY_CHAIN,
     LIMITS,
     ProtocolError,
@@ -73,13 +74,7 @@ export async function enter(
 ): Promise<void> {
     const { conversation, sql, userId } = edit;
     const earlier = await findMember(edit, userId);
-    const holder = await findByKey(edit, credentials.memberKey);
-    if (holder && holder.userId !== userId) {
-        throw new ProtocolError(
-            "forbidden",
-            "This member key is on another account's card",
-        );
-    }
+    await requireOwnKey(edit, credentials.memberKey);
     const values = {
         ...transition(edit, earlier, standing),
         ...credentials,
@@ -170,6 +165,22 @@ export async function updateMember(
         .where("userId", "=", userId)
         .execute();
     edit.affected.add(userId);
+}
+
+/** An admin's key stays their account's after "Start fresh", or whoever stole it could bring it back. */
+async function requireOwnKey(edit: Edit, memberKey: string): Promise<void> {
+    const holder = await findByKey(edit, memberKey);
+    const admin = await edit.sql
+        .selectFrom("admins")
+        .select("userId")
+        .where("conversationId", "=", edit.conversation.id)
+        .where("memberKey", "=", memberKey)
+        .executeTakeFirst();
+    demand(
+        [holder, admin].every((row) => !row || row.userId === edit.userId),
+        "This member key is another account's",
+        "forbidden",
+    );
 }
 
 /** The one place where a standing changes, so that the counts stay exact. */

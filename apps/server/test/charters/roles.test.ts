@@ -5,7 +5,12 @@ import {
     ALLOWED,
     ROLES,
 } from "../../../../packages/protocol/test/charters/role-table.ts";
-import { react, startFresh, stranger } from "../channels/helpers.ts";
+import {
+    publicChannel,
+    react,
+    startFresh,
+    stranger,
+} from "../channels/helpers.ts";
 import { privateChannel, rekey, seat } from "../channels/private.ts";
 import { sharedServer } from "../fixtures.ts";
 import {
@@ -16,6 +21,7 @@ import {
     publish,
     setRole,
     signUp,
+    withCard,
 } from "../support/index.ts";
 
 const server = sharedServer();
@@ -188,4 +194,19 @@ test("a manager's rights do not survive starting fresh", async () => {
             roles.includes("subscriber") ? "ok" : "forbidden",
         ),
     );
+});
+
+test("an admin's key from before starting fresh is of no use on another account", async () => {
+    const { channel, owner } = await publicChannel(server.url, 0);
+    const join = ({ call, card }) =>
+        call(charterRoutes.join, {
+            card,
+            charterHead: channel.charter.head,
+            conversationId: channel.id,
+        });
+    await join(await startFresh(channel, owner));
+
+    const thief = withCard(await signUp(server.url), channel.id, owner.keys);
+    expect(await outcomeOf(join(thief))).toBe("forbidden");
+    expect(await outcomeOf(publish(channel, thief))).toBe("forbidden");
 });
