@@ -34,8 +34,10 @@ export function foldEntry(
         "charter_changed",
     );
     if (!charter) return found(entry, head);
+    const reserved =
+        entry.signer === charter.owner ? 0 : CHARTER_LIMITS.ownerEntries;
     demand(
-        charter.version < CHARTER_LIMITS.entries,
+        charter.version < CHARTER_LIMITS.entries - reserved,
         "The charter is full",
         "too_large",
     );

@@ -15,6 +15,8 @@ export const CHARTER_LIMITS = {
     links: 100,
     linkUses: 1_000_000,
     nameLength: 64,
+    /** The last of the `entries`. With them the owner can dismiss an admin who wrote the rest. */
+    ownerEntries: 10_000,
     /** Rows in one page of members, log lines or search results. */
     page: 100,
     /** Entries or records in one answer. A page ends with the item that passes this. */

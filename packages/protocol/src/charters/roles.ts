@@ -20,7 +20,10 @@ export function changeRole(
         type: "setRole",
     });
     const before = charter.admins[member];
-    demand(before ?? rights.length > 0, "That member is not an admin");
+    demand(
+        rights.join() !== rightsOf(charter, member).join(),
+        "The entry changes no right",
+    );
 
     const version = charter.version + 1;
     const manages = rights.includes("manage");

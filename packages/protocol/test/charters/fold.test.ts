@@ -2,6 +2,7 @@ import * as fc from "fast-check";
 import { describe, expect, it } from "vitest";
 
 import {
+    CHARTER_LIMITS,
     EMPTY_CHAIN,
     foldEntry,
     may,
@@ -191,5 +192,29 @@ describe("new keys", () => {
             reseeding: true,
             seed: { generation: 1 },
         });
+    });
+});
+
+describe("an admin who floods the charter", () => {
+    it("cannot do it by giving themself the rights that they have", () => {
+        const charter = setRole(found(owner), owner, ann, ["post"]);
+        expect(refusal(() => setRole(charter, ann, ann, ["post"]))).toBe(
+            "bad_request",
+        );
+    });
+
+    it("leaves the owner room to dismiss them", () => {
+        const { entries, ownerEntries } = CHARTER_LIMITS;
+        const flooded = {
+            ...setRole(found(owner), owner, ann, ["settings"]),
+            version: entries - ownerEntries,
+        };
+        expect(refusal(() => append(flooded, ann, rename))).toBe("too_large");
+        expect(rightsOf(setRole(flooded, owner, ann, []), ann.key)).toEqual([]);
+        expect(
+            refusal(() =>
+                append({ ...flooded, version: entries }, owner, rename),
+            ),
+        ).toBe("too_large");
     });
 });
