@@ -5,6 +5,7 @@ import {
     channelRoutes,
     currentEpoch,
     demand,
+    may,
     requireKeyring,
     sameMark,
     splitWraps,
@@ -81,8 +82,8 @@ export function keyEndpoints(services: Services): Endpoint[] {
 async function demoteUnseated(edit: Edit): Promise<void> {
     for (const member of await unseatedMembers(edit).selectAll().execute()) {
         demand(
-            !(member.memberKey in edit.charter.admins),
-            "An admin has no seat yet",
+            !may(edit.charter, member.memberKey, { type: "manage" }),
+            "A manager has no seat yet",
             "seats_changed",
         );
         await setStanding(edit, member, "requested");

@@ -172,7 +172,17 @@ test("whoever joined too late for a re-key becomes a request, and gets no posts 
     expect((await fetchFeed(channel, late)).records).toHaveLength(2);
 });
 
-test("a re-key waits until every admin has a seat", async () => {
+test("a poster whose card no manager will seat cannot hold up a re-key", async () => {
+    const { channel, link, owner } = await privateChannel(server.url, 0);
+    const poster = await joinChannel(channel, await signUp(server.url), link);
+    await setRole(channel, owner, poster, ["post"]);
+    await rekey(channel, owner);
+    expect((await fetchFeed(channel, poster)).membership.standing).toBe(
+        "requested",
+    );
+});
+
+test("a re-key waits until every manager has a seat", async () => {
     const channel = await foundChannel(await signUp(server.url), {
         visibility: "private",
     });

@@ -45,7 +45,8 @@ export async function loadChannels(
     const intake = createIntake(core, replicas);
     const feed = createFeed(core, replicas, intake);
     const rosters = createRosters(core);
-    const host = createHost(core, replicas, feed, rosters);
+    const seating = createSeating(core, replicas, rosters);
+    const host = createHost(core, replicas, feed, seating);
     const members = createMembers(core, directory);
     const signals = createSignals(core, replicas, timeline);
     const watching = createWatching(core, replicas, signals);
@@ -54,7 +55,7 @@ export async function loadChannels(
         host,
         rekey: createRekey(core, replicas, feed, rosters),
         replicas,
-        seating: createSeating(core, replicas, rosters),
+        seating,
     };
     const tend = keepUp(core, { ...keeping, onProgress: views.showProgress });
 

@@ -4,7 +4,7 @@ import type { Acting, CharterHost } from "../charters/host.ts";
 import type { Core } from "../core.ts";
 import type { Feed } from "./feed.ts";
 import type { Replica, Replicas } from "./replicas.ts";
-import type { Rosters } from "./roster.ts";
+import type { Seating } from "./seating.ts";
 
 import { createAct, nextEntry } from "../charters/acting.ts";
 import { ownMember } from "../charters/own-keys.ts";
@@ -16,7 +16,7 @@ export function createHost(
     core: Core,
     replicas: Replicas,
     feed: Feed,
-    rosters: Rosters,
+    seating: Seating,
 ): CharterHost {
     const { crypto, http } = core;
 
@@ -24,6 +24,9 @@ export function createHost(
         const replica = (): Replica => requireMember(replicas, channelId);
         const acting: Acting = {
             async append(change, linkName) {
+                // Whoever has joined by a link gets no seat once it is revoked.
+                if (change.type === "revoke" && acting.charter.keyring)
+                    await seating.settle(acting);
                 const { entry, version } = nextEntry(core, acting, change);
                 await http.call(charterRoutes.append, {
                     conversationId: channelId,
@@ -59,7 +62,8 @@ export function createHost(
             if (!charter.keyring || manages === managed)
                 return { seats: null, seed: null };
             if (managed) {
-                const { hash, length } = (await rosters.read(charter)).head;
+                const { hash, length } = (await seating.settle(acting)).roster
+                    .head;
                 return { seats: { hash, length }, seed: null };
             }
             const seed = sealKey(

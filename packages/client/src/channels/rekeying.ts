@@ -14,7 +14,7 @@ import {
     requireKeyring,
     signSeatEntry,
 } from "@ems/protocol";
-import { mapValues, pickBy } from "es-toolkit";
+import { mapValues, pick } from "es-toolkit";
 
 import type { Acting } from "../charters/host.ts";
 import type { Core } from "../core.ts";
@@ -35,8 +35,8 @@ export type Rekey = (
 ) => Promise<void>;
 
 interface RekeyPlan {
-    /** The links that stay open, of those that are. */
-    keepOpen: (linkKey: string) => boolean;
+    /** The keys of the open links that stay so. */
+    keepOpen: string[];
     /** Whom the relay cuts off in the same step. */
     remove?: undefined | { ban: boolean; userId: string };
     /** Whose seat ends. */
@@ -122,10 +122,7 @@ export function createRekey(
         const { leaves, ...seats } = seatEntry
             ? openSeatEntry(crypto, charter, roster.head, seatEntry).head
             : roster.head;
-        const open = pickBy(
-            charter.links,
-            ({ approval }, key) => !approval && keepOpen(key),
-        ) as Charter["links"];
+        const open = pick(charter.links, keepOpen);
         const vacated = ended
             ? [...roster.vacatedLeaves, ended.leaf]
             : roster.vacatedLeaves;

@@ -121,11 +121,12 @@ export function createSeating(
             subject: card.hash,
             type: "admission",
         } as const;
+        const key = admission && openVoucher(crypto, voucher, admission);
+        // A revoked link has the key until the next epoch, and a seat would outlast that.
         return (
-            admission !== null &&
-            requireKeyring(charter).keyedLinks.includes(
-                openVoucher(crypto, voucher, admission),
-            )
+            key !== null &&
+            key in charter.links &&
+            requireKeyring(charter).keyedLinks.includes(key)
         );
     }
 

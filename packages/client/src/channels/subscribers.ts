@@ -7,6 +7,7 @@ import type { Core } from "../core.ts";
 import type { Rosters } from "./roster.ts";
 import type { UpkeepParts } from "./upkeep.ts";
 
+import { openLinks } from "../charters/invites.ts";
 import { changeRole } from "../charters/roles.ts";
 import { createEmitter } from "../support/emitter.ts";
 
@@ -84,7 +85,7 @@ export function createSubscribers(
         );
         const { roster } = await seating.settle(acting);
         await rekey(acting, roster, {
-            keepOpen: () => keepLinksOpen,
+            keepOpen: keepLinksOpen ? await openLinks(core, acting) : [],
             remove: isAtomic ? { ban, userId } : undefined,
             vacate: userId,
         });

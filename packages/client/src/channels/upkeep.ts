@@ -8,7 +8,7 @@ import type { Roster } from "./roster.ts";
 import type { Seating } from "./seating.ts";
 import type { Channel } from "./types.ts";
 
-import { listInvites } from "../charters/invites.ts";
+import { openLinks } from "../charters/invites.ts";
 import { triggerFor } from "../charters/retrying.ts";
 import { isMember, manages } from "./replicas.ts";
 
@@ -37,16 +37,11 @@ export function keepUp(
         // Either way, since the time comes from another admin's clock.
         if (Math.abs(clock.now() - rekeyedAt) < CHANNEL_LIMITS.routineRekeyMs)
             return;
-        const invites =
-            keyedLinks.length > 0 ? await listInvites(core, acting) : [];
-        const keepOpen = (linkKey: string): boolean =>
-            linkKey in acting.charter.links &&
-            invites.some(
-                ({ key, status }) => key === linkKey && status === "active",
-            );
-        if (roster.vacatedAt > rekeyedSeats || !keyedLinks.every(keepOpen)) {
-            await rekey(acting, roster, { keepOpen });
-        }
+        const keepOpen = await openLinks(core, acting);
+        const isDue =
+            roster.vacatedAt > rekeyedSeats ||
+            keyedLinks.some((key) => !keepOpen.includes(key));
+        if (isDue) await rekey(acting, roster, { keepOpen });
     }
 
     /** True while there is more to do. The channel's other work gets its turn between steps. */
@@ -60,7 +55,9 @@ export function keepUp(
             onProgress(id, { done: Math.max(0, total - staleCount), total });
             await (staleCount > 0
                 ? seating.renewGrants(acting, roster, stale)
-                : rekey(acting, roster, { keepOpen: () => true }));
+                : rekey(acting, roster, {
+                      keepOpen: await openLinks(core, acting),
+                  }));
         }
         return requireKeyring(acting.charter).reseeding;
     }

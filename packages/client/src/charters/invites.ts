@@ -74,7 +74,18 @@ export function createInvites(core: Core, host: CharterHost): Invites {
     };
 }
 
-export async function listInvites(
+/** The keys of the links that still let people in without approval. */
+export async function openLinks(core: Core, acting: Acting): Promise<string[]> {
+    const open = Object.entries(acting.charter.links)
+        .filter(([, { approval }]) => !approval)
+        .map(([key]) => key);
+    if (open.length === 0) return [];
+    return (await listInvites(core, acting))
+        .filter(({ key, status }) => status === "active" && open.includes(key))
+        .map(({ key }) => key);
+}
+
+async function listInvites(
     core: Core,
     { charter, me }: Acting,
 ): Promise<InviteLink[]> {
@@ -85,7 +96,8 @@ export async function listInvites(
     const invites = links.map((use) => {
         const { revokedAt, ...shown } = use;
         const link = charter.links[use.key];
-        const status = inviteStatus(use, clock.now());
+        // The signed terms count, so that the relay cannot keep a link alive.
+        const status = inviteStatus({ ...use, ...link }, clock.now());
         const secret =
             link?.maker === me.memberKey && status === "active"
                 ? linkSecret(crypto, me, charter.id, link.nonce)
