@@ -12,7 +12,9 @@ import {
 } from "@ems/protocol";
 import { chunk } from "es-toolkit";
 
+import type { Access } from "../charters/access.ts";
 import type { Edit } from "../charters/editing.ts";
+import type { Member } from "../charters/tables.ts";
 import type { Endpoint } from "../http/endpoint.ts";
 import type { Services } from "../services.ts";
 
@@ -34,32 +36,15 @@ export function keyEndpoints(services: Services): Endpoint[] {
     const { crypto, database, limiter } = services;
     return [
         endpoint(channelRoutes.keys, async ({ conversationId }, { userId }) => {
-            const access = await approach(database.read, {
-                conversationId,
-                userId,
-            });
+            const visit = { conversationId, userId };
+            const access = await approach(database.read, visit);
             requireVisible(access);
             requireKeyring(access.charter);
-            const { grant, leaf, seatGeneration } = await memberOrThrow(
-                access,
-                userId,
-            );
-            const epoch = currentEpoch(access.charter);
-            if (leaf === null || seatGeneration === null)
-                return { epoch, grant, wrap: null };
-            const nearest = await access.sql
-                .selectFrom("wraps")
-                .select(["last", "wrap"])
-                .where("conversationId", "=", conversationId)
-                .where("first", "<=", leaf)
-                .orderBy("first", "desc")
-                .limit(1)
-                .executeTakeFirst();
-            return {
-                epoch,
-                grant,
-                wrap: nearest && nearest.last >= leaf ? nearest.wrap : null,
-            };
+            const member = await memberOrThrow(access, userId);
+            const wrap = await wrapFor(access, member);
+            // Read last: after a re-key in between, the device must catch up, not doubt its keys.
+            const { charter } = await approach(database.read, visit);
+            return { epoch: currentEpoch(charter), grant: member.grant, wrap };
         }),
 
         {
@@ -164,4 +149,20 @@ async function replaceWraps(edit: Edit, wraps: Uint8Array): Promise<void> {
             .onConflict((conflict) => conflict.doNothing())
             .execute();
     }
+}
+
+async function wrapFor(
+    { conversation, sql }: Access,
+    { leaf, seatGeneration }: Member,
+): Promise<null | Uint8Array> {
+    if (leaf === null || seatGeneration === null) return null;
+    const nearest = await sql
+        .selectFrom("wraps")
+        .select(["last", "wrap"])
+        .where("conversationId", "=", conversation.id)
+        .where("first", "<=", leaf)
+        .orderBy("first", "desc")
+        .limit(1)
+        .executeTakeFirst();
+    return nearest && nearest.last >= leaf ? nearest.wrap : null;
 }

@@ -1,12 +1,13 @@
 import type { Charter } from "@ems/protocol";
 
-import { fromBase64, unwrapEpochKey } from "@ems/crypto";
+import { fromBase64, randomKey, unwrapEpochKey } from "@ems/crypto";
 import { channelRoutes, currentEpoch, demand } from "@ems/protocol";
 
 import type { Core } from "../core.ts";
 import type { Replicas } from "./replicas.ts";
 
 import { ownMember } from "../charters/own-keys.ts";
+import { failureCode } from "../errors.ts";
 import { committedKey, openGrant } from "./sealed-keys.ts";
 
 /** The key that posts are sealed under now, fetched only when it is first needed. Call it in turn. */
@@ -47,4 +48,21 @@ export async function currentKey(
         replicas.save(tx, { ...replica, epoch: { key, number } }),
     );
     return { key, number };
+}
+
+/**
+ * For a re-key, which must get past a manager who spoilt the current key. What that key would
+ * have opened is lost already, so any bytes can stand in for it.
+ */
+export async function outgoingKey(
+    core: Core,
+    replicas: Replicas,
+    charter: Charter,
+): Promise<{ key: Uint8Array; number: number }> {
+    try {
+        return await currentKey(core, replicas, charter);
+    } catch (error) {
+        if (failureCode(error) !== "untrusted_reply") throw error;
+        return { key: randomKey(core.crypto), number: currentEpoch(charter) };
+    }
 }

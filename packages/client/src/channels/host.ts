@@ -26,7 +26,7 @@ export function createHost(
             async append(change, linkName) {
                 // Whoever has joined by a link gets no seat once it is revoked.
                 if (change.type === "revoke" && acting.charter.keyring)
-                    await seating.settle(acting);
+                    await seating.prepareToDrop(acting);
                 const { entry, version } = nextEntry(core, acting, change);
                 await http.call(charterRoutes.append, {
                     conversationId: channelId,
@@ -62,7 +62,7 @@ export function createHost(
             if (!charter.keyring || manages === managed)
                 return { seats: null, seed: null };
             if (managed) {
-                const { hash, length } = (await seating.settle(acting)).roster
+                const { hash, length } = (await seating.prepareToDrop(acting))
                     .head;
                 return { seats: { hash, length }, seed: null };
             }

@@ -23,7 +23,7 @@ import type { Replicas } from "./replicas.ts";
 import type { Roster, Rosters } from "./roster.ts";
 
 import { nextEntry } from "../charters/acting.ts";
-import { currentKey } from "./epoch-keys.ts";
+import { outgoingKey } from "./epoch-keys.ts";
 import { seedOf } from "./host.ts";
 import { sealKey } from "./sealed-keys.ts";
 
@@ -63,7 +63,7 @@ export function createRekey(
         cover: ReturnType<typeof coverSeats>,
     ): Promise<Turnover> {
         const { charter } = acting;
-        const old = await currentKey(core, replicas, charter);
+        const old = await outgoingKey(core, replicas, charter);
         const key = randomKey(crypto);
         const tree = { channelId: charter.id, seed: seedOf(core, acting) };
         return {
@@ -126,9 +126,18 @@ export function createRekey(
         const vacated = ended
             ? [...roster.vacatedLeaves, ended.leaf]
             : roster.vacatedLeaves;
-        const { change, wraps } = seedIsOut(charter, roster, vacate)
-            ? newSeed(charter, seats, open)
-            : await newEpoch(acting, seats, open, coverSeats(leaves, vacated));
+        // A removal during a reseed starts it again, so that it never has to wait for one.
+        const restarts =
+            vacate !== undefined && requireKeyring(charter).reseeding;
+        const { change, wraps } =
+            restarts || seedIsOut(charter, roster, vacate)
+                ? newSeed(charter, seats, open)
+                : await newEpoch(
+                      acting,
+                      seats,
+                      open,
+                      coverSeats(leaves, vacated),
+                  );
         const { entry, version } = nextEntry(core, acting, change);
         await http.call(channelRoutes.rekey, {
             conversationId: charter.id,

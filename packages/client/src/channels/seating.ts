@@ -17,8 +17,9 @@ import type { Core } from "../core.ts";
 import type { Replicas } from "./replicas.ts";
 import type { Roster, Rosters } from "./roster.ts";
 
+import { failureCode } from "../errors.ts";
 import { mapInSteps } from "../support/steps.ts";
-import { currentKey } from "./epoch-keys.ts";
+import { currentKey, outgoingKey } from "./epoch-keys.ts";
 import { seedOf } from "./host.ts";
 import { sealGrant } from "./sealed-keys.ts";
 
@@ -27,6 +28,8 @@ const EMPTY_GRANT = Uint8Array.of(0);
 
 /** A manager's work on a private channel's seats. */
 export interface Seating {
+    /** Before a link or a person is dropped. It settles, unless a manager has spoilt the keys for that. */
+    prepareToDrop(acting: Acting): Promise<Roster>;
     /** During a reseed: gives a batch of seats their new path keys. */
     renewGrants(
         acting: Acting,
@@ -62,7 +65,10 @@ export function createSeating(
     ): Promise<void> {
         const { charter } = acting;
         const tree = { channelId: charter.id, seed: seedOf(core, acting) };
-        const { key: epochKey, number: epoch } = await currentKey(
+        const keyOf = requireKeyring(charter).reseeding
+            ? outgoingKey
+            : currentKey;
+        const { key: epochKey, number: epoch } = await keyOf(
             core,
             replicas,
             charter,
@@ -153,7 +159,44 @@ export function createSeating(
         await rosters.extend(charter, entry);
     };
 
+    const settle: Seating["settle"] = async (acting) => {
+        const { charter } = acting;
+        for (;;) {
+            const { departed, unseated, ...renewals } = await http.call(
+                channelRoutes.chores,
+                {
+                    conversationId: charter.id,
+                },
+            );
+            const roster = await rosters.read(charter);
+            const cards = await cardsWhere(
+                charter,
+                unseated,
+                (card, admission) =>
+                    !roster.usedCards.has(card.hash) &&
+                    isAdmitted(charter, card, admission),
+            );
+            const vacate = departed.filter((userId) =>
+                roster.seats.has(userId),
+            );
+            const most = Math.max(cards.length, vacate.length);
+            if (most > 0) await seat(acting, roster, cards, vacate);
+            const wasFull =
+                Math.max(unseated.length, departed.length) >=
+                CHANNEL_LIMITS.seatsPerEntry;
+            if (most === 0 || !wasFull) return { ...renewals, roster };
+        }
+    };
+
     return {
+        async prepareToDrop(acting) {
+            try {
+                return (await settle(acting)).roster;
+            } catch (error) {
+                if (failureCode(error) !== "untrusted_reply") throw error;
+                return rosters.read(acting.charter);
+            }
+        },
         async renewGrants(acting, { seats }, stale) {
             const cards = await cardsWhere(
                 acting.charter,
@@ -170,33 +213,6 @@ export function createSeating(
             );
         },
         seat,
-        async settle(acting) {
-            const { charter } = acting;
-            for (;;) {
-                const { departed, unseated, ...renewals } = await http.call(
-                    channelRoutes.chores,
-                    {
-                        conversationId: charter.id,
-                    },
-                );
-                const roster = await rosters.read(charter);
-                const cards = await cardsWhere(
-                    charter,
-                    unseated,
-                    (card, admission) =>
-                        !roster.usedCards.has(card.hash) &&
-                        isAdmitted(charter, card, admission),
-                );
-                const vacate = departed.filter((userId) =>
-                    roster.seats.has(userId),
-                );
-                const most = Math.max(cards.length, vacate.length);
-                if (most > 0) await seat(acting, roster, cards, vacate);
-                const wasFull =
-                    Math.max(unseated.length, departed.length) >=
-                    CHANNEL_LIMITS.seatsPerEntry;
-                if (most === 0 || !wasFull) return { ...renewals, roster };
-            }
-        },
+        settle,
     };
 }

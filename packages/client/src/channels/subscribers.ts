@@ -78,22 +78,12 @@ export function createSubscribers(
             await dismiss(id, userId, ban);
         if (!keyring) return;
         // Even if the relay says that they have gone: they may have left to keep the key.
-        demand(
-            !keyring.reseeding,
-            "New keys are on their way",
-            "rekey_pending",
-        );
-        const { roster } = await seating.settle(acting);
+        const roster = await seating.prepareToDrop(acting);
         await rekey(acting, roster, {
             keepOpen: keepLinksOpen ? await openLinks(core, acting) : [],
             remove: isAtomic ? { ban, userId } : undefined,
             vacate: userId,
         });
-    }
-
-    async function finishReseed(channelId: string): Promise<void> {
-        if (replicas.get(channelId)?.charter.keyring?.reseeding)
-            await tend(channelId);
     }
 
     return {
@@ -122,11 +112,11 @@ export function createSubscribers(
             ),
         onChange: changed.on,
         async remove(channelId, userId, options = {}) {
-            await finishReseed(channelId);
             await manage(channelId, (acting) =>
                 remove(acting, userId, options),
             );
-            await finishReseed(channelId);
+            if (replicas.get(channelId)?.charter.keyring?.reseeding)
+                await tend(channelId);
         },
         unban: (conversationId, userId) =>
             manage(conversationId, () =>

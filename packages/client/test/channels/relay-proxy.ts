@@ -24,6 +24,7 @@ export async function startRelayProxy(serverUrl: string) {
         const sent = await text(incoming);
         const { authorization, "content-type": type } = incoming.headers;
         const request = {
+            authorization,
             body: sent ? JSON.parse(sent) : undefined,
             path: incoming.url.split("?")[0],
         };
