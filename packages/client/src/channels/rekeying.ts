@@ -152,10 +152,10 @@ export function createRekey(
 }
 
 /** Whether someone who held the seed is neither an admin nor, after this step, seated. */
-function seedIsOut(
+export function seedIsOut(
     charter: Charter,
     { seats }: Roster,
-    leaving: string | undefined,
+    leaving?: string,
 ): boolean {
     const { holders } = requireKeyring(charter).seed;
     const missing = new Set(holders.filter((key) => !(key in charter.admins)));

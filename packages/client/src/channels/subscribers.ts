@@ -8,7 +8,7 @@ import type { Rosters } from "./roster.ts";
 import type { UpkeepParts } from "./upkeep.ts";
 
 import { openLinks } from "../charters/invites.ts";
-import { changeRole } from "../charters/roles.ts";
+import { changeRole, dismissFormerKeys } from "../charters/roles.ts";
 import { createEmitter } from "../support/emitter.ts";
 
 const MANAGE = { type: "manage" } as const;
@@ -72,6 +72,7 @@ export function createSubscribers(
                 type: "remove",
             });
         }
+        await dismissFormerKeys(core, host, acting, userId);
         const standing = found?.row.standing;
         const isAtomic = keyring !== null && standing === "member";
         if (!isAtomic && standing !== "banned" && (ban || found))

@@ -10,6 +10,7 @@ import type { Channel } from "./types.ts";
 
 import { openLinks } from "../charters/invites.ts";
 import { triggerFor } from "../charters/retrying.ts";
+import { seedIsOut } from "./rekeying.ts";
 import { isMember, manages } from "./replicas.ts";
 
 export interface UpkeepParts {
@@ -40,6 +41,7 @@ export function keepUp(
         const keepOpen = await openLinks(core, acting);
         const isDue =
             roster.vacatedAt > rekeyedSeats ||
+            seedIsOut(acting.charter, roster) ||
             keyedLinks.some((key) => !keepOpen.includes(key));
         if (isDue) await rekey(acting, roster, { keepOpen });
     }

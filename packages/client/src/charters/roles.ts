@@ -186,3 +186,19 @@ export async function dismissAdmin(
     if (admin)
         await changeRole(core, host, acting, { ...admin, memberKey }, []);
 }
+
+/** Dismisses the keys that this account was an admin with before "Start fresh". */
+export async function dismissFormerKeys(
+    core: Core,
+    host: CharterHost,
+    acting: Acting,
+    userId: string,
+): Promise<void> {
+    const { admins } = await core.http.call(charterRoutes.admins, {
+        conversationId: acting.charter.id,
+    });
+    for (const { memberKey, profile } of admins) {
+        if (profile?.id === userId && memberKey !== acting.me.memberKey)
+            await dismissAdmin(core, host, acting, memberKey);
+    }
+}

@@ -9,6 +9,7 @@ import {
     textsOf,
     whenReady,
 } from "../support/people.ts";
+import { copyOfDatabase, keysWithin, readWith, secretsOf } from "./insider.ts";
 import {
     appoint,
     channelsOf,
@@ -303,6 +304,48 @@ describe("starting fresh", () => {
         await subscribers.approve(id, bob.id, { acceptNewKey: true });
         await expectTexts(fresh, id, ["before"]);
         expect(viewOf(fresh, id).role).toBe("subscriber");
+    });
+
+    it("does not let a manager keep their old key's place when they are removed", async () => {
+        const { ann, bob, id, world } = await channelWith(["bob"]);
+        await appoint(ann, id, bob, RIGHTS);
+        const old = secretsOf(bob, copyOfDatabase(world.server, id).charter);
+        const fresh = await startFresh(world, bob);
+        await whenView(fresh, id, (view) => view?.standing === "requested");
+
+        await channelsOf(ann).subscribers.remove(id, bob.id);
+        await post(ann, id, "later");
+        const now = copyOfDatabase(world.server, id);
+        expect(readWith(now, keysWithin([now], [old.sealing]))).toEqual([]);
+        expect(viewOf(ann, id).adminCount).toBe(1);
+    });
+
+    it("takes the seed from a manager's old key within a day of its dismissal", async () => {
+        const { ann, bob, id, world } = await channelWith(["bob"]);
+        await appoint(ann, id, bob, RIGHTS);
+        await expect
+            .poll(() =>
+                world.server.query(
+                    "SELECT 1 FROM members WHERE leaf IS NOT NULL",
+                ),
+            )
+            .toHaveLength(2);
+        const old = secretsOf(bob, copyOfDatabase(world.server, id).charter);
+        const fresh = await startFresh(world, bob);
+        await whenView(fresh, id, (view) => view?.standing === "requested");
+        async function nextDay(rekeys) {
+            ann.clockOffsetMs = rekeys * (DAY_MS + HOUR_MS);
+            await ann.restart();
+            await expect.poll(() => rekeysOf(ann, id)).toBe(rekeys);
+        }
+
+        await nextDay(1);
+        const admin = { memberKey: old.key, profile: null };
+        await channelsOf(ann).roles.setRights(id, admin, []);
+        await nextDay(2);
+        await post(ann, id, "later");
+        const now = copyOfDatabase(world.server, id);
+        expect(readWith(now, keysWithin([now], [old.sealing]))).toEqual([]);
     });
 
     it.each(["public", "private"])(
