@@ -136,6 +136,7 @@ export function createIntake(core: Core, replicas: Replicas): Intake {
                     withKey,
                     records,
                     bodies,
+                    clock.now(),
                 );
                 await replicas.save(tx, { ...replica, seq });
                 const loud = added.findLast(

@@ -146,7 +146,12 @@ async function newestPosts(
         { key: fromBase64(publishedKey), number: 0 },
         records,
     );
-    const viewer = { channelId, memberKey: undefined, readSeq: Infinity };
+    const viewer = {
+        channelId,
+        memberKey: undefined,
+        now: core.clock.now(),
+        readSeq: Infinity,
+    };
     const posts = replayRecords(viewer, [], records, bodies).slice(
         -CHANNEL_LIMITS.talliesPerRequest,
     );

@@ -11,6 +11,7 @@ export const NO_TALLY: PostDetails["tally"] = {
 interface Viewer {
     channelId: string;
     memberKey: string | undefined;
+    now: number;
     readSeq: number;
 }
 
@@ -49,7 +50,7 @@ export function replayRecords(
 }
 
 function published(
-    { channelId, memberKey, readSeq }: Viewer,
+    { channelId, memberKey, now, readSeq }: Viewer,
     queued: Message | undefined,
     record: ReceivedRecord,
     body: PostBody | undefined,
@@ -69,6 +70,7 @@ function published(
             chainLength: record.mark.length,
             nonce: record.nonce,
             reactionKey: body?.reactionKey,
+            receivedAt: now,
             revision: 0,
             silent: record.silent,
             tally: NO_TALLY,

@@ -1,5 +1,6 @@
 import type { Charter } from "@ems/protocol";
 
+import { CHARTER_LIMITS } from "@ems/protocol";
 import { sql } from "kysely";
 
 import type { Transaction } from "../storage/storage.ts";
@@ -37,7 +38,10 @@ export async function dropPosts(
     for (const { id } of rows) await removeMessage(tx, channelId, id);
 }
 
-/** A relay that held a demotion back may have passed on posts from after it. */
+/**
+ * A relay that held a demotion back may have passed on posts from after it. Those that were here
+ * before it stay, since the relay could also have hidden them from whoever signed it.
+ */
 export async function dropVoidPosts(
     tx: Transaction,
     replica: Replica,
@@ -45,7 +49,7 @@ export async function dropVoidPosts(
 ): Promise<Replica> {
     const { id, pastTerms } = replica.charter;
     let { chains, pins } = replica;
-    for (const { lastRecord, member } of pastTerms.slice(
+    for (const { endedAt, lastRecord, member } of pastTerms.slice(
         before.pastTerms.length,
     )) {
         if ((chains[member] ?? 0) <= lastRecord.length) continue;
@@ -57,8 +61,10 @@ export async function dropVoidPosts(
             .where("author_id", "=", member)
             .execute();
         for (const row of rows) {
-            const { chainLength = 0 } = openMessage(tx, row).post ?? {};
-            if (chainLength <= lastRecord.length) continue;
+            const { chainLength = 0, receivedAt = 0 } =
+                openMessage(tx, row).post ?? {};
+            const wasHere = receivedAt < endedAt - CHARTER_LIMITS.clockSkewMs;
+            if (wasHere || chainLength <= lastRecord.length) continue;
             await removeMessage(tx, id, row.id);
             pins = pins.filter(({ postId }) => postId !== row.id);
         }
@@ -107,11 +113,12 @@ export async function storeRecords(
     replica: Replica,
     records: readonly ReceivedRecord[],
     bodies: ReadonlyMap<ReceivedRecord, PostBody>,
+    now: number,
 ): Promise<{ added: Message[]; replica: Replica }> {
     const channelId = replica.charter.id;
     const ids = new Set(records.map(({ postId }) => postId));
     const known = await findMessages(tx, channelId, [...ids]);
-    const viewer = { ...replica.membership, channelId };
+    const viewer = { ...replica.membership, channelId, now };
     const posts = replayRecords(viewer, known, records, bodies);
     await saveMessages(tx, posts);
 

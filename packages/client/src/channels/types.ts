@@ -127,6 +127,8 @@ export interface PostDetails {
     /** A reaction that waits in the outbox. `postReactions` already counts it. */
     queuedReaction?: undefined | { emoji: null | string };
     reactionKey?: Uint8Array | undefined;
+    /** By this device's clock. `sentAt` is the relay's word. */
+    receivedAt?: number;
     revision: number;
     silent: boolean;
     /** As the relay last gave them. Show `postReactions` instead of `mine` and `reactions`. */

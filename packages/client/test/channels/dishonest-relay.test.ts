@@ -6,6 +6,7 @@ import {
     toBase64,
 } from "@ems/crypto";
 import {
+    DAY_MS,
     documentHash,
     EMPTY_CHAIN,
     openRecord,
@@ -206,6 +207,26 @@ describe("a dishonest relay", () => {
         cat.onIncoming = undefined;
         await channelsOf(cat).refresh(id);
         expect(await textsOf(cat, id)).toEqual([]);
+    });
+
+    it("cannot have an admin's earlier posts dropped by hiding them from a demotion", async () => {
+        const { ann, bob, cat, id, world } = await channelWith(
+            ["bob", "cat"],
+            PUBLIC,
+        );
+        await appoint(ann, id, bob, ROLE_PRESETS.poster);
+        ann.onIncoming = (event) =>
+            event.type === "channel.records" ? [] : [event];
+        await post(bob, id, "in office");
+        await expectTexts(cat, id, ["in office"]);
+
+        world.server.query(
+            "UPDATE admins SET recordCount = 0, recordHash = NULL RETURNING 1",
+        );
+        ann.clockOffsetMs = DAY_MS;
+        await channelsOf(ann).roles.appoint(id, bob.id, []);
+        await whenView(cat, id, (view) => view.adminCount === 1);
+        expect(await textsOf(cat, id)).toEqual(["in office"]);
     });
 
     it.each(["their own", "the owner's"])(

@@ -66,6 +66,8 @@ export interface Link extends LinkTerms {
 
 /** Rights that an admin held from version `since` up to, but not at, version `until`. */
 export interface PastTerm {
+    /** By the clock of whoever ended it. */
+    endedAt: number;
     lastRecord: Mark;
     member: string;
     rights: Right[];

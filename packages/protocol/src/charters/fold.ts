@@ -121,7 +121,7 @@ function effectOf(
                 ),
             };
         case "role":
-            return changeRole(charter, signer, change);
+            return changeRole(charter, signer, change, at);
         case "settings":
             requirePermission(charter, signer, { type: "changeSettings" });
             return { settings: change.settings };

@@ -1,9 +1,11 @@
-import { KIB } from "../limits.ts";
+import { KIB, MINUTE_MS } from "../limits.ts";
 
 export const CHARTER_LIMITS = {
     admins: 50,
     allowedReactions: 64,
     cardBytes: KIB,
+    /** How far apart two devices' clocks are taken to be. */
+    clockSkewMs: 10 * MINUTE_MS,
     /** Joined or asked to join, for one account. */
     conversations: 1000,
     descriptionLength: 500,

@@ -11,6 +11,7 @@ export function changeRole(
     charter: Charter,
     signer: string,
     change: ChangeOf<"role">,
+    at: number,
 ): Partial<Charter> {
     const { lastRecord, member } = change;
     const rights = RIGHTS.filter((right) => change.rights.includes(right));
@@ -42,6 +43,7 @@ export function changeRole(
         "too_many_admins",
     );
     const ended = before && {
+        endedAt: at,
         lastRecord,
         member,
         rights: before.rights,
