@@ -98,7 +98,7 @@ test("Start fresh says what is lost, and signs the other devices out", async ({
 }) => {
     await press(added, /^Start fresh/);
     await expect(
-        added.getByText("You stop being the owner or an admin"),
+        added.getByText("You have to be let back into private"),
     ).toBeVisible();
     await press(added, "Start fresh");
 

@@ -15,6 +15,7 @@ import { appendEntry, newEntryOf } from "./entries.ts";
 import { joiningEndpoints } from "./joining.ts";
 import { membershipEndpoints } from "./membership.ts";
 import { oversightEndpoints } from "./oversight.ts";
+import { rolesOf } from "./roles.ts";
 
 export function createCharters(services: Services): Feature {
     const { crypto, limiter } = services;
@@ -25,6 +26,9 @@ export function createCharters(services: Services): Feature {
             ...membershipEndpoints(services),
             ...oversightEndpoints(services),
             ...discoverEndpoints(services),
+            endpoint(charterRoutes.ownRoles, async (_, { userId }) => ({
+                roles: await rolesOf(services.database.read, userId),
+            })),
 
             endpoint(
                 charterRoutes.append,

@@ -1,7 +1,8 @@
 import type { KeyPair } from "@ems/crypto";
+import type { HeldRole } from "@ems/protocol";
 
 import { equalBytes, readRecoveryCode, signingKeyPair } from "@ems/crypto";
-import { ProtocolError } from "@ems/protocol";
+import { charterRoutes, ProtocolError } from "@ems/protocol";
 import { createStore } from "zustand/vanilla";
 
 import type { Core } from "../core.ts";
@@ -31,6 +32,8 @@ export interface Account {
         signal?: AbortSignal,
     ): Promise<void>;
     restoreWithRecoveryCode(code: string): Promise<void>;
+    /** What `startFresh` would cost. */
+    roles(): Promise<HeldRole[]>;
     /** From `needs-key`: makes a new account key, and signs every other device out. */
     startFresh(): Promise<void>;
     state: ReadonlyStore<AccountState>;
@@ -179,6 +182,8 @@ export function createAccount(
             if (!secretKey) throw new ClientError("recovery_code_mistyped");
             await adoptKey(secretKey);
         },
+        roles: async () =>
+            (await core.http.call(charterRoutes.ownRoles, {})).roles,
         startFresh: () => adoptKey(),
         state,
     };

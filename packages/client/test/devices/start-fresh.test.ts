@@ -1,6 +1,8 @@
 import { expect, test } from "vitest";
 
 import { startRelayProxy } from "../channels/relay-proxy.ts";
+import { appoint, channelWith } from "../channels/support.ts";
+import { startGroup } from "../groups/support.ts";
 import { deliver } from "../support/chatting.ts";
 import { reachStage, signIn, signUp, whenReady } from "../support/index.ts";
 import { createWorld } from "../support/world.ts";
@@ -30,4 +32,36 @@ test("a device that comes back under the new key writes to none of the old key's
 
     expect(addressed).not.toEqual([]);
     expect(addressed).not.toContain(stolen.id);
+});
+
+async function rolesShownTo(world, { handle }) {
+    const device = await world.device();
+    await signIn(device, handle);
+    await reachStage(device, "needs-key");
+    return device.messenger.account.roles();
+}
+
+test("a device without the key can name the channel roles that would be lost", async () => {
+    const { ann, bob, cat, id, world } = await channelWith(["bob", "cat"]);
+    await appoint(ann, id, bob, ["post"]);
+    const channel = { kind: "channel", name: "Harbour Ferries" };
+
+    expect(await rolesShownTo(world, ann)).toEqual([
+        { ...channel, role: "owner" },
+    ]);
+    expect(await rolesShownTo(world, bob)).toEqual([
+        { ...channel, role: "admin" },
+    ]);
+    expect(await rolesShownTo(world, cat)).toEqual([]);
+});
+
+test("a group role is named until it has been lost", async () => {
+    const { ann, world } = await startGroup();
+    expect(await rolesShownTo(world, ann)).toMatchObject([
+        { kind: "group", role: "owner" },
+    ]);
+
+    await world.startFresh(ann);
+
+    expect(await rolesShownTo(world, ann)).toEqual([]);
 });

@@ -86,6 +86,15 @@ export const reportReasonSchema = z.enum([
 
 export type ReportReason = z.infer<typeof reportReasonSchema>;
 
+/** With no id, since whoever asks may hold only a sign-in code. */
+const heldRoleSchema = z.object({
+    kind: conversationKindSchema,
+    name: z.string(),
+    role: z.enum(["admin", "owner"]),
+});
+
+export type HeldRole = z.infer<typeof heldRoleSchema>;
+
 export const charterRoutes = {
     admins: {
         access: "device",
@@ -251,6 +260,14 @@ export const charterRoutes = {
         }),
         path: "/conversations/:conversationId/members",
         summary: "For managers: a page of members, requests or bans",
+    },
+    ownRoles: {
+        access: "login",
+        input: nothing,
+        method: "GET",
+        output: z.object({ roles: z.array(heldRoleSchema) }),
+        path: "/me/roles",
+        summary: "The roles that you would lose by starting fresh",
     },
     report: {
         access: "device",

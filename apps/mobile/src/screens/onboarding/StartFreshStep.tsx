@@ -1,14 +1,15 @@
 import type { ReactElement } from "react";
 
+import { useQuery } from "@tanstack/react-query";
+
 import { useMessenger } from "../../app/hooks";
-import { Banner, Button, Section } from "../../components";
+import { Banner, Button, Loaded, Section, SettingsRow } from "../../components";
 import { useT } from "../../i18n";
 import { useAction } from "../../lib/useAction";
 import { Step } from "./Step";
 
 const LOSSES = [
     ["devices", "log-out-outline"],
-    ["roles", "ribbon-outline"],
     ["groups", "people-outline"],
     ["contacts", "shield-outline"],
 ] as const;
@@ -20,6 +21,13 @@ export function StartFreshStep({
 }): ReactElement {
     const t = useT();
     const { account } = useMessenger();
+    // This device has no socket yet, so the app does not count as online.
+    const roles = useQuery({
+        gcTime: 0,
+        networkMode: "always",
+        queryFn: () => account.roles(),
+        queryKey: ["own-roles"],
+    });
     const startFresh = useAction(() => account.startFresh());
 
     return (
@@ -39,13 +47,33 @@ export function StartFreshStep({
                     />
                 ))}
             </Section>
-            {/* Not in the footer, so that a small screen scrolls past every loss to reach it. */}
-            <Button
-                busy={startFresh.pending}
-                label={t("onboarding.fresh.choice")}
-                onPress={startFresh.run}
-                variant="danger"
-            />
+            <Loaded query={roles}>
+                {(held) => (
+                    <>
+                        {held.length > 0 && (
+                            <Section label={t("onboarding.fresh.roles.title")}>
+                                {held.map(({ kind, name, role }, index) => (
+                                    <SettingsRow
+                                        help={t(
+                                            `onboarding.fresh.roles.${kind}.${role}`,
+                                        )}
+                                        icon="ribbon-outline"
+                                        key={index}
+                                        label={name}
+                                    />
+                                ))}
+                            </Section>
+                        )}
+                        {/* Not in the footer, so that a small screen scrolls past every loss to reach it. */}
+                        <Button
+                            busy={startFresh.pending}
+                            label={t("onboarding.fresh.choice")}
+                            onPress={startFresh.run}
+                            variant="danger"
+                        />
+                    </>
+                )}
+            </Loaded>
         </Step>
     );
 }
