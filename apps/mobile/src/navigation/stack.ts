@@ -12,6 +12,7 @@ import { discoverRoutes } from "../screens/discover/routes";
 import { groupRoutes } from "../screens/groups/routes";
 import { lockRoutes } from "../screens/lock/routes";
 import { meRoutes } from "../screens/me/routes";
+import { miniAppRoutes } from "../screens/mini-apps/routes";
 import { notificationRoutes } from "../screens/notifications/routes";
 import { premiumRoutes } from "../screens/premium/routes";
 import { walletRoutes } from "../screens/wallet/routes";
@@ -38,6 +39,7 @@ export const stack = createNativeStackNavigator({
         Tabs: TabsScreen,
         ...lockRoutes,
         ...meRoutes,
+        ...miniAppRoutes,
         ...notificationRoutes,
         ...premiumRoutes,
         ...walletRoutes,

@@ -1,14 +1,23 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 
-import { Button, IconButton, OfflineBanner, Screen } from "../../components";
+import {
+    Button,
+    IconButton,
+    ListControls,
+    OfflineBanner,
+    Screen,
+    Segmented,
+} from "../../components";
 import { useT } from "../../i18n";
 import { useStack } from "../../navigation/useStack";
 import { QrScanner } from "../../platform/QrScanner";
+import { Gallery } from "../mini-apps/Gallery";
 import { ChannelDirectory } from "./ChannelDirectory";
 
 export function DiscoverScreen(): ReactElement {
     const t = useT();
     const stack = useStack();
+    const [part, setPart] = useState<"channels" | "mini-apps">("channels");
     return (
         <Screen
             actions={
@@ -24,17 +33,30 @@ export function DiscoverScreen(): ReactElement {
             }
             banner={<OfflineBanner text={t("discover.offline")} />}
             footer={
-                <Button
-                    label={t("channels.new")}
-                    onPress={() => {
-                        stack.navigate("NewChannel");
-                    }}
-                />
+                part === "channels" && (
+                    <Button
+                        label={t("channels.new")}
+                        onPress={() => {
+                            stack.navigate("NewChannel");
+                        }}
+                    />
+                )
             }
             scroll={false}
             title={t("tabs.discover")}
         >
-            <ChannelDirectory />
+            <ListControls>
+                <Segmented
+                    label={t("tabs.discover")}
+                    onChange={setPart}
+                    options={[
+                        { label: t("miniApps.channels"), value: "channels" },
+                        { label: t("miniApps.title"), value: "mini-apps" },
+                    ]}
+                    value={part}
+                />
+            </ListControls>
+            {part === "channels" ? <ChannelDirectory /> : <Gallery />}
         </Screen>
     );
 }

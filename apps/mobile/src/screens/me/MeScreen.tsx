@@ -59,6 +59,14 @@ export function MeScreen(): ReactElement {
                         stack.navigate("Premium");
                     }}
                 />
+                <SettingsRow
+                    help={t("miniApps.developer.help")}
+                    icon="code-slash-outline"
+                    label={t("miniApps.developer.title")}
+                    onPress={() => {
+                        stack.navigate("Developer");
+                    }}
+                />
             </Section>
             <Section label={t("me.security")}>
                 <SettingsRow

@@ -5,6 +5,7 @@ import { Platform, StyleSheet, View } from "react-native";
 import { ActionSheet, IconButton } from "../../components";
 import { useT } from "../../i18n";
 import { useAction } from "../../lib/useAction";
+import { useStack } from "../../navigation/useStack";
 import {
     captureWithCamera,
     pickFile,
@@ -43,6 +44,7 @@ export function MediaComposer({
     ...composer
 }: Props): ReactElement {
     const t = useT();
+    const stack = useStack();
     const recorder = useRecorder();
     const { attach, draft, fraction, remove, spend } =
         useAttaching(conversationId);
@@ -164,6 +166,13 @@ export function MediaComposer({
                             label: t("media.sticker.one"),
                             onPress() {
                                 setSheet("stickers");
+                            },
+                        },
+                        {
+                            icon: "apps-outline",
+                            label: t("miniApps.title"),
+                            onPress() {
+                                stack.navigate("MiniApps");
                             },
                         },
                     ]}

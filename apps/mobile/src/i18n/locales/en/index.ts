@@ -16,6 +16,7 @@ import invalid from "./invalid.json";
 import lock from "./lock.json";
 import me from "./me.json";
 import media from "./media.json";
+import miniApps from "./mini-apps.json";
 import notifications from "./notifications.json";
 import onboarding from "./onboarding.json";
 import premium from "./premium.json";
@@ -43,6 +44,7 @@ export const en = {
     lock,
     me,
     media,
+    miniApps,
     notifications,
     onboarding,
     premium,

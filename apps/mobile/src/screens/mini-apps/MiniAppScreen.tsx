@@ -1,0 +1,155 @@
+import type { HostedApp, Order, WalletTxn } from "@ems/client";
+import type { StaticScreenProps } from "@react-navigation/native";
+
+import { type ReactElement, useCallback, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { useMessenger, useOwnAccount } from "../../app/hooks";
+import {
+    EmptyState,
+    Identity,
+    Loaded,
+    LoadingState,
+    OfflineBanner,
+    Screen,
+    useConfirm,
+} from "../../components";
+import { useT } from "../../i18n";
+import { useLoad } from "../../lib/useLoad";
+import { useStack } from "../../navigation/useStack";
+import { MiniAppFrame } from "../../platform/MiniAppFrame";
+import { palette } from "../../theme";
+import { makerOf } from "./makers";
+import { PaySheet } from "./PaySheet";
+
+interface PayRequest {
+    order: Order;
+    resolve: (outcome: Promise<WalletTxn>) => void;
+}
+
+export function MiniAppScreen({
+    route,
+}: StaticScreenProps<{ miniAppId: string }>): ReactElement {
+    const t = useT();
+    const { miniApps } = useMessenger();
+    const { miniAppId } = route.params;
+    // Never from a cache: it may have been taken down.
+    const query = useLoad(
+        useCallback(() => miniApps.open(miniAppId), [miniAppId, miniApps]),
+    );
+    const app = query.data;
+
+    return (
+        <Screen
+            banner={<OfflineBanner text={t("errors.offline")} />}
+            scroll={false}
+            title={
+                app ? (
+                    <Identity
+                        compact
+                        detail={makerOf(t, app)}
+                        id={app.id}
+                        name={app.name}
+                    />
+                ) : (
+                    t("miniApps.title")
+                )
+            }
+        >
+            <Loaded query={query}>
+                {(loaded) => (
+                    <Host
+                        app={loaded}
+                        key={loaded.id}
+                        onRetry={query.refetch}
+                    />
+                )}
+            </Loaded>
+        </Screen>
+    );
+}
+
+function Host({
+    app,
+    onRetry,
+}: {
+    app: HostedApp;
+    onRetry: () => void;
+}): ReactElement {
+    const t = useT();
+    const stack = useStack();
+    const confirm = useConfirm();
+    const account = useOwnAccount();
+    const { miniApps } = useMessenger();
+    const [page, setPage] = useState<"failed" | "loading" | "shown">("loading");
+    const [request, setRequest] = useState<PayRequest>();
+
+    const [bridge] = useState(() =>
+        miniApps.connect(app, {
+            close() {
+                if (stack.isFocused()) stack.goBack();
+            },
+            pay: (order) =>
+                new Promise((resolve) => {
+                    setRequest({ order, resolve });
+                }),
+            shareProfile: () =>
+                confirm({
+                    action: t("common.share"),
+                    body: t("miniApps.consent.body", {
+                        handle: account.handle ?? "",
+                        name: account.displayName ?? "",
+                    }),
+                    title: t("miniApps.consent.title", { name: app.name }),
+                }),
+        }),
+    );
+
+    return (
+        <View style={styles.host}>
+            {page === "failed" ? (
+                <EmptyState
+                    action={{ label: t("common.retry"), onPress: onRetry }}
+                    body={t("miniApps.failed")}
+                    icon="alert-circle-outline"
+                    title={t("common.failed")}
+                />
+            ) : (
+                // Out of the layout under the sheet, so that it cannot take the keys of the PIN.
+                <View style={[styles.host, request && styles.hidden]}>
+                    <MiniAppFrame
+                        app={app}
+                        bridge={bridge}
+                        onFailure={() => {
+                            setPage("failed");
+                        }}
+                        onLoad={() => {
+                            setPage("shown");
+                        }}
+                    />
+                </View>
+            )}
+            {page === "loading" && (
+                <View style={[StyleSheet.absoluteFill, styles.cover]}>
+                    <LoadingState />
+                </View>
+            )}
+            {request && (
+                <PaySheet
+                    app={app}
+                    onEnd={(outcome) => {
+                        request.resolve(outcome);
+                        setRequest(undefined);
+                    }}
+                    order={request.order}
+                />
+            )}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    cover: { backgroundColor: palette.page },
+    hidden: { display: "none" },
+    host: { flex: 1 },
+});
