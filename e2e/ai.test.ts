@@ -79,11 +79,12 @@ test("the assistant streams a reply shaped by a note, and adds a task that can b
     ).toBeVisible();
     await press(page, "Back");
 
-    const rest = Promise.withResolvers();
+    const [rest, end] = [Promise.withResolvers(), Promise.withResolvers()];
     model.script = async ({ call, finish, say: write }) => {
         write("Of course,");
         await rest.promise;
-        write(" it's on your list.");
+        for (let line = 1; line <= 60; line += 1) write(`\nStep ${line}.`);
+        await end.promise;
         call("add_task", { due: "2031-05-09", title: "Renew the ferry pass" });
         finish();
     };
@@ -92,7 +93,16 @@ test("the assistant streams a reply shaped by a note, and adds a task that can b
     await press(page, "Agree and send");
     await expect(message(page, "Of course,")).toBeVisible();
     rest.resolve();
-    await expect(message(page, "Of course, it's on your list.")).toBeVisible();
+    // The view follows a reply that outgrows it.
+    const reply = page.getByRole("article").filter({ hasText: "Step 60." });
+    await expect
+        .poll(async () => {
+            const { height, y } = await reply.boundingBox();
+            return y + height;
+        })
+        .toBeLessThan(800);
+    end.resolve();
+    await expect(page.getByText(/^Task added/)).toBeInViewport();
     expect(model.requests[0].messages[0].content).toContain(
         "I commute by ferry.",
     );

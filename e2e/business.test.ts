@@ -31,9 +31,7 @@ test("check 11: a rule answers “hours?” while the operator is offline, who l
         await startChat(bob, "harbour_cafe");
         await expect(bob.getByText("This account is automated.")).toBeVisible();
         await say(bob, "hours?");
-        await expect(message(bob, "We're open from 9 to 5.")).toBeVisible({
-            timeout: 5000,
-        });
+        await expect(message(bob, "We're open from 9 to 5.")).toBeVisible();
         await say(bob, "Do you give refunds?");
         await expect(
             bob.getByText(/takes five days.*Source: Policies/s).last(),

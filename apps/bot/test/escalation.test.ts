@@ -78,3 +78,17 @@ test("deletions reach the inbox, burn messages never do, and only the owner may 
     await chat.hears("Hello from Ann");
     expect(await chat.texts()).not.toContain("Send me money");
 });
+
+test("a case from anyone but the user's own bot is dropped", async () => {
+    const town = await createTown();
+    const [ann, eve] = [await town.person("ann"), await town.person("eve")];
+    const handover = {
+        handedBack: "-",
+        ownerId: ann.id,
+        takenOver: "-",
+        waiting: "Look in your inbox",
+    };
+    eve.messenger.desk.serve(async () => ({ handover, texts: [] }));
+    await (await visit(ann, eve)).ask("Hello", handover.waiting);
+    await expect.poll(() => casesOf(ann)).toEqual([]);
+});

@@ -46,6 +46,8 @@ export interface Question {
     text: string;
 }
 
+const ANSWERABLE = ["attachment", "sticker", "text"];
+
 const greeted = defineRecords<true>("greeted");
 
 export function createDesk(
@@ -136,17 +138,19 @@ async function nextQuestion(
     reader: Reader,
     chatId: string,
 ): Promise<Message | undefined> {
-    const rows = await reader.sql
-        .selectFrom("messages")
-        .selectAll()
-        .where("conversation_id", "=", chatId)
-        .where(sql<boolean>`unread = 1`)
-        .orderBy("position")
-        .execute();
-    for (const row of rows) {
-        const message = openMessage(reader, row);
-        if (["attachment", "sticker", "text"].includes(message.content.kind))
+    for (let after = 0; ;) {
+        const row = await reader.sql
+            .selectFrom("messages")
+            .selectAll()
+            .where("conversation_id", "=", chatId)
+            .where(sql<boolean>`unread = 1`)
+            .where("position", ">", after)
+            .orderBy("position")
+            .limit(1)
+            .executeTakeFirst();
+        const message = row && openMessage(reader, row);
+        if (!message || ANSWERABLE.includes(message.content.kind))
             return message;
+        after = message.position;
     }
-    return undefined;
 }

@@ -23,6 +23,7 @@ import {
     caseChanged,
     lineAdded,
     lineRemoved,
+    LINES_PER_CASE,
     operatorMoved,
     operatorWrote,
 } from "./payloads.ts";
@@ -168,7 +169,7 @@ export function createEscalations(
         }
         await stored.put(tx, customerId, {
             ...open,
-            copied: [...kept],
+            copied: [...kept].slice(-LINES_PER_CASE),
             copiedUpTo: messages.at(-1)?.position ?? open.copiedUpTo,
         });
         if (hasMore) await mirror(tx, customerId);
@@ -198,7 +199,7 @@ export function createEscalations(
                 return;
             await stored.put(tx, customerId, {
                 ...open,
-                operatorIds: [...open.operatorIds, id],
+                operatorIds: [...open.operatorIds, id].slice(-LINES_PER_CASE),
             });
             const chat = await findConversation(tx, customerId);
             await say(

@@ -1,5 +1,5 @@
 import { randomId } from "@ems/crypto";
-import { parseInput } from "@ems/protocol";
+import { businessRoutes, parseInput } from "@ems/protocol";
 import { createStore } from "zustand/vanilla";
 
 import type { Core } from "../core.ts";
@@ -14,11 +14,10 @@ import {
     caseChanged,
     lineAdded,
     lineRemoved,
+    LINES_PER_CASE,
     operatorMoved,
     operatorWrote,
 } from "./payloads.ts";
-
-const LINES_PER_CASE = 200;
 
 /** A customer's chat with the bot, which the bot copies to its owner until it is handed back. */
 export interface Case extends CaseKey {
@@ -33,7 +32,7 @@ export interface Inbox {
     /** The bot answers again, and the copy of the chat is deleted. */
     handBack(key: CaseKey): Promise<void>;
     reply(key: CaseKey, text: string): Promise<void>;
-    /** Show only the cases of the user's own bot: `botId` is whoever sent them. */
+    /** `botId` is whoever sent a case. Until the server has been asked, that may be a stranger. */
     state: ReadonlyStore<{ cases: readonly Case[] }>;
     takeOver(key: CaseKey): Promise<void>;
 }
@@ -46,7 +45,7 @@ interface CaseKey {
 const stored = defineRecords<Case>("support-case");
 
 export async function loadInbox(
-    { clock, crypto, storage }: Core,
+    { clock, connection, crypto, http, lifetime, storage }: Core,
     pairwise: Pairwise,
 ): Promise<Inbox> {
     const saved = await storage.read((reader) => stored.all(reader));
@@ -72,12 +71,29 @@ export async function loadInbox(
         });
     }
 
-    pairwise.on(caseChanged, (tx, { status, ...who }, { peerId: botId }) =>
-        change(tx, { ...who, botId }, (before) =>
-            status === "closed"
-                ? undefined
-                : { ...who, botId, lines: before?.lines ?? [], status },
-        ),
+    const dropStrangers = lifetime.coalesce(async () => {
+        const { cases } = state.getState();
+        if (cases.length === 0) return;
+        const { bot } = await http.call(businessRoutes.bot, {});
+        await storage.write(async (tx) => {
+            for (const key of cases) {
+                if (key.botId !== bot?.id)
+                    await change(tx, key, () => undefined);
+            }
+        });
+    });
+    lifetime.onEnd(connection.onOpen(dropStrangers));
+
+    pairwise.on(
+        caseChanged,
+        async (tx, { status, ...who }, { peerId: botId }) => {
+            await change(tx, { ...who, botId }, (before) =>
+                status === "closed"
+                    ? undefined
+                    : { ...who, botId, lines: before?.lines ?? [], status },
+            );
+            tx.afterCommit(dropStrangers);
+        },
     );
     pairwise.on(lineAdded, (tx, { customerId, line }, { peerId: botId }) =>
         change(

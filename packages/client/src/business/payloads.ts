@@ -7,6 +7,9 @@ import { definePayload } from "../sessions/payloads.ts";
 
 /* What a bot and its owner tell each other about an escalated chat, over their own sessions. */
 
+/** The owner keeps only the latest, so the bot need follow no more than these. */
+export const LINES_PER_CASE = 200;
+
 const QUIETLY: Handling = {
     audience: "recipient",
     hint: "silent",

@@ -7,6 +7,7 @@ import {
     LIMITS,
 } from "@ems/client";
 import { type ReactElement, useRef } from "react";
+import { View } from "react-native";
 import { useStore } from "zustand";
 
 import { useMessenger } from "../../app/hooks";
@@ -58,6 +59,12 @@ function AssistantChat({
     const draft = useDraft(ASSISTANT_ID);
     const unansweredId = lastMessage?.state === "sent" && lastMessage.id;
 
+    /** The list sticks to its end when a row is added, but not when one grows. */
+    function follow(): void {
+        if (isWriting)
+            requestAnimationFrame(() => history.current?.showLatest());
+    }
+
     async function ask(text: string): Promise<void> {
         if (!(await mayLeave())) throw new ClientError("consent_required");
         history.current?.showLatest();
@@ -90,7 +97,7 @@ function AssistantChat({
                 <Identity
                     compact
                     detail={t("assistant.unencrypted")}
-                    detailIcon="lock-open"
+                    detailIcon="eye-outline"
                     id={ASSISTANT_ID}
                     name={t("assistant.title")}
                 />
@@ -114,7 +121,9 @@ function AssistantChat({
                             startsRun={startsRun}
                         />
                         {message.id === unansweredId && (
-                            <NextReply at={message.sentAt} />
+                            <View onLayout={follow}>
+                                <NextReply at={message.sentAt} />
+                            </View>
                         )}
                     </>
                 )}

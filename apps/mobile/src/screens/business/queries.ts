@@ -63,3 +63,16 @@ export function useRules(): UseQueryResult<Rule[]> {
         queryKey: [BUSINESS, "rules"],
     });
 }
+
+/** Nothing for a person, or while it is not known. */
+export function useBotStatus(userId: string): "off" | "on" | undefined {
+    const { business } = useMessenger();
+    const { data } = useQuery({
+        ...PERSISTED,
+        queryFn: () => business.statusOf(userId),
+        queryKey: ["bot-status", userId],
+        // A person never becomes a bot.
+        staleTime: ({ state }) => (state.data === "person" ? Infinity : 0),
+    });
+    return data === "person" ? undefined : data;
+}

@@ -21,6 +21,7 @@ import { useAvatars } from "../../lib/useAvatars";
 import { useStack } from "../../navigation/useStack";
 import { size } from "../../theme";
 import { BotNotice } from "../business/BotNotice";
+import { useBotStatus } from "../business/queries";
 import { CallButtons } from "../calls/CallButtons";
 import { GroupScreen } from "../groups/GroupScreen";
 import { ChatThread } from "./ChatThread";
@@ -70,6 +71,7 @@ function DirectChat({
     const { ofChat, ofPerson } = useAvatars();
     const { avatarId, id: chatId } = chat;
     const isTyping = useIsTyping(chatId);
+    const botStatus = useBotStatus(chatId);
     const isBlocked = useIsBlocked(chatId);
     const unblock = useAction(() => profile.setBlocked(chatId, false));
     const person = ofChat(chat);
@@ -126,7 +128,7 @@ function DirectChat({
         <Screen
             actions={
                 <>
-                    {!barrier && <CallButtons chatId={chatId} />}
+                    {!barrier && !botStatus && <CallButtons chatId={chatId} />}
                     <IconButton
                         icon="information-circle-outline"
                         label={t("chats.info.title")}
@@ -137,7 +139,7 @@ function DirectChat({
             banner={
                 <>
                     <OfflineBanner />
-                    <BotNotice userId={chatId} />
+                    {botStatus && <BotNotice status={botStatus} />}
                 </>
             }
             scroll={false}
