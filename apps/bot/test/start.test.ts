@@ -13,6 +13,14 @@ const START = fileURLToPath(
     new URL("../../../scripts/start.js", import.meta.url),
 );
 
+async function expectAnswer(url, handle) {
+    const customer = await signUp(url, handle);
+    const bot = await customer.messenger.contacts.findByHandle("shop");
+    const chat = await visit(customer, bot);
+    await chat.ask("hours?", "9 to 5");
+    await customer.close();
+}
+
 async function startDemo(folder) {
     const demo = spawn(process.execPath, [START], {
         env: { EMS_DATA_DIR: join(folder, "data"), PORT: "0" },
@@ -23,14 +31,6 @@ async function startDemo(folder) {
     onTestFinished(stop);
     const [greeting] = await once(demo.stdout, "data");
     return { stop, url: / is at (\S+)/.exec(greeting)[1] };
-}
-
-async function expectAnswer(url, handle) {
-    const customer = await signUp(url, handle);
-    const bot = await customer.messenger.contacts.findByHandle("shop");
-    const chat = await visit(customer, bot);
-    await chat.ask("hours?", "9 to 5");
-    await customer.close();
 }
 
 test("the demo runs the bot service, which follows the server to another port", async () => {

@@ -229,6 +229,7 @@ export function createEscalations(
                 wasNotified: false,
             });
             await announce(tx, handover.ownerId, customerId, "waiting");
+            await mirror(tx, customerId);
         },
         isOpen: async (reader, customerId) =>
             (await stored.get(reader, customerId)) !== undefined,

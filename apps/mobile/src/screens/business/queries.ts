@@ -32,6 +32,19 @@ export function useBot(enabled = true): UseQueryResult<Result<"bot">> {
     });
 }
 
+/** Nothing for a person, or while it is not known. */
+export function useBotStatus(userId: string): "off" | "on" | undefined {
+    const { business } = useMessenger();
+    const { data } = useQuery({
+        ...PERSISTED,
+        queryFn: () => business.statusOf(userId),
+        queryKey: ["bot-status", userId],
+        // A person never becomes a bot.
+        staleTime: ({ state }) => (state.data === "person" ? Infinity : 0),
+    });
+    return data === "person" ? undefined : data;
+}
+
 /** Anyone can send a case, so only those from the user's own bot are shown. */
 export function useCases(): Case[] {
     const { cases } = useStore(useMessenger().inbox.state);
@@ -62,17 +75,4 @@ export function useRules(): UseQueryResult<Rule[]> {
         queryFn: () => business.rules(),
         queryKey: [BUSINESS, "rules"],
     });
-}
-
-/** Nothing for a person, or while it is not known. */
-export function useBotStatus(userId: string): "off" | "on" | undefined {
-    const { business } = useMessenger();
-    const { data } = useQuery({
-        ...PERSISTED,
-        queryFn: () => business.statusOf(userId),
-        queryKey: ["bot-status", userId],
-        // A person never becomes a bot.
-        staleTime: ({ state }) => (state.data === "person" ? Infinity : 0),
-    });
-    return data === "person" ? undefined : data;
 }
