@@ -149,7 +149,7 @@ async function assemble(core: Core): Promise<Omit<Messenger, "close">> {
     const inbox = await loadInbox(core, pairwise);
     const desk = createDesk(core, directory, pairwise, chats, timeline);
     const account = createAccount(core, directory, profile);
-    const deletion = createDeletion(core, timeline);
+    const deletion = createDeletion(core, timeline, channels);
 
     messaging.attach("group", groupTransport);
     warnOfAdminRoles(deletion, channels);

@@ -14,6 +14,7 @@ export * from "./channels/seat-log.ts";
 export * from "./charters/cards.ts";
 export * from "./charters/charter.ts";
 export * from "./charters/documents.ts";
+export * from "./charters/endings.ts";
 export * from "./charters/entries.ts";
 export * from "./charters/fold.ts";
 export * from "./charters/invites.ts";

@@ -1,6 +1,5 @@
 import type {
     ChannelCursor,
-    Ending,
     FeedPage,
     Feeds,
     StoredRecord,
@@ -10,16 +9,11 @@ import { CHANNEL_LIMITS, LIMITS } from "@ems/protocol";
 
 import type { Budget } from "../charters/paging.ts";
 import type { Conversation } from "../charters/tables.ts";
-import type { Sql } from "../database/database.ts";
 import type { Services } from "../services.ts";
 import type { Place } from "./places.ts";
 
-import {
-    approach,
-    findConversation,
-    isInside,
-    noSuchConversation,
-} from "../charters/access.ts";
+import { approach, noSuchConversation } from "../charters/access.ts";
+import { endOf } from "../charters/ending.ts";
 import { readEntries } from "../charters/entries.ts";
 import { BATCH_ROWS, pageBudget, readWithin } from "../charters/paging.ts";
 import { prepared } from "../database/prepared.ts";
@@ -92,11 +86,10 @@ export async function readFeeds(
             seq: place.standing === "member" ? page.seq : seq,
         });
     }
-    const standings = new Map(places.map(({ id, standing }) => [id, standing]));
     for (const channelId of named.keys()) {
         feeds.ended.push({
             channelId,
-            ending: await endingOf(sql, channelId, standings.get(channelId)),
+            ...(await endOf(sql, { conversationId: channelId, userId })),
         });
     }
     return feeds;
@@ -179,18 +172,6 @@ export function toRecord({
     position,
 }: RecordRow): StoredRecord {
     return { at, body, header, seq: position };
-}
-
-async function endingOf(
-    sql: Sql,
-    channelId: string,
-    standing: Place["standing"] | undefined,
-): Promise<Ending> {
-    const conversation = await findConversation(sql, channelId);
-    return (
-        conversation?.ending ??
-        (standing === undefined || isInside(standing) ? "left" : standing)
-    );
 }
 
 function sizeOf({ body, header }: RecordRow): number {

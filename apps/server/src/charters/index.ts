@@ -67,7 +67,7 @@ export function createCharters(services: Services): Feature {
 
             endpoint(
                 charterRoutes.delete,
-                async ({ conversationId }, { userId }) => {
+                async ({ conversationId, proof }, { userId }) => {
                     await editConversation(
                         services,
                         { conversationId, userId },
@@ -80,7 +80,7 @@ export function createCharters(services: Services): Feature {
                                 "Only the owner can delete it",
                                 "forbidden",
                             );
-                            await endConversation(edit, "deleted");
+                            await endConversation(edit, "deleted", proof);
                         },
                     );
                     await purge(services, conversationId);

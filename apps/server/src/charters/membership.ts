@@ -6,13 +6,19 @@ import type { Services } from "../services.ts";
 import { endpoint } from "../http/endpoint.ts";
 import { approach, isInside, requireMember, requireVisible } from "./access.ts";
 import { announceMembership, editConversation, recordDeed } from "./editing.ts";
-import { dismiss, findMember, memberOrThrow, setStanding } from "./roster.ts";
+import {
+    dismiss,
+    findMember,
+    memberOrThrow,
+    setStanding,
+    updateMember,
+} from "./roster.ts";
 
 /** What happens to a membership after the join. */
 export function membershipEndpoints(services: Services): Endpoint[] {
     const { bus, database } = services;
     return [
-        endpoint(charterRoutes.leave, ({ conversationId }, { userId }) =>
+        endpoint(charterRoutes.leave, ({ conversationId, proof }, { userId }) =>
             editConversation(
                 services,
                 { conversationId, userId },
@@ -32,6 +38,9 @@ export function membershipEndpoints(services: Services): Endpoint[] {
                         "forbidden",
                     );
                     await setStanding(edit, member, "left");
+                    await updateMember(edit, userId, {
+                        endProof: proof ?? null,
+                    });
                 },
             ),
         ),

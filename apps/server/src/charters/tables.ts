@@ -30,6 +30,8 @@ export interface CharterTables {
     /** The folded charter, as JSON. */
     charters: { conversationId: string; state: string };
     conversations: Conversation & {
+        /** The owner's signature on its deletion. */
+        endProof: null | Uint8Array;
         /** A public conversation's profile as JSON, and the text that Discover searches. */
         listing: null | string;
         searchText: null | string;
@@ -75,6 +77,8 @@ export interface Member {
     card: Uint8Array;
     cardHash: string;
     conversationId: string;
+    /** Their signature on their last leaving. */
+    endProof: null | Uint8Array;
     /** When the row may go, once its seat is vacated. Members, requests and bans stay. */
     forgetAt: null | number;
     grant: null | Uint8Array;
@@ -119,6 +123,7 @@ async function createConversations({ schema }: Sql): Promise<void> {
             column.references("users.id").onDelete("set null"),
         )
         .addColumn("ending", "text")
+        .addColumn("endProof", "bytea")
         .addColumn("searchText", "text")
         .addColumn("listing", "text")
         .execute();
@@ -180,6 +185,7 @@ async function createMembers({ schema }: Sql): Promise<void> {
         .addColumn("card", "bytea", required)
         .addColumn("admission", "bytea")
         .addColumn("grant", "bytea")
+        .addColumn("endProof", "bytea")
         .addPrimaryKeyConstraint("membersKey", ["conversationId", "userId"])
         .addUniqueConstraint("membersByKey", ["conversationId", "memberKey"])
         .execute();

@@ -1,4 +1,4 @@
-import type { Ending, GroupPage } from "@ems/protocol";
+import type { End, GroupPage } from "@ems/protocol";
 
 import { LIMITS, may } from "@ems/protocol";
 import { takeWhile } from "es-toolkit";
@@ -9,6 +9,7 @@ import type { Sql } from "../database/database.ts";
 import type { Services } from "../services.ts";
 
 import { approach, findConversation, isInside } from "../charters/access.ts";
+import { endOf } from "../charters/ending.ts";
 import { readEntries } from "../charters/entries.ts";
 import { BATCH_ROWS, pageBudget, readWithin } from "../charters/paging.ts";
 import { findMember } from "../charters/roster.ts";
@@ -112,7 +113,7 @@ export async function readPage(
     { database: { read: sql }, now }: Services,
     { deviceId, userId }: DeviceLogin,
     { groupId, ...known }: { groupId: string; seq: number; version: number },
-): Promise<GroupPage | { ending: Ending }> {
+): Promise<End | GroupPage> {
     const found = await findConversation(sql, groupId);
     if (found?.kind !== "group") return { ending: "removed" };
     if (found.ending) return { ending: found.ending };
@@ -120,7 +121,8 @@ export async function readPage(
     const member = await findMember(access, userId);
     if (!member) return { ending: "removed" };
     const { accountKey, card, joinedSeq, standing } = member;
-    if (!isInside(standing)) return { ending: standing };
+    if (!isInside(standing))
+        return endOf(sql, { conversationId: groupId, userId });
 
     const { actor, charter, conversation } = access;
     const { lastSeq, memberCount, ownerId, requestCount, revision } =

@@ -40,7 +40,7 @@ export async function loadChannels(
     timeline: Timeline,
 ): Promise<Channels> {
     const { clock, http, storage } = core;
-    const replicas = await loadReplicas(storage);
+    const replicas = await loadReplicas(core);
     const views = createViews(core, replicas);
     const intake = createIntake(core, replicas);
     const feed = createFeed(core, replicas, intake);
@@ -84,10 +84,7 @@ export async function loadChannels(
             await enter(channelId);
             return channelId;
         },
-        delete: (conversationId) =>
-            replicas.forgetAfter(conversationId, () =>
-                http.call(charterRoutes.delete, { conversationId }),
-            ),
+        delete: (conversationId) => replicas.end(conversationId, "deleted"),
         discover: (query, offset) =>
             http.call(charterRoutes.discover, {
                 offset,
@@ -116,9 +113,7 @@ export async function loadChannels(
                     dismissAdmin(core, host, acting, acting.me.memberKey),
                 );
             }
-            await replicas.forgetAfter(conversationId, () =>
-                http.call(charterRoutes.leave, { conversationId }),
-            );
+            await replicas.end(conversationId, "left");
         },
         posts: {
             ...createPosts(core, { host, profile, publish, replicas }),

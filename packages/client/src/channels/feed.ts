@@ -64,7 +64,7 @@ export function createFeed(
         );
         const page = pages.find((answer) => answer.channelId === channelId);
         if (!page) {
-            await intake.takeEnding(channelId, ended[0]?.ending ?? "left");
+            await intake.takeEnding(channelId, ended[0] ?? { ending: "left" });
             return undefined;
         }
         if (page.more && page.entries.length === 0 && page.seq <= seq) {

@@ -1,4 +1,4 @@
-import type { Charter, Ending, Membership } from "@ems/protocol";
+import type { Charter, End, Membership } from "@ems/protocol";
 
 import { toBase64 } from "@ems/crypto";
 import { vetRecords } from "@ems/protocol";
@@ -26,7 +26,7 @@ export interface Intake {
         membership: Membership,
         activeAt?: number,
     ): Promise<Replica>;
-    takeEnding(channelId: string, ending: Ending): Promise<void>;
+    takeEnding(channelId: string, end: End): Promise<void>;
     /**
      * Stores the records that count, and moves the cursor to `seq`. If `mayWait` and later records
      * are needed to make sense of these, it stores nothing and gives false.
@@ -93,15 +93,14 @@ export function createIntake(core: Core, replicas: Replicas): Intake {
                 return replica;
             });
         },
-        async takeEnding(channelId, ending) {
+        async takeEnding(channelId, end) {
+            const { ending } = end;
             const replica = replicas.get(channelId);
             if (!replica || replica.ending) return;
+            const isGone = replicas.isSigned(channelId, end);
             await storage.write(async (tx) => {
-                const isOwnDoing =
-                    ending === "deleted" && replica.membership.owns;
-                if (ending === "left" || isOwnDoing)
+                if (isGone && (ending === "left" || replica.membership.owns))
                     return replicas.forget(tx, channelId);
-                const isGone = ending === "deleted" || ending === "taken_down";
                 if (isGone) await dropPosts(tx, channelId);
                 const pins = isGone ? [] : replica.pins;
                 await replicas.save(tx, {

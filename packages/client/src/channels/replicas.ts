@@ -3,7 +3,7 @@ import type { Charter, Ending, Membership } from "@ems/protocol";
 import { may } from "@ems/protocol";
 
 import type { ReplicaStore } from "../charters/replicas.ts";
-import type { Storage } from "../storage/storage.ts";
+import type { Core } from "../core.ts";
 
 import { loadReplicaStore } from "../charters/replicas.ts";
 import { seatEntriesOf } from "./roster.ts";
@@ -15,7 +15,7 @@ export interface Replica {
     /** How many records of each admin have been seen, so that none can be replayed. */
     chains: Record<string, number>;
     charter: Charter;
-    ending: Exclude<Ending, "left"> | undefined;
+    ending: Ending | undefined;
     /** A private channel's newest key that the device has needed. It opens the earlier ones. */
     epoch: undefined | { key: Uint8Array; number: number };
     membership: Membership;
@@ -29,8 +29,8 @@ export function isMember(replica: Replica | undefined): replica is Replica {
     return replica?.membership.standing === "member" && !replica.ending;
 }
 
-export function loadReplicas(storage: Storage): Promise<Replicas> {
-    return loadReplicaStore(storage, "channel", (tx, channelId) =>
+export function loadReplicas(core: Core): Promise<Replicas> {
+    return loadReplicaStore(core, "channel", (tx, channelId) =>
         seatEntriesOf(channelId).clear(tx),
     );
 }

@@ -93,9 +93,9 @@ export function followRelay(
                     ? work()
                     : feed.catchUp(channelId),
             );
-        for (const { channelId, ending } of ended) {
+        for (const { channelId, ...end } of ended) {
             await unlessOvertaken(channelId, () =>
-                intake.takeEnding(channelId, ending),
+                intake.takeEnding(channelId, end),
             );
         }
         for (const page of pages) {

@@ -38,7 +38,7 @@ export interface Channel extends Pick<
     /** A public channel's link, to share or show as a QR code. */
     shareUrl: string | undefined;
     /** An ended channel stays, to say why, until `leave` removes it from the device. */
-    standing: "member" | "requested" | Exclude<Ending, "left">;
+    standing: "member" | "requested" | Ending;
 }
 
 /** Of a group too, since a link does not say which it leads to. */

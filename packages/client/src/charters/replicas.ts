@@ -1,6 +1,15 @@
-import type { Charter } from "@ems/protocol";
+import type { Charter, End } from "@ems/protocol";
 
-import type { Storage, Transaction } from "../storage/storage.ts";
+import { unlessRefused } from "@ems/crypto";
+import {
+    CHARTER_LIMITS,
+    charterRoutes,
+    openEndProof,
+    signEndProof,
+} from "@ems/protocol";
+
+import type { Core } from "../core.ts";
+import type { Transaction } from "../storage/storage.ts";
 import type { Subscribe } from "../support/emitter.ts";
 import type { Serial } from "../support/serial.ts";
 
@@ -8,17 +17,20 @@ import { defineRecords } from "../storage/records.ts";
 import { createEmitter } from "../support/emitter.ts";
 import { createSerial } from "../support/serial.ts";
 import { removeConversation } from "../timeline/conversations.ts";
+import { ownMember } from "./own-keys.ts";
 
 /** What a device keeps of each channel, or of each group: sealed on disk, and mirrored in memory. */
 export interface ReplicaStore<Replica> {
     all(): Replica[];
+    /** Deletes or leaves the conversation, unless it has ended, and then forgets it. */
+    end(id: string, ending: "deleted" | "left"): Promise<void>;
     /** Removes the conversation from the device, messages and all. */
     forget(tx: Transaction, id: string): Promise<void>;
-    /** Makes the request, unless the conversation has ended, and then forgets it. */
-    forgetAfter(id: string, request: () => Promise<unknown>): Promise<void>;
     get(id: string): Replica | undefined;
     /** Whatever changes a replica takes its turn here. Conversations do not wait for each other. */
     inTurn<T>(id: string, task: () => Promise<T>): Promise<T>;
+    /** Whether the owner signed this deletion, or this account this leaving. */
+    isSigned(id: string, end: End): boolean;
     onChange: Subscribe<ReplicaChange<Replica>>;
     save(tx: Transaction, replica: Replica): Promise<void>;
 }
@@ -29,25 +41,35 @@ interface ReplicaChange<Replica> {
     id: string;
 }
 
+interface Saved<Replica> {
+    replica: Replica;
+    savedAt: number;
+}
+
 export async function loadReplicaStore<
     Replica extends { charter: Charter; ending: string | undefined },
 >(
-    storage: Storage,
+    core: Core,
     kind: Charter["kind"],
     forgetRest: (tx: Transaction, id: string) => Promise<void>,
 ): Promise<ReplicaStore<Replica>> {
-    const stored = defineRecords<Replica>(kind);
-    const saved = await storage.read((reader) => stored.all(reader));
-    const byId = new Map(saved.map((replica) => [replica.charter.id, replica]));
+    const { clock, crypto, http, storage } = core;
+    const stored = defineRecords<Saved<Replica>>(kind);
+    const all = await storage.read((reader) => stored.all(reader));
+    const byId = new Map(all.map((saved) => [saved.replica.charter.id, saved]));
     const turns = new Map<string, Serial>();
     const changed = createEmitter<ReplicaChange<Replica>>();
 
-    function publish(tx: Transaction, id: string, after?: Replica): void {
+    function publish(
+        tx: Transaction,
+        id: string,
+        saved?: Saved<Replica>,
+    ): void {
         tx.afterCommit(() => {
-            const before = byId.get(id);
-            if (after) byId.set(id, after);
+            const before = byId.get(id)?.replica;
+            if (saved) byId.set(id, saved);
             else byId.delete(id);
-            changed.emit({ after, before, id });
+            changed.emit({ after: saved?.replica, before, id });
         });
     }
 
@@ -65,20 +87,51 @@ export async function loadReplicaStore<
     }
 
     return {
-        all: () => [...byId.values()],
-        forget,
-        forgetAfter: (id, request) =>
+        all: () => [...byId.values()].map(({ replica }) => replica),
+        end: (id, ending) =>
             inTurn(id, async () => {
-                const replica = byId.get(id);
-                if (replica && !replica.ending) await request();
+                const replica = byId.get(id)?.replica;
+                if (replica && !replica.ending) {
+                    const { signing } = ownMember(core, replica.charter);
+                    await http.call(
+                        charterRoutes[ending === "left" ? "leave" : "delete"],
+                        {
+                            conversationId: id,
+                            proof: signEndProof(
+                                crypto,
+                                signing,
+                                id,
+                                ending,
+                                clock.now(),
+                            ),
+                        },
+                    );
+                }
                 await storage.write((tx) => forget(tx, id));
             }),
-        get: (id) => byId.get(id),
+        forget,
+        get: (id) => byId.get(id)?.replica,
         inTurn,
+        isSigned(id, { ending, proof }) {
+            const saved = byId.get(id);
+            const signed =
+                proof &&
+                unlessRefused(() => openEndProof(crypto, id, ending, proof));
+            if (!saved || !signed) return false;
+            const { charter } = saved.replica;
+            if (ending === "deleted") return signed.signer === charter.owner;
+            // A leaving from before the device last heard from the conversation is being replayed.
+            return (
+                ending === "left" &&
+                signed.signer === ownMember(core, charter).memberKey &&
+                saved.savedAt < signed.at + CHARTER_LIMITS.clockSkewMs
+            );
+        },
         onChange: changed.on,
         async save(tx, replica) {
-            await stored.put(tx, replica.charter.id, replica);
-            publish(tx, replica.charter.id, replica);
+            const saved = { replica, savedAt: clock.now() };
+            await stored.put(tx, replica.charter.id, saved);
+            publish(tx, replica.charter.id, saved);
         },
     };
 }

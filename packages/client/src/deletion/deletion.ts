@@ -7,6 +7,7 @@ import {
     signAccountDeletion,
 } from "@ems/protocol";
 
+import type { Channels } from "../channels/types.ts";
 import type { Core } from "../core.ts";
 import type { Timeline } from "../timeline/timeline.ts";
 
@@ -37,7 +38,11 @@ interface Loss extends Omit<Concern, "blocks"> {
     giveUp?: () => Promise<void>;
 }
 
-export function createDeletion(core: Core, timeline: Timeline): Deletion {
+export function createDeletion(
+    core: Core,
+    timeline: Timeline,
+    channels: Channels,
+): Deletion {
     const { crypto, http, identity, outbox } = core;
     const finders: FindLosses[] = [];
 
@@ -93,7 +98,11 @@ export function createDeletion(core: Core, timeline: Timeline): Deletion {
             await core.erase();
         },
         async deleteOwned(conversationId) {
-            await http.call(charterRoutes.delete, { conversationId });
+            // Subscribers' devices drop a channel's posts only for its owner's signature.
+            const channel = channels.state.getState().byId.get(conversationId);
+            await (channel?.role === "owner"
+                ? channels.delete(conversationId)
+                : http.call(charterRoutes.delete, { conversationId }));
         },
         warnOf: (find) => finders.push(find),
     };

@@ -1,4 +1,4 @@
-import type { Charter, Ending, GroupPage } from "@ems/protocol";
+import type { Charter, End, GroupPage } from "@ems/protocol";
 
 import { equalBytes, unlessRefused } from "@ems/crypto";
 import { doorOf, groupResults, openCard } from "@ems/protocol";
@@ -32,11 +32,12 @@ export function createCatchUp(
 ): CatchUp {
     const { clock, connection, crypto, identity, storage } = core;
 
-    async function takeEnding(groupId: string, ending: Ending): Promise<void> {
+    async function takeEnding(groupId: string, end: End): Promise<void> {
+        const { ending } = end;
         const replica = replicas.get(groupId);
         if (!replica || replica.ending === ending) return;
         await storage.write((tx) =>
-            ending === "left"
+            ending === "left" && replicas.isSigned(groupId, end)
                 ? replicas.forget(tx, groupId)
                 : replicas.save(tx, { ...replica, ending }),
         );
@@ -117,7 +118,7 @@ export function createCatchUp(
                 type: "group.fetch",
                 version,
             });
-            if ("ending" in page) return takeEnding(groupId, page.ending);
+            if ("ending" in page) return takeEnding(groupId, page);
             // After "Start fresh" the account's place is that of a key it no longer has.
             const isAdmitted = equalBytes(
                 page.accountKey,

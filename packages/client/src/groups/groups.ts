@@ -1,4 +1,4 @@
-import { charterRoutes, demand } from "@ems/protocol";
+import { demand } from "@ems/protocol";
 
 import type { Transport } from "../chats/transport.ts";
 import type { Core } from "../core.ts";
@@ -40,8 +40,7 @@ export async function loadGroups(
     directory: Directory,
     pairwise: Pairwise,
 ): Promise<GroupParts> {
-    const { http, storage } = core;
-    const replicas = await loadReplicas(storage);
+    const replicas = await loadReplicas(core);
     const views = createViews(core, replicas);
     const admissions = createAdmissions(core);
     const rosters = createRosters(core, directory, admissions);
@@ -90,10 +89,7 @@ export async function loadGroups(
             await enter(groupId);
             return groupId;
         },
-        delete: (conversationId) =>
-            replicas.forgetAfter(conversationId, () =>
-                http.call(charterRoutes.delete, { conversationId }),
-            ),
+        delete: (conversationId) => replicas.end(conversationId, "deleted"),
         invites: createInvites(core, host),
         async join(idOrLink) {
             const joined = await joinGroup(core, idOrLink);
@@ -111,9 +107,7 @@ export async function loadGroups(
                 await host.act(conversationId, undefined, (acting) =>
                     dismissAdmin(core, host, acting, group.memberKey),
                 );
-            await replicas.forgetAfter(conversationId, () =>
-                http.call(charterRoutes.leave, { conversationId }),
-            );
+            await replicas.end(conversationId, "left");
         },
         members: createGroupMembers(core, {
             admissions,

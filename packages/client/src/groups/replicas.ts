@@ -3,7 +3,7 @@ import type { Card, Charter, Ending, GroupPage } from "@ems/protocol";
 import { demand } from "@ems/protocol";
 
 import type { ReplicaStore } from "../charters/replicas.ts";
-import type { Storage } from "../storage/storage.ts";
+import type { Core } from "../core.ts";
 
 import { loadReplicaStore } from "../charters/replicas.ts";
 import { forgetKeys } from "./records.ts";
@@ -16,7 +16,7 @@ export interface Replica extends Pick<
     /** By user id: the card of each account that is or was an admin. */
     admins: Record<string, Pick<Card, "accountKey" | "memberKey">>;
     charter: Charter;
-    ending: Exclude<Ending, "left"> | undefined;
+    ending: Ending | undefined;
     /** This account's. */
     memberKey: string;
     seq: number;
@@ -38,8 +38,8 @@ export function isMember(replica: Replica | undefined): replica is Replica {
     return replica?.standing === "member" && !replica.ending;
 }
 
-export function loadReplicas(storage: Storage): Promise<Replicas> {
-    return loadReplicaStore(storage, "group", forgetKeys);
+export function loadReplicas(core: Core): Promise<Replicas> {
+    return loadReplicaStore(core, "group", forgetKeys);
 }
 
 export function requireMember(replicas: Replicas, groupId: string): Replica {

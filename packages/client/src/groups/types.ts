@@ -32,7 +32,7 @@ export interface Group extends Pick<Charter, "id" | "profile" | "visibility"> {
     /** A public group's link, to share or show as a QR code. */
     shareUrl: string | undefined;
     /** An ended group keeps its messages until `leave` removes it from the device. */
-    standing: "member" | "requested" | Exclude<Ending, "left">;
+    standing: "member" | "requested" | Ending;
 }
 
 /** Removing a member of a private group always closes its open links. */

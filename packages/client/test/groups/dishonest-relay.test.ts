@@ -222,3 +222,20 @@ test("whoever starts fresh on an admin's account does not moderate", async () =>
     });
     expect(members.flatMap(({ rights }) => rights)).toEqual([]);
 });
+
+test("only a member's own leaving clears the group from their devices", async () => {
+    const { ann, bob, cat, id, world } = await startGroup();
+    const laptop = await world.addDevice(cat);
+    await groupOf(laptop, id);
+    await say(ann, id, "kept", [bob, laptop]);
+
+    world.server.query(
+        "UPDATE members SET standing = 'left' WHERE userId = ? RETURNING 1",
+        bob.id,
+    );
+    await bob.messenger.groups.refresh(id);
+    expect(await textsOf(bob, id)).toEqual(["kept"]);
+
+    await cat.messenger.groups.leave(id);
+    await expect.poll(() => textsOf(laptop, id)).toEqual([]);
+});

@@ -2,9 +2,10 @@ import { REACTION_TOKEN_BYTES } from "@ems/crypto";
 import { z } from "zod";
 
 import { digestSchema } from "../charters/documents.ts";
+import { endSchema } from "../charters/endings.ts";
 import { entryBytesSchema } from "../charters/events.ts";
 import { CHARTER_LIMITS } from "../charters/limits.ts";
-import { endingSchema, membershipSchema } from "../charters/membership.ts";
+import { membershipSchema } from "../charters/membership.ts";
 import { LIMITS } from "../limits.ts";
 import { bytesSchema, idSchema, timeSchema } from "../values.ts";
 import { CHANNEL_LIMITS } from "./limits.ts";
@@ -60,7 +61,7 @@ export type OwnTally = z.infer<typeof ownTallySchema>;
 
 const feedsSchema = z.object({
     /** Channels that the device named, and that the account is not in. */
-    ended: z.array(z.object({ channelId, ending: endingSchema })),
+    ended: z.array(endSchema.extend({ channelId })),
     pages: z.array(feedPageSchema),
 });
 

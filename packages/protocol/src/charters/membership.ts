@@ -3,18 +3,6 @@ import { z } from "zod";
 import { timeSchema } from "../values.ts";
 import { digestSchema, markSchema } from "./documents.ts";
 
-/** Why an account is no longer in a conversation. With no trace of the account: `left`. */
-export const endingSchema = z.enum([
-    "banned",
-    "declined",
-    "deleted",
-    "left",
-    "removed",
-    "taken_down",
-]);
-
-export type Ending = z.infer<typeof endingSchema>;
-
 /** An account's own place in a conversation. All its devices share it. */
 export const membershipSchema = z.object({
     /** The end of this member key's chain of records. */

@@ -6,6 +6,7 @@ import { profileSchema } from "../profiles/routes.ts";
 import { nameSchema } from "../typed-input.ts";
 import { base64Of, bytesSchema, idSchema, timeSchema } from "../values.ts";
 import { digestSchema, markSchema } from "./documents.ts";
+import { endProofSchema } from "./endings.ts";
 import {
     conversationKindSchema,
     conversationProfileSchema,
@@ -14,6 +15,10 @@ import { entryBytesSchema } from "./events.ts";
 import { CHARTER_LIMITS } from "./limits.ts";
 
 export const byConversation = z.object({ conversationId: digestSchema });
+/** The relay passes the proof on to the devices that should clear the conversation. */
+const withEndProof = byConversation.extend({
+    proof: base64Of(endProofSchema).optional(),
+});
 const byMember = byConversation.extend({ userId: idSchema });
 
 /** A whole number in a query string. */
@@ -166,7 +171,7 @@ export const charterRoutes = {
     },
     delete: {
         access: "device",
-        input: byConversation,
+        input: withEndProof,
         method: "DELETE",
         output: nothing,
         path: "/conversations/:conversationId",
@@ -211,7 +216,7 @@ export const charterRoutes = {
     },
     leave: {
         access: "device",
-        input: byConversation,
+        input: withEndProof,
         method: "DELETE",
         output: nothing,
         path: "/conversations/:conversationId/membership",

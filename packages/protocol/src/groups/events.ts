@@ -1,9 +1,9 @@
 import { z } from "zod";
 
 import { digestSchema } from "../charters/documents.ts";
+import { endSchema } from "../charters/endings.ts";
 import { entryBytesSchema } from "../charters/events.ts";
 import { CHARTER_LIMITS } from "../charters/limits.ts";
-import { endingSchema } from "../charters/membership.ts";
 import { hintSchema } from "../chats/events.ts";
 import { KIB, LIMITS } from "../limits.ts";
 import { profileSchema } from "../profiles/routes.ts";
@@ -88,10 +88,7 @@ const rosterRowSchema = z.object({
 export type RosterRow = z.infer<typeof rosterRowSchema>;
 
 export const groupResults = {
-    "group.fetch": z.union([
-        z.object({ ending: endingSchema }),
-        groupPageSchema,
-    ]),
+    "group.fetch": z.union([endSchema, groupPageSchema]),
     "group.joins": z.object({
         joins: z.array(digestSchema),
         more: z.boolean(),

@@ -35,6 +35,7 @@ const OUTSIDE_ICONS: Record<Outside, IconName> = {
     banned: "ban-outline",
     declined: "close-circle-outline",
     deleted: "trash-outline",
+    left: "exit-outline",
     removed: "person-remove-outline",
     requested: "hourglass-outline",
     taken_down: "flag-outline",
