@@ -141,6 +141,25 @@ export function noSuchMember(): ProtocolError {
     return new ProtocolError("not_found", "There is no such member");
 }
 
+/** An admin's key stays their account's after "Start fresh", or whoever stole it could bring it back. */
+export async function requireOwnKey(
+    edit: Edit,
+    memberKey: string,
+): Promise<void> {
+    const holder = await findByKey(edit, memberKey);
+    const admin = await edit.sql
+        .selectFrom("admins")
+        .select("userId")
+        .where("conversationId", "=", edit.conversation.id)
+        .where("memberKey", "=", memberKey)
+        .executeTakeFirst();
+    demand(
+        [holder, admin].every((row) => !row || row.userId === edit.userId),
+        "This member key is another account's",
+        "forbidden",
+    );
+}
+
 /** Only a member keeps a grant. The leaf stays until a manager vacates it. */
 export async function setStanding(
     edit: Edit,
@@ -165,22 +184,6 @@ export async function updateMember(
         .where("userId", "=", userId)
         .execute();
     edit.affected.add(userId);
-}
-
-/** An admin's key stays their account's after "Start fresh", or whoever stole it could bring it back. */
-async function requireOwnKey(edit: Edit, memberKey: string): Promise<void> {
-    const holder = await findByKey(edit, memberKey);
-    const admin = await edit.sql
-        .selectFrom("admins")
-        .select("userId")
-        .where("conversationId", "=", edit.conversation.id)
-        .where("memberKey", "=", memberKey)
-        .executeTakeFirst();
-    demand(
-        [holder, admin].every((row) => !row || row.userId === edit.userId),
-        "This member key is another account's",
-        "forbidden",
-    );
 }
 
 /** The one place where a standing changes, so that the counts stay exact. */

@@ -35,9 +35,9 @@ import { pageOfMembers, profilesOf } from "../charters/oversight.ts";
 import {
     dismiss,
     enter,
-    findByKey,
     findMember,
     memberOrThrow,
+    requireOwnKey,
     updateMember,
 } from "../charters/roster.ts";
 import { findDeviceList } from "../devices/lists.ts";
@@ -198,11 +198,7 @@ async function handInCard(
     edit: Edit,
     { card, cardHash, memberKey }: Credentials,
 ): Promise<void> {
-    demand(
-        !(await findByKey(edit, memberKey)),
-        "This member key is on another account's card",
-        "forbidden",
-    );
+    await requireOwnKey(edit, memberKey);
     await updateMember(edit, edit.userId, { card, cardHash, memberKey });
 }
 

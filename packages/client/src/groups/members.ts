@@ -19,7 +19,7 @@ import type { GroupHost } from "./host.ts";
 import type { Replicas } from "./replicas.ts";
 import type { GroupMembers } from "./types.ts";
 
-import { dismissAdmin } from "../charters/roles.ts";
+import { dismissAdmin, dismissFormerKeys } from "../charters/roles.ts";
 import { ClientError } from "../errors.ts";
 import { mapInSteps } from "../support/steps.ts";
 import { admissionFor } from "./admissions.ts";
@@ -191,6 +191,7 @@ export function createGroupMembers(
                 ];
                 if (admin)
                     await dismissAdmin(core, host, acting, admin.memberKey);
+                await dismissFormerKeys(core, host, acting, userId);
                 // Even if the relay says that they have gone: they may have left to keep their admission.
                 await host.expel(acting, userId, ban);
             }),

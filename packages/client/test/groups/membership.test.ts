@@ -1,7 +1,8 @@
-import { DAY_MS, FREE_LIMITS, GROUP_LIMITS } from "@ems/protocol";
-import { seedMembers } from "@ems/server/testing";
+import { DAY_MS, FREE_LIMITS, GROUP_LIMITS, groupRoutes } from "@ems/protocol";
+import { seedMembers, signUp, withCard } from "@ems/server/testing";
 import { expect, test } from "vitest";
 
+import { copyOfDatabase, secretsOf } from "../channels/insider.ts";
 import { expectTexts } from "../support/chatting.ts";
 import { reachStage, signIn, whenReady } from "../support/people.ts";
 import { createWorld } from "../support/world.ts";
@@ -264,4 +265,43 @@ test("handing out keys carries on after a restart", async () => {
     await expect
         .poll(() => world.server.query("select count(*) as count from mailbox"))
         .toEqual([{ count: 600 }]);
+});
+
+test("removing an admin who started fresh dismisses their old key, from a device that never saw it", async () => {
+    const { ann, bob, id, world } = await startGroup();
+    await ann.messenger.groups.roles.appoint(id, bob.id, ["manage"]);
+    const device = await world.device();
+    await signIn(device, "bob");
+    await reachStage(device, "needs-key");
+    await device.messenger.account.startFresh();
+    await groupOf(ann, id, ({ requests }) => requests === 1);
+    await ann.messenger.groups.members.approve(id, bob.id, {
+        acceptNewKey: true,
+    });
+
+    const laptop = await world.addDevice(ann);
+    await groupOf(laptop, id);
+    await laptop.messenger.groups.members.remove(id, bob.id);
+    expect(await laptop.messenger.groups.roles.admins(id)).toHaveLength(1);
+});
+
+test("someone who was added cannot hand in the key that an admin had before starting fresh", async () => {
+    const { ann, bob, id, world } = await startGroup();
+    await ann.messenger.groups.roles.appoint(id, bob.id, ["manage"]);
+    const stolen = secretsOf(bob, copyOfDatabase(world.server, id).charter);
+    const device = await world.device();
+    await signIn(device, "bob");
+    await reachStage(device, "needs-key");
+    await device.messenger.account.startFresh();
+    await groupOf(ann, id, ({ requests }) => requests === 1);
+
+    const { call, card, userId } = withCard(
+        await signUp(world.server.url),
+        id,
+        stolen,
+    );
+    await ann.messenger.groups.members.add(id, [userId]);
+    await expect(
+        call(groupRoutes.join, { card, conversationId: id }),
+    ).rejects.toMatchObject({ code: "forbidden" });
 });
