@@ -46,7 +46,10 @@ export function createPublish(
 
         const records = posts.map(
             ({ authorId, content, id: postId, post }): SealedRecord => {
-                const revision = kind === "post" ? 0 : post.revision + 1;
+                const revision =
+                    kind === "post"
+                        ? 0
+                        : Math.min(post.revision + 1, Number.MAX_SAFE_INTEGER);
                 const body = epochKey
                     ? sealBody(
                           crypto,

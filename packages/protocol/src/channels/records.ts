@@ -85,8 +85,11 @@ export function admitRecord(
         "posts_changed",
     );
     demand(!stored.post?.deleted, "The post is deleted", "post_deleted");
+    // A deletion is final at any revision, so no edit can put a post out of its reach.
     demand(
-        !stored.post || record.revision === stored.post.revision + 1,
+        !stored.post ||
+            record.kind === "delete" ||
+            record.revision === stored.post.revision + 1,
         "The post has changed",
         "posts_changed",
     );

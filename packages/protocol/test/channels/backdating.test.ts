@@ -84,6 +84,18 @@ describe("records", () => {
         ).toBe("bad_request");
     });
 
+    it("delete a post whatever revision an edit has taken it to", () => {
+        const revision = Number.MAX_SAFE_INTEGER;
+        const deletion = { ...first, bodyHash: null, kind: "delete", revision };
+        const stored = {
+            lastRecord: EMPTY_CHAIN,
+            post: { deleted: false, revision },
+        };
+        expect(
+            refusal(() => admitRecord(charter, deletion, stored)),
+        ).toBeUndefined();
+    });
+
     it("are admitted only at the head, in order, and until deletion", () => {
         const admit = (at, record, stored) =>
             refusal(() =>
