@@ -28,7 +28,8 @@ import { replayRecords } from "./replay.ts";
 import { committedKey, openKey, sealGrant } from "./sealed-keys.ts";
 import { withTally } from "./tallies.ts";
 
-const JOIN_TRIES = 5;
+/** Two admins who each remove a manager write six entries between them. */
+const JOIN_TRIES = 10;
 
 export async function joinChannel(
     core: Core,
