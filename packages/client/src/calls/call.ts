@@ -177,7 +177,9 @@ export function beginCall(
         const desk = context.desk.getState();
         if (!desk) throw new ClientError("closed");
         // On a first call, the invitation is also what opens the chat.
-        const secret = callId ? await desk.secretOf(callId) : undefined;
+        const secret = callId
+            ? await desk.secretOf(conversationId, callId)
+            : undefined;
         await desk.checkCanCall(conversationId);
         const captured = (media = await platform.rtc.capture());
         lifetime.onEnd(() => {

@@ -48,7 +48,7 @@ export interface CallDesk {
         result: CallResult,
     ): Promise<void>;
     /** Waits a while for the invitation, which travels apart from the ring. */
-    secretOf(callId: string): Promise<CallSecret>;
+    secretOf(conversationId: string, callId: string): Promise<CallSecret>;
 }
 
 export type CallRequest = Extract<

@@ -31,7 +31,7 @@ interface Invitations {
     /** Also writes the call's line. */
     add(tx: Transaction, invitation: Invitation, sentAt: number): Promise<void>;
     log: CallLog;
-    secretOf: (callId: string) => Promise<CallSecret>;
+    secretOf: (conversationId: string, callId: string) => Promise<CallSecret>;
     settle(
         tx: Transaction,
         conversationId: string,
@@ -151,14 +151,16 @@ export async function loadInvitations(core: Core): Promise<Invitations> {
                 };
             },
         },
-        async secretOf(callId) {
+        async secretOf(conversationId, callId) {
             const invitation = await waitFor(
                 held,
                 (all) => all.find((each) => each.callId === callId),
                 lifetime,
                 INVITATION_WAIT_MS,
             );
-            if (!invitation) throw new ClientError("call_key_missing");
+            // The relay names the call, and must not get to choose who is on the other end.
+            if (invitation?.conversationId !== conversationId)
+                throw new ClientError("call_key_missing");
             return { callId, key: Uint8Array.from(invitation.key) };
         },
         settle,

@@ -68,5 +68,5 @@ export async function takePlace(
     const place = await ask(fresh, true);
     return place.status.id === fresh.callId
         ? place
-        : ask(await desk.secretOf(place.status.id), false);
+        : ask(await desk.secretOf(conversationId, place.status.id), false);
 }
