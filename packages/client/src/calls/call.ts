@@ -162,7 +162,11 @@ export function beginCall(
 
     const setCamera = (camera: Camera | undefined): Promise<void> =>
         inTurn(async () => {
-            if (!media || lifetime.isOver()) return;
+            if (lifetime.isOver()) return;
+            if (!media) {
+                show({ camera });
+                return;
+            }
             try {
                 const ownVideo = await media.setCamera(camera);
                 show({ camera, cameraTrouble: undefined, ownVideo });

@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 
-import { callOf, callWorld, rings, VOICE } from "./support.ts";
+import { answer, callOf, callWorld, rings, sees, VOICE } from "./support.ts";
 
 test("a relay cannot put a call to one person through to another", async () => {
     const { ann, board, bob, person } = await callWorld();
@@ -23,4 +23,15 @@ test("a relay cannot put a call to one person through to another", async () => {
         isEncrypted: false,
     });
     expect(board.offers).toBe(0);
+});
+
+test("a camera that is turned off while the call starts stays off", async () => {
+    const { ann, bob } = await callWorld();
+    ann.client.calls.start(bob.id, { video: true });
+    ann.client.calls.setCamera(undefined);
+    await answer(bob);
+
+    for (const each of [ann, bob]) await sees(each, { isEncrypted: true });
+    expect(callOf(ann)?.camera).toBeUndefined();
+    expect(callOf(bob)?.participants[0].video).toBeUndefined();
 });
