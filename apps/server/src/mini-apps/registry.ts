@@ -86,11 +86,15 @@ export async function register(
     );
     if (isSampleId(id)) throw idTaken();
     await sql
-        .insertInto("miniApps")
-        .values({ ...review, category, developerId, id })
+        .insertInto("miniAppIds")
+        .values({ id })
         .onConflict((conflict) => conflict.column("id").doNothing())
         .returning("id")
         .executeTakeFirstOrThrow(idTaken);
+    await sql
+        .insertInto("miniApps")
+        .values({ ...review, category, developerId, id })
+        .execute();
 }
 
 function idTaken(): ProtocolError {

@@ -16,11 +16,17 @@ export interface MiniAppRow extends Omit<
 }
 
 export interface MiniAppTables {
+    /** Outlives the mini-app, so that no other inherits its orders or the trust of its backend. */
+    miniAppIds: { id: string };
     miniApps: MiniAppRow;
     offers: Offer;
 }
 
 export async function createMiniAppTables({ schema }: Sql): Promise<void> {
+    await schema
+        .createTable("miniAppIds")
+        .addColumn("id", "text", primaryKey)
+        .execute();
     await schema
         .createTable("miniApps")
         .addColumn("id", "text", primaryKey)
