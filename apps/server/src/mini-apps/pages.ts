@@ -1,7 +1,7 @@
 import type { MiniApp } from "@ems/protocol";
 import type { FastifyInstance, FastifyReply } from "fastify";
 
-import { MINI_APP_FRAME_PATH } from "@ems/protocol";
+import { demand, MINI_APP_FRAME_PATH } from "@ems/protocol";
 import serveStatic from "@fastify/static";
 import { escape } from "es-toolkit";
 import { fileURLToPath } from "node:url";
@@ -28,7 +28,13 @@ export function mountPages(
     // A frame can go only where its parent's policy allows. This parent allows one origin.
     app.get<{ Params: { miniAppId: string } }>(
         MINI_APP_FRAME_PATH,
-        async ({ params: { miniAppId } }, reply) => {
+        async ({ headers, params: { miniAppId } }, reply) => {
+            // On its own it would fill the window under our address, and could pose as the app.
+            demand(
+                headers["sec-fetch-dest"] !== "document",
+                "Open this mini-app in the messenger",
+                "forbidden",
+            );
             const live = await requireLive(settings, database.read, miniAppId);
             const source =
                 live.developer === null ? "'self'" : new URL(live.url).origin;

@@ -13,3 +13,15 @@ test("the id of a deleted mini-app goes to no other developer", async () => {
 
     expect(await outcomeOf(register(ann, { miniAppId }))).toBe("id_reused");
 });
+
+test("a mini-app cannot be opened as a page under the server's own address", async () => {
+    const server = await ownServer();
+    const { miniAppId } = await openShop(server);
+    const openAs = (destination) =>
+        fetch(`${server.url}/mini-apps/${miniAppId}/frame`, {
+            headers: { "sec-fetch-dest": destination },
+        });
+
+    expect((await openAs("iframe")).status).toBe(200);
+    expect((await openAs("document")).status).toBe(403);
+});
