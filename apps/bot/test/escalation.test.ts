@@ -92,3 +92,20 @@ test("a case from anyone but the user's own bot is dropped", async () => {
     await (await visit(ann, eve)).ask("Hello", handover.waiting);
     await expect.poll(() => casesOf(ann)).toEqual([]);
 });
+
+test("an owner who has lost their inbox gets a case back when its customer writes", async () => {
+    const town = await createTown();
+    const { bot, owner } = await town.shop("ann");
+    const bob = await town.person("bob");
+    const chat = await visit(bob, bot);
+    await chat.ask("human", ESCALATED);
+    await expect.poll(() => linesOf(owner)).toContain("customer: human");
+    const laptop = await town.addDevice(owner);
+    await chat.send("Anyone there?");
+
+    await expect
+        .poll(() => linesOf(laptop))
+        .toContain("customer: Anyone there?");
+    await laptop.messenger.inbox.handBack(casesOf(laptop)[0]);
+    await chat.hears("You're back with the automated assistant.");
+});

@@ -1,4 +1,4 @@
-import { signUp, textsOf } from "@ems/client/testing";
+import { addDevice, signUp, textsOf } from "@ems/client/testing";
 import { startTestServer } from "@ems/server/testing";
 import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
@@ -38,6 +38,10 @@ export async function createTown(botSettings = {}) {
     }
 
     return {
+        async addDevice(owner) {
+            people.push(await addDevice(server.url, owner));
+            return people.at(-1);
+        },
         folder,
         log: () => log,
         person,

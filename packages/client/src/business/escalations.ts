@@ -146,6 +146,14 @@ export function createEscalations(
             "after",
             open.copiedUpTo,
         );
+        // Only the owner can end a case, and theirs may be a device that has never heard of it.
+        if (messages.some(({ authorId }) => authorId === customerId))
+            await announce(
+                tx,
+                ownerId,
+                customerId,
+                open.isTaken ? "taken" : "waiting",
+            );
         for (const message of messages) {
             const { authorId, id, position, sentAt: at } = message;
             const kind = kindOf(message);
