@@ -10,6 +10,8 @@ import { palette } from "../theme";
 export interface MiniAppFrameProps {
     app: HostedApp;
     bridge: Bridge;
+    /** The app is asking for a PIN over it. */
+    isCovered: boolean;
     onFailure: () => void;
     onLoad: () => void;
 }

@@ -1,6 +1,8 @@
-import { type ReactElement, useEffect, useRef } from "react";
+import { type ReactElement, useEffect, useEffectEvent, useRef } from "react";
 
 import type { MiniAppFrameProps } from "./MiniAppFrame";
+
+const FOCUS_CHECK_MS = 50;
 
 /**
  * Shows our server's frame page, which has no script and holds the mini-app in a frame of its own.
@@ -9,6 +11,8 @@ import type { MiniAppFrameProps } from "./MiniAppFrame";
 export function MiniAppFrame({
     app,
     bridge,
+    isCovered,
+    onFailure,
     onLoad,
 }: MiniAppFrameProps): ReactElement {
     const frame = useRef<HTMLIFrameElement>(null);
@@ -27,6 +31,24 @@ export function MiniAppFrame({
             window.removeEventListener("message", listener);
         };
     }, [app, bridge]);
+
+    // Even hidden and inert, a frame can take the focus, and with it the keys of a PIN. One that does is ended.
+    const fail = useEffectEvent(onFailure);
+    useEffect(() => {
+        if (!isCovered) return undefined;
+        const check = (): void => {
+            if (document.activeElement === frame.current) fail();
+        };
+        frame.current?.blur();
+        window.focus();
+        window.addEventListener("blur", check);
+        // No event tells of it while the user is in another window.
+        const timer = setInterval(check, FOCUS_CHECK_MS);
+        return () => {
+            window.removeEventListener("blur", check);
+            clearInterval(timer);
+        };
+    }, [isCovered]);
 
     return (
         <iframe

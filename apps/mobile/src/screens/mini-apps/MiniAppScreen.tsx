@@ -1,6 +1,7 @@
 import type { HostedApp, Order, WalletTxn } from "@ems/client";
 import type { StaticScreenProps } from "@react-navigation/native";
 
+import { useIsFocused } from "@react-navigation/native";
 import { type ReactElement, useCallback, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -38,6 +39,8 @@ export function MiniAppScreen({
         useCallback(() => miniApps.open(miniAppId), [miniAppId, miniApps]),
     );
     const app = query.data;
+    // Left running under another screen, a page could take the keys typed there.
+    const isOnTop = useIsFocused();
 
     return (
         <Screen
@@ -57,13 +60,15 @@ export function MiniAppScreen({
             }
         >
             <Loaded query={query}>
-                {(loaded) => (
-                    <Host
-                        app={loaded}
-                        key={loaded.id}
-                        onRetry={query.refetch}
-                    />
-                )}
+                {(loaded) =>
+                    isOnTop && (
+                        <Host
+                            app={loaded}
+                            key={loaded.id}
+                            onRetry={query.refetch}
+                        />
+                    )
+                }
             </Loaded>
         </Screen>
     );
@@ -115,11 +120,12 @@ function Host({
                     title={t("common.failed")}
                 />
             ) : (
-                // Out of the layout under the sheet, so that it cannot take the keys of the PIN.
+                // Hidden under the sheet, so that nothing it draws can pass for part of that.
                 <View style={[styles.host, request && styles.hidden]}>
                     <MiniAppFrame
                         app={app}
                         bridge={bridge}
+                        isCovered={request !== undefined}
                         onFailure={() => {
                             setPage("failed");
                         }}
@@ -134,12 +140,15 @@ function Host({
                     <LoadingState />
                 </View>
             )}
-            {request && (
+            {request && page !== "failed" && (
                 <PaySheet
                     app={app}
                     onEnd={(outcome) => {
                         request.resolve(outcome);
-                        setRequest(undefined);
+                        // A late answer must not close the sheet of a later request.
+                        setRequest((now) =>
+                            now === request ? undefined : now,
+                        );
                     }}
                     order={request.order}
                 />
