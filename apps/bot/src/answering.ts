@@ -1,10 +1,15 @@
 import type { Answer, BotOrders, Messenger, Question } from "@ems/client";
 
+import { HOUR_MS } from "@ems/client";
+
 import type { Model } from "./model.ts";
 
 import { followKnowledge } from "./knowledge.ts";
 import { phrasesIn } from "./strings.ts";
 import { keywordTest } from "./words.ts";
+
+/** Anyone can make a bot and write to it, so it gets no more of the model than a person does. */
+const WORDINGS_PER_HOUR = 300;
 
 /** One bot's mind: the escalation keyword, then the rules, then its owner's knowledge base. */
 export function createAnswering(
@@ -12,6 +17,13 @@ export function createAnswering(
     model: Model | undefined,
 ): (question: Question) => Promise<Answer> {
     const search = followKnowledge(business);
+    let used = { count: 0, hour: 0 };
+
+    function mayAskModel(): boolean {
+        const hour = Math.floor(Date.now() / HOUR_MS);
+        used = { count: hour === used.hour ? used.count + 1 : 1, hour };
+        return used.count <= WORDINGS_PER_HOUR;
+    }
 
     async function fromKnowledge(
         question: string,
@@ -20,7 +32,8 @@ export function createAnswering(
         const passages = await search(question);
         const [best] = passages;
         if (!best) return undefined;
-        const worded = (await model?.(question, passages)) ?? "failed";
+        const worded =
+            model && mayAskModel() ? await model(question, passages) : "failed";
         if (worded === "no-answer") return undefined;
         const [text, used] =
             worded === "failed"
