@@ -36,9 +36,9 @@ catalog:
     "@expo/vector-icons": ^15.1.1
     "@fastify/cors": ^11.2.0
     "@fastify/helmet": ^13.0.2
+    "@fastify/proxy-addr": ^5.1.0
     "@fastify/static": ^11.0.0
     "@hookform/resolvers": ^7.0.0
-    "@nats-io/transport-node": ^3.3.0
     "@noble/ciphers": ^2.4.0
     "@noble/curves": ^2.4.0
     "@noble/hashes": ^2.4.0
@@ -59,7 +59,6 @@ catalog:
     "@testing-library/react-native": ^14.1.0
     "@types/better-sqlite3": ^9.6.0
     "@types/nodemailer": ^8.0.2
-    "@types/pg": ^8.20.0
     "@types/react": ~19.3.0
     "@types/smtp-server": ^3.5.13
     "@types/ws": ^8.18.1
@@ -119,7 +118,6 @@ catalog:
     msgpackr: ^2.1.0
     nodemailer: ^11.2.0
     openai: ^7.70.0
-    pg: ^8.20.0
     pino: ^10.3.0
     prom-client: ^15.1.3
     react: 19.3.0

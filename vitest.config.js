@@ -1,7 +1,14 @@
-import { defineConfig } from "vitest/config";
+import { configDefaults, defineConfig } from "vitest/config";
+
+import { hasProgram } from "./apps/server/test/support/programs.ts";
+
+const leftOut = hasProgram("weed", "the tests on an S3 store")
+    ? []
+    : ["apps/server/test/media/s3.test.ts"];
 
 export default defineConfig({
     test: {
+        exclude: [...configDefaults.exclude, ...leftOut],
         expect: { poll: { interval: 10, timeout: 20_000 } },
         hookTimeout: 60_000,
         include: ["{packages/*,apps/bot,apps/server}/test/**/*.test.ts"],

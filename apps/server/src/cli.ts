@@ -1,12 +1,21 @@
 #!/usr/bin/env node
 import type { Command } from "./commands/command.ts";
 
+import { backup } from "./commands/backup.ts";
 import { miniApps } from "./commands/mini-apps.ts";
 import { reports } from "./commands/reports.ts";
+import { restore } from "./commands/restore.ts";
 import { serve } from "./commands/serve.ts";
 import { takedown } from "./commands/takedown.ts";
 
-const COMMANDS: Command[] = [serve, reports, takedown, miniApps];
+const COMMANDS: Command[] = [
+    serve,
+    backup,
+    restore,
+    reports,
+    takedown,
+    miniApps,
+];
 
 const [name = "help", ...args] = process.argv.slice(2);
 const command = COMMANDS.find((candidate) => candidate.name === name);

@@ -1,3 +1,4 @@
+import type { FastifyInstance } from "fastify";
 import type { AddressInfo } from "node:net";
 
 import type { Feature } from "./feature.ts";
@@ -18,6 +19,7 @@ import { createDeletion } from "./deletion/index.ts";
 import { createDevices } from "./devices/index.ts";
 import { createGroups } from "./groups/index.ts";
 import { createApp } from "./http/app.ts";
+import { createMetricsApp } from "./http/metrics.ts";
 import { createMedia } from "./media/index.ts";
 import { createMiniApps } from "./mini-apps/index.ts";
 import { createPremium } from "./premium/index.ts";
@@ -32,10 +34,11 @@ export type { Environment, Settings } from "./settings.ts";
 export { readSettings } from "./settings.ts";
 
 export interface Server {
-    /** Stops listening, finishes the writes under way and closes the database. */
+    /** Finishes the requests and writes under way, stops listening and closes the database. */
     close: () => Promise<void>;
     /** One round of socket checks, as runs every 15 seconds. */
     heartbeat: () => Promise<void>;
+    metricsUrl: string | undefined;
     port: number;
     /** One round of clean-up, as runs at the start and every 10 minutes. */
     sweep: () => Promise<void>;
@@ -71,29 +74,56 @@ export async function startServer(
     features.push(createDeletion(services, features));
     const app = await createApp(services, tokens, features);
     const relay = createRelay(services, tokens, features, app.server);
+    const metrics =
+        settings.EMS_METRICS_PORT === undefined
+            ? undefined
+            : createMetricsApp(services, app, relay.countSockets);
     const sweeper = startSweeper(services, features);
 
     async function close(): Promise<void> {
-        await Promise.all([relay.close(), app.close(), sweeper.stop()]);
+        await Promise.all([
+            relay.close(),
+            app.close(),
+            metrics?.close(),
+            sweeper.stop(),
+        ]);
         for (const feature of features) await feature.stop?.();
         await services.database.close();
     }
 
-    const { EMS_HOST: host, PORT } = settings;
-    await app.listen({ host, port: PORT }).catch(async (error: unknown) => {
-        await close();
-        const isTaken = (error as NodeJS.ErrnoException).code === "EADDRINUSE";
-        throw isTaken
-            ? new Error(`Port ${PORT} is in use. Set PORT to another.`)
-            : error;
-    });
-    const { port } = app.server.address() as AddressInfo;
+    async function listen(
+        listener: FastifyInstance,
+        host: string,
+        setting: "EMS_METRICS_PORT" | "PORT",
+    ): Promise<{ port: number; url: string }> {
+        const wanted = settings[setting] ?? 0;
+        await listener
+            .listen({ host, port: wanted })
+            .catch(async (error: unknown) => {
+                await close();
+                const isTaken =
+                    (error as NodeJS.ErrnoException).code === "EADDRINUSE";
+                throw isTaken
+                    ? new Error(
+                          `Port ${wanted} is in use. Set ${setting} to another.`,
+                      )
+                    : error;
+            });
+        const { port } = listener.server.address() as AddressInfo;
+        return { port, url: `http://${hostInUrl(host)}:${port}` };
+    }
+
+    const { port, url } = await listen(app, settings.EMS_HOST, "PORT");
+    const watched =
+        metrics &&
+        (await listen(metrics, settings.EMS_METRICS_HOST, "EMS_METRICS_PORT"));
     return {
         close,
         heartbeat: relay.heartbeat,
+        metricsUrl: watched && `${watched.url}/metrics`,
         port,
         sweep: sweeper.sweep,
-        url: `http://${hostInUrl(host)}:${port}`,
+        url,
     };
 }
 

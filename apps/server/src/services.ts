@@ -8,12 +8,14 @@ import { pino } from "pino";
 import type { Bus } from "./bus/bus.ts";
 import type { Database } from "./database/database.ts";
 import type { Limiter } from "./limits/limiter.ts";
+import type { BlobStore } from "./media/blob-store.ts";
 import type { Settings } from "./settings.ts";
 
 import { createLocalBus } from "./bus/bus.ts";
 import { migrate } from "./database/schema.ts";
 import { openSqlite } from "./database/sqlite.ts";
 import { createLocalLimiter } from "./limits/limiter.ts";
+import { openBlobStore } from "./media/open-store.ts";
 
 export interface ServerOptions {
     /** Where the log goes, a JSON object a line. Standard error by default. */
@@ -25,6 +27,7 @@ export interface ServerOptions {
 
 /** What every feature is built on. */
 export interface Services {
+    blobs: BlobStore;
     bus: Bus;
     crypto: Primitives;
     database: Database;
@@ -43,12 +46,14 @@ export async function openServices(
         print = (line) => void process.stdout.write(`${line}\n`),
     }: ServerOptions = {},
 ): Promise<Services> {
-    const database = openSqlite(settings.EMS_DATA_DIR);
+    const blobs = await openBlobStore(settings);
+    const database = openSqlite(settings.EMS_DATA_DIR, now);
     await database.write(migrate).catch(async (error: unknown) => {
         await database.close();
         throw error;
     });
     return {
+        blobs,
         bus: createLocalBus(),
         crypto: createNodePrimitives<nodeCrypto.KeyObject, Buffer>(
             nodeCrypto,

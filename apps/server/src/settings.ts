@@ -6,6 +6,8 @@ const WEB_BUILD = fileURLToPath(new URL("../../mobile/dist", import.meta.url));
 
 const count = z.coerce.number().int().positive();
 
+const port = z.coerce.number().int().min(0).max(65535);
+
 /** Unset, it is `local` in a demo and `off` otherwise. */
 const standIn = z.enum(["local", "off"]).optional();
 
@@ -30,6 +32,8 @@ const settingsSchema = z
             .default("info"),
         EMS_MAIL_FROM: z.string().optional(),
         EMS_MEDIA_QUOTA_MIB: count.default(4096),
+        EMS_METRICS_HOST: z.string().default("127.0.0.1"),
+        EMS_METRICS_PORT: port.optional(),
         EMS_MODEL_KEY: z.string().optional(),
         EMS_MODEL_NAME: z.string().optional(),
         EMS_MODEL_TIMEOUT_SEC: z.coerce
@@ -38,8 +42,16 @@ const settingsSchema = z
             .max(LONGEST_MODEL_WAIT_MS / SECOND_MS)
             .default(60),
         EMS_MODEL_URL: z.url({ protocol: /^https?$/ }).optional(),
+        EMS_NEW_SOCKETS_PER_IP: count.default(500),
         EMS_PREMIUM_PROMOTION: z.stringbool().default(true),
         EMS_REQUESTS_PER_IP_MINUTE: count.default(6000),
+        EMS_S3_ACCESS_KEY: z.string().optional(),
+        EMS_S3_REGION: z.string().default("us-east-1"),
+        EMS_S3_SECRET_KEY: z.string().optional(),
+        EMS_S3_URL: z
+            .url({ protocol: /^https?$/ })
+            .regex(/^[^?#@]*$/, "Give the bucket's address alone")
+            .optional(),
         EMS_SAMPLE_MINI_APPS: z.stringbool().optional(),
         EMS_SECRET: z.string().min(32).optional(),
         EMS_SENTRY_DSN: z.url({ protocol: /^https?$/ }).optional(),
@@ -79,11 +91,19 @@ const settingsSchema = z
             )
             .optional(),
         EMS_WEB_DIR: z.string().default(WEB_BUILD),
-        PORT: z.coerce.number().int().min(0).max(65535).default(8080),
+        PORT: port.default(8080),
     })
     .refine(
         ({ EMS_MODEL_NAME, EMS_MODEL_URL }) => !EMS_MODEL_URL || EMS_MODEL_NAME,
         { error: "Needed with EMS_MODEL_URL", path: ["EMS_MODEL_NAME"] },
+    )
+    .refine(
+        ({ EMS_S3_ACCESS_KEY, EMS_S3_URL }) => !EMS_S3_URL || EMS_S3_ACCESS_KEY,
+        { error: "Needed with EMS_S3_URL", path: ["EMS_S3_ACCESS_KEY"] },
+    )
+    .refine(
+        ({ EMS_S3_SECRET_KEY, EMS_S3_URL }) => !EMS_S3_URL || EMS_S3_SECRET_KEY,
+        { error: "Needed with EMS_S3_URL", path: ["EMS_S3_SECRET_KEY"] },
     )
     .refine(
         ({ EMS_MAIL_FROM, EMS_SMTP_URL }) => !EMS_SMTP_URL || EMS_MAIL_FROM,

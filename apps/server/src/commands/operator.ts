@@ -1,15 +1,31 @@
 import { existsSync } from "node:fs";
 import { resolve } from "node:path";
 
+import type { Database } from "../database/database.ts";
 import type { Services } from "../services.ts";
 
-import { sqliteFile } from "../database/sqlite.ts";
+import { migrate } from "../database/schema.ts";
+import { openSqlite, sqliteFile } from "../database/sqlite.ts";
 import { openServices } from "../services.ts";
 import { readSettings } from "../settings.ts";
 
 /** Users' text, quoted so that it cannot steer the operator's terminal. */
 export function quote(text: string): string {
     return `"${text.replace(/[\p{Cc}\p{Zl}\p{Zp}\p{Bidi_Control}]+/gu, " ")}"`;
+}
+
+/** Works on a backup, which has the form of an embedded server's data folder. */
+export async function withDataFolder(
+    folder: string,
+    job: (database: Database) => Promise<void>,
+): Promise<void> {
+    const database = openSqlite(folder);
+    try {
+        await database.write(migrate);
+        await job(database);
+    } finally {
+        await database.close();
+    }
 }
 
 /** Works on the server's data, whether or not the server is running. */

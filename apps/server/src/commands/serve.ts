@@ -1,3 +1,4 @@
+import { once } from "es-toolkit";
 import { parseArgs } from "node:util";
 
 import type { Command } from "./command.ts";
@@ -18,8 +19,9 @@ export const serve: Command = {
             );
         }
         const server = await startServer(settings);
+        const close = once(server.close);
         for (const signal of ["SIGINT", "SIGTERM"]) {
-            process.once(signal, () => void server.close());
+            process.once(signal, () => void close());
         }
         process.stdout.write(`Encrypted Messaging Super is at ${server.url}\n`);
         if (settings.demo) {

@@ -24,7 +24,12 @@ interface Job {
 export function createGroupCommit(
     sql: Sql,
     control: TransactionControl,
-): Pick<Database, "write"> & { idle: () => Promise<void> } {
+): Pick<Database, "write"> & {
+    /** Runs the task outside any transaction, and holds later jobs back until it ends. */
+    betweenCommits: (task: () => Promise<void>) => Promise<void>;
+    idle: () => Promise<void>;
+} {
+    const tasks: (() => Promise<void>)[] = [];
     const queue: Job[] = [];
     let draining: Promise<void> | undefined;
 
@@ -61,12 +66,19 @@ export function createGroupCommit(
     async function drain(): Promise<void> {
         do {
             await nextTurn();
-            await commit(queue.splice(0, JOBS_PER_COMMIT));
-        } while (queue.length > 0);
+            for (const task of tasks.splice(0)) await task();
+            if (queue.length > 0)
+                await commit(queue.splice(0, JOBS_PER_COMMIT));
+        } while (queue.length + tasks.length > 0);
         draining = undefined;
     }
 
     return {
+        betweenCommits: (task) =>
+            new Promise((resolve, reject) => {
+                tasks.push(() => task().then(resolve, reject));
+                draining ??= drain();
+            }),
         async idle() {
             while (draining) await draining;
         },

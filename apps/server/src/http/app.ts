@@ -19,6 +19,7 @@ import type { Services } from "../services.ts";
 
 import { endpoint, serveEndpoints } from "./endpoint.ts";
 import { refuseRaw, sendError } from "./errors.ts";
+import { serveReadiness } from "./lifecycle.ts";
 import { describeApi } from "./openapi.ts";
 import { serveWebApp } from "./web.ts";
 
@@ -49,6 +50,8 @@ export async function createApp(
         frameworkErrors(error, _, reply) {
             sendError(reply, error, log);
         },
+        // It also bounds the hook that waits for requests before a stop.
+        pluginTimeout: MINUTE_MS,
         requestTimeout: 5 * MINUTE_MS,
         return503OnClosing: false,
         trustProxy: settings.EMS_TRUSTED_PROXIES ?? false,
@@ -72,6 +75,7 @@ export async function createApp(
         maxAge: DAY_MS / SECOND_MS,
         methods: ["GET", "POST", "PUT", "PATCH", "DELETE"],
     });
+    serveReadiness(app, services);
     await serveWebApp(app, settings);
 
     const endpoints = [

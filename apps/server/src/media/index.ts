@@ -1,19 +1,16 @@
 import { BLOB_MIME, mediaRoutes } from "@ems/protocol";
-import { join } from "node:path";
 
 import type { TokenService } from "../auth/tokens.ts";
 import type { Feature } from "../feature.ts";
 import type { Services } from "../services.ts";
 
 import { endpoint } from "../http/endpoint.ts";
-import { createFolderBlobStore } from "./blob-store.ts";
 import { mountChunkRoutes } from "./chunk-routes.ts";
 import { createPurger, expireBlobs, releaseBlob } from "./purging.ts";
 import { createUploads, findBlob } from "./uploads.ts";
 
 export function createMedia(services: Services, tokens: TokenService): Feature {
-    const { database, now, settings } = services;
-    const blobs = createFolderBlobStore(join(settings.EMS_DATA_DIR, "media"));
+    const { blobs, database, now } = services;
     const uploads = createUploads(services, blobs);
     const { purge, sweep } = createPurger(services, blobs);
 

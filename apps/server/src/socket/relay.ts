@@ -1,4 +1,4 @@
-import type { IncomingMessage, Server } from "node:http";
+import type { Server } from "node:http";
 
 import { LIMITS, ProtocolError, SECOND_MS, SOCKET_PATH } from "@ems/protocol";
 import { chunk } from "es-toolkit";
@@ -15,6 +15,7 @@ import type { Session } from "./session.ts";
 
 import { refuseRaw } from "../http/errors.ts";
 import { createDispatch } from "./dispatch.ts";
+import { createLobby } from "./lobby.ts";
 import { startSession } from "./session.ts";
 
 const HEARTBEAT_MS = 15 * SECOND_MS;
@@ -24,6 +25,7 @@ const GOODBYE_MS = 500;
 
 interface Relay {
     close: () => Promise<void>;
+    countSockets: () => number;
     heartbeat: () => Promise<void>;
 }
 
@@ -48,16 +50,10 @@ export function createRelay(
         perMessageDeflate: false,
     });
 
-    function accept(socket: WebSocket, request: IncomingMessage): void {
-        const session = startSession(socket, request.socket, parts);
-        sessions.set(socket, session);
-        void session.ended.then(() => sessions.delete(socket));
-    }
+    const enterLobby = createLobby(services.settings);
 
     httpServer.on("upgrade", (request, stream, head) => {
-        if (request.url === SOCKET_PATH)
-            sockets.handleUpgrade(request, stream, head, accept);
-        else
+        if (request.url !== SOCKET_PATH) {
             refuseRaw(
                 stream,
                 new ProtocolError(
@@ -65,6 +61,26 @@ export function createRelay(
                     `The socket is at ${SOCKET_PATH}`,
                 ),
             );
+            return;
+        }
+        const leaveLobby = enterLobby(request);
+        if (!leaveLobby) {
+            refuseRaw(
+                stream,
+                new ProtocolError(
+                    "rate_limited",
+                    "Too many new sockets from this network",
+                    HEARTBEAT_MS,
+                ),
+            );
+            return;
+        }
+        stream.once("close", leaveLobby);
+        sockets.handleUpgrade(request, stream, head, (socket) => {
+            const session = startSession(socket, stream, parts, leaveLobby);
+            sessions.set(socket, session);
+            void session.ended.then(() => sessions.delete(socket));
+        });
     });
     sockets.on("wsClientError", ({ message }, stream) => {
         refuseRaw(stream, new ProtocolError("bad_request", message));
@@ -97,6 +113,7 @@ export function createRelay(
             for (const socket of sessions.keys()) socket.terminate();
             await Promise.all([ended, beating]);
         },
+        countSockets: () => sessions.size,
         heartbeat,
     };
 }

@@ -50,6 +50,7 @@ export function startSession(
     socket: WebSocket,
     stream: Duplex,
     { dispatch, features, services, tokens }: SessionParts,
+    onSignedIn: () => void,
 ): Session {
     const { bus, crypto, database, log } = services;
     const writer = createWriter(socket, stream);
@@ -125,6 +126,7 @@ export function startSession(
             sendEncoded: writer.sendEncoded,
         };
         connection = opened;
+        onSignedIn();
 
         const topic = accountTopic(login.userId);
         const socketId = randomId(crypto);

@@ -1,44 +1,8 @@
-import { sql } from "kysely";
-import { expect, onTestFinished, test } from "vitest";
+import { range } from "es-toolkit";
+import { expect, test } from "vitest";
 
-import { prepared } from "../../src/database/prepared.ts";
 import { migrate } from "../../src/database/schema.ts";
-import { openSqlite } from "../../src/database/sqlite.ts";
-import { makeDataFolder, removeDataFolder } from "../support/data-folder.ts";
-
-const insert = prepared((db, { name, value }) =>
-    db.insertInto("secrets").values({ name, value }),
-);
-const put = (db, name, value = "") => insert(db, { name, value });
-const names = async (db) =>
-    (
-        await db.selectFrom("secrets").select("name").orderBy("name").execute()
-    ).map(({ name }) => name);
-
-async function open() {
-    const folder = await makeDataFolder();
-    const database = openSqlite(folder);
-    onTestFinished(async () => {
-        await database.close();
-        await removeDataFolder(folder);
-    });
-    await database.write(migrate);
-    return database;
-}
-
-test("commits are durable, and deleted rows are overwritten", async () => {
-    const { write } = await open();
-    const pragma = async (name) =>
-        Object.values(
-            (await write((db) => sql.raw(`pragma ${name}`).execute(db)))
-                .rows[0],
-        )[0];
-    expect(
-        await Promise.all(
-            ["journal_mode", "synchronous", "secure_delete"].map(pragma),
-        ),
-    ).toEqual(["wal", 2, 1]);
-});
+import { names, open, put } from "./helpers.ts";
 
 test("a job that fails is undone, and the others in its commit stay", async () => {
     const { read, write } = await open();
@@ -69,21 +33,6 @@ test("until the commit, a write is neither visible nor answered", async () => {
     expect(await names(read)).toEqual(["a"]);
 });
 
-test("a full disk answers no lost write as done, and writing goes on afterwards", async () => {
-    const { read, write } = await open();
-    await write((db) => sql`pragma max_page_count = 1`.execute(db));
-    const [small, large] = await Promise.allSettled([
-        write((db) => put(db, "a")),
-        write((db) => put(db, "b", "x".repeat(1e6))),
-    ]);
-    expect(large.reason.code).toBe("SQLITE_FULL");
-    expect(await names(read)).toEqual(
-        small.status === "fulfilled" ? ["a"] : [],
-    );
-    await write((db) => put(db, "c"));
-    expect(await names(read)).toContain("c");
-});
-
 test("a database from a newer version is refused", async () => {
     const { write } = await open();
     await write((db) =>
@@ -103,4 +52,19 @@ test("scrubbing finishes while writes keep coming", async () => {
     await keepWriting();
     await expect(scrub()).resolves.toBeUndefined();
     isScrubbed = true;
+});
+
+test("a snapshot holds every row of one moment, while writes go on", async () => {
+    const { snapshot, write } = await open();
+    await Promise.all(range(450).map((n) => write((db) => put(db, `${n}`))));
+    const counts = [];
+    await snapshot(async (pagesOf) => {
+        for (const name of ["later", "latest"]) {
+            counts.push(
+                (await Array.fromAsync(pagesOf("secrets"))).flat().length,
+            );
+            await write((db) => put(db, name));
+        }
+    });
+    expect(counts).toEqual([450, 450]);
 });

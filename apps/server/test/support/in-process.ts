@@ -24,6 +24,8 @@ export interface TestServer extends Omit<Server, "close"> {
     restart: () => Promise<void>;
     /** Stops the server and keeps its folder. */
     stop: () => Promise<void>;
+    /** The settings that lead a command to its data. */
+    storage: Environment;
     /** Every file of the server, end to end. */
     storedBytes: () => Promise<Buffer>;
 }
@@ -63,7 +65,7 @@ export async function startTestServer({
         );
 
     let running: Server | undefined = await start(0);
-    const { port, url } = running;
+    const { metricsUrl, port, url } = running;
 
     async function stop(): Promise<void> {
         const server = running;
@@ -79,6 +81,7 @@ export async function startTestServer({
         dataDir,
         heartbeat: async () => running?.heartbeat(),
         logs: () => logLines.join(""),
+        metricsUrl,
         port,
         printed: () => printedLines.join("\n"),
         query: <Row>(text: string, ...parameters: unknown[]): Row[] => {
@@ -97,6 +100,7 @@ export async function startTestServer({
             running = await start(port);
         },
         stop,
+        storage: { EMS_DATA_DIR: dataDir },
         storedBytes: () => readDataFolder(dataDir),
         sweep: async () => running?.sweep(),
         url,

@@ -40,8 +40,13 @@ export async function connect(
     return socket;
 }
 
-export async function openSocket(url: string): Promise<WireSocket> {
-    const raw = new WebSocket(url.replace(/^http/, "ws") + SOCKET_PATH);
+export async function openSocket(
+    url: string,
+    headers: Record<string, string> = {},
+): Promise<WireSocket> {
+    const raw = new WebSocket(url.replace(/^http/, "ws") + SOCKET_PATH, {
+        headers,
+    });
     const events: ServerEvent[] = [];
     const waiting = new Map<
         number | undefined,
