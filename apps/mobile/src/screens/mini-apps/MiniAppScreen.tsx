@@ -2,7 +2,8 @@ import type { HostedApp, Order, WalletTxn } from "@ems/client";
 import type { StaticScreenProps } from "@react-navigation/native";
 
 import { useIsFocused } from "@react-navigation/native";
-import { type ReactElement, useCallback, useState } from "react";
+import { noop } from "es-toolkit";
+import { type ReactElement, useCallback, useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useMessenger, useOwnAccount } from "../../app/hooks";
@@ -89,6 +90,15 @@ function Host({
     const [page, setPage] = useState<"failed" | "loading" | "shown">("loading");
     const [request, setRequest] = useState<PayRequest>();
 
+    const [answer, setAnswer] = useState<
+        PayRequest & { outcome: Promise<WalletTxn> }
+    >();
+
+    // Only once the page is uncovered, since it may well answer by taking the focus.
+    useEffect(() => {
+        answer?.resolve(answer.outcome);
+    }, [answer]);
+
     const [bridge] = useState(() =>
         miniApps.connect(app, {
             close() {
@@ -144,7 +154,8 @@ function Host({
                 <PaySheet
                     app={app}
                     onEnd={(outcome) => {
-                        request.resolve(outcome);
+                        outcome.catch(noop);
+                        setAnswer({ ...request, outcome });
                         // A late answer must not close the sheet of a later request.
                         setRequest((now) =>
                             now === request ? undefined : now,
