@@ -30,7 +30,7 @@ export function createS3BlobStore({
         body?: Uint8Array,
     ): Promise<Buffer | undefined> {
         const response = await client.fetch(bucket + path, {
-            body: body ?? null,
+            body: body ? Buffer.from(body) : null,
             method,
             redirect: "error",
             signal: AbortSignal.timeout(TIMEOUT_MS),
