@@ -12,6 +12,7 @@ export default defineConfig({
         expect: { poll: { interval: 10, timeout: 20_000 } },
         hookTimeout: 60_000,
         include: ["{packages/*,apps/bot,apps/server}/test/**/*.test.ts"],
+        maxWorkers: "100%",
         testTimeout: 120_000,
     },
 });
