@@ -52,7 +52,7 @@ export async function expectMedia(page: Page, people: number): Promise<void> {
         );
 }
 
-/** Keeps the page's connections where `readMedia` finds them. With null, the picture is the app's own size. */
+/** Keeps the page's connections where `readMedia` finds them. It captures cheaply, or with null as the app does. */
 export function observeCalls(
     page: Page,
     picture: null | object = TINY,
@@ -65,12 +65,24 @@ export function observeCalls(
                 window.connections.push(this);
             }
         };
+        const raw = {
+            autoGainControl: false,
+            echoCancellation: false,
+            noiseSuppression: false,
+        };
         const { mediaDevices } = navigator;
         const open = mediaDevices.getUserMedia.bind(mediaDevices);
         mediaDevices.getUserMedia = (wanted) =>
             window.refusesMedia
                 ? Promise.reject(new DOMException("", "NotAllowedError"))
-                : open(wanted?.video && size ? { video: size } : wanted);
+                : open(
+                      size
+                          ? {
+                                ...(wanted?.audio && { audio: raw }),
+                                ...(wanted?.video && { video: size }),
+                            }
+                          : wanted,
+                  );
     }, picture);
 }
 
@@ -85,10 +97,8 @@ export function readMedia(page: Page) {
                 all.find(
                     (each) => each.type === "inbound-rtp" && each.kind === kind,
                 );
-            const pair = report.get(
-                all.find(({ type }) => type === "transport")
-                    ?.selectedCandidatePairId,
-            );
+            const transport = all.find(({ type }) => type === "transport");
+            const pair = report.get(transport?.selectedCandidatePairId);
             return {
                 audioBytes: inbound("audio")?.bytesReceived ?? 0,
                 concealedSamples: inbound("audio")?.concealedSamples ?? 0,
@@ -98,7 +108,7 @@ export function readMedia(page: Page) {
                     (candidate) => report.get(candidate)?.candidateType,
                 ),
                 samples: inbound("audio")?.totalSamplesReceived ?? 0,
-                sentBytes: pair?.bytesSent ?? 0,
+                sentBytes: transport?.bytesSent ?? 0,
                 state: connection.connectionState,
             };
         };

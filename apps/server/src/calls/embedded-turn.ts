@@ -8,7 +8,7 @@ import type { Services } from "../services.ts";
 
 const UDP = 17;
 const MAX_CLIENTS = 20_000;
-/** A full call takes seven for each network that the device is on, and as many again to reconnect. */
+/** A full call takes five for each network that the device is on, and as many again to reconnect. */
 const ALLOCATIONS_PER_DEVICE = 100;
 
 export interface EmbeddedTurn {
@@ -43,7 +43,7 @@ export async function startEmbeddedTurn(
         socket,
     };
     const server = createServer(options);
-    const holders = new Map<number, string>();
+    const holders = new Map<number, Allocation>();
 
     /** The library allows whatever a hook has not refused by the time that it returns. */
     function allow(hook: string, rule: (info: never) => boolean): void {
@@ -56,7 +56,9 @@ export async function startEmbeddedTurn(
 
     allow("beforeAllocate", (request: AllocationRequest) => {
         const { alias, expiresAt } = readUsername(request.username);
-        const held = [...holders.values()].filter((each) => each === alias);
+        const held = [...holders.values()].filter(
+            ({ username }) => readUsername(username ?? "").alias === alias,
+        );
         return (
             expiresAt > now() &&
             request.transport === UDP &&
@@ -76,11 +78,13 @@ export async function startEmbeddedTurn(
             answer(passwordOf(username));
         },
     );
-    server.on("allocate", (_, { relayAddress, username }: Allocation) => {
-        holders.set(relayAddress.port, readUsername(username ?? "").alias);
+    server.on("allocate", (_, allocation) => {
+        holders.set(allocation.relayAddress.port, allocation);
     });
-    server.on("allocate:expired", (_, { relayAddress }: Allocation) => {
-        holders.delete(relayAddress.port);
+    server.on("allocate:expired", (_, allocation) => {
+        // One that ends before it is bound has a made-up port, which may be another's.
+        const { port: held } = allocation.relayAddress;
+        if (holders.get(held) === allocation) holders.delete(held);
     });
 
     const note = (err: Error): void => {

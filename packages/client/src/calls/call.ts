@@ -164,6 +164,7 @@ export function beginCall(
         inTurn(async () => {
             if (lifetime.isOver()) return;
             if (!media) {
+                // The microphone is still being asked for. The camera follows it.
                 show({ camera });
                 return;
             }

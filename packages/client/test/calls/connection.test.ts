@@ -173,3 +173,16 @@ test("a call goes on under the lock, with no names, and can even reconnect there
     await expectLines(bob, ann.id, ["answered+"]);
     await until(bob.messenger.calls.state, ({ live }) => live.size === 0);
 });
+
+test("controls pressed before the microphone has opened are kept", async () => {
+    const { ann, bob } = await callWorld();
+    ann.client.calls.start(bob.id, VOICE);
+    ann.client.calls.setCamera("back");
+    ann.client.calls.setMuted(true);
+    await answer(bob);
+
+    await sees(ann, { camera: "back", ownVideo: { camera: "back" } });
+    await sees(bob, {
+        participants: [{ muted: true, video: expect.anything() }],
+    });
+});

@@ -6,7 +6,7 @@ import { bytesSchema, idSchema } from "../values.ts";
 
 export const CALL_LIMITS = {
     /** Each device sends its own copy of the media to every other. */
-    participants: 8,
+    participants: 6,
     /** In a larger group a call rings nobody, and waits in the chat to be joined. */
     ringingGroup: 32,
     ringMs: 45 * SECOND_MS,

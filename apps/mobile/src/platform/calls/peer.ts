@@ -28,11 +28,6 @@ interface Sources {
     picture: () => MediaStreamTrack | null;
 }
 
-interface Statistic {
-    fingerprint?: string;
-    remoteCertificateId?: string;
-}
-
 export function openPeer(
     listener: PeerListener,
     { audio, microphone, onClose, picture }: Sources,
@@ -114,13 +109,6 @@ export function openPeer(
             return describe(connection.createOffer({ iceRestart }));
         },
         refreshVideo,
-        async remoteFingerprint() {
-            const report: ReadonlyMap<string, Statistic> =
-                await connection.getStats();
-            const id = [...report.values()].find(
-                ({ remoteCertificateId }) => remoteCertificateId,
-            )?.remoteCertificateId;
-            return report.get(id ?? "")?.fingerprint;
-        },
+        remoteFingerprint: () => webRtc.remoteFingerprint(connection),
     };
 }

@@ -28,6 +28,9 @@ export interface RtcSystem {
     openAudio(): CallAudio;
     /** Turns off the microphone or camera behind a captured stream. */
     release(stream: MediaStream): void;
+    remoteFingerprint(
+        connection: RTCPeerConnection,
+    ): Promise<string | undefined>;
     /** A stream for a view to show, and how to free it. */
     wrap(track: MediaStreamTrack): { free: () => void; stream: MediaStream };
 }

@@ -4,6 +4,11 @@ import * as Native from "react-native-webrtc";
 
 import type { RtcSystem } from "./system";
 
+interface Statistic {
+    fingerprint?: string;
+    remoteCertificateId?: string;
+}
+
 /** react-native-webrtc follows the standard, but declares types of its own for it. */
 const standard = Native as unknown as {
     mediaDevices: MediaDevices;
@@ -36,6 +41,14 @@ export const webRtc: RtcSystem = {
     release(stream) {
         for (const track of stream.getTracks()) track.stop();
         asNative(stream).release();
+    },
+    async remoteFingerprint(connection) {
+        const report: ReadonlyMap<string, Statistic> =
+            await connection.getStats();
+        const id = [...report.values()].find(
+            ({ remoteCertificateId }) => remoteCertificateId,
+        )?.remoteCertificateId;
+        return report.get(id ?? "")?.fingerprint;
     },
     wrap(track) {
         const stream = new standard.MediaStream([track]);

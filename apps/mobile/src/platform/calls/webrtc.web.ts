@@ -10,6 +10,17 @@ export const webRtc: RtcSystem = {
     release(stream) {
         for (const track of stream.getTracks()) track.stop();
     },
+    // Not from the statistics, which can go on lacking the certificate if they were read before the handshake.
+    async remoteFingerprint(connection) {
+        const transport: null | Partial<RTCDtlsTransport> | undefined =
+            connection.getSenders()[0]?.transport;
+        const certificate = transport?.getRemoteCertificates?.()[0];
+        if (!certificate) return undefined;
+        const hash = await crypto.subtle.digest("SHA-256", certificate);
+        return Array.from(new Uint8Array(hash), (byte) =>
+            byte.toString(16).padStart(2, "0"),
+        ).join(":");
+    },
     wrap: (track) => ({ free: noop, stream: new MediaStream([track]) }),
 };
 

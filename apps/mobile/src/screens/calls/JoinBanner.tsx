@@ -29,7 +29,7 @@ export function JoinBanner({
                     onPress={() => {
                         calls.start(chatId, { video: false });
                     }}
-                    variant="quiet"
+                    variant="outline"
                 />
             }
             icon={live.video ? "videocam" : "call"}
