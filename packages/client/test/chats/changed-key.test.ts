@@ -1,6 +1,7 @@
-import { describe, test } from "vitest";
+import { describe, expect, test } from "vitest";
 
 import { deliver, expectTexts } from "../support/chatting.ts";
+import { reachStage, signIn } from "../support/index.ts";
 import { createWorld } from "../support/world.ts";
 
 /** Ann's chat with Bob, and a device that has taken Bob's account with only a sign-in code. */
@@ -50,6 +51,39 @@ describe("a key that has not been accepted", () => {
             "his",
             "[safety-number-changed]",
             "send money",
+        ]);
+    });
+
+    test("cannot mark as read, burn or react to what came before it", async () => {
+        const world = await createWorld();
+        const { ann, bob } = await world.pair();
+        const id = await deliver(ann, bob, "hers", { burnAfterSec: 3600 });
+        const hers = () => ann.messenger.timeline.find(bob.id, id);
+        await expect.poll(hers).toMatchObject({ state: "delivered" });
+        // Bob's own device comes back under a new key, so it still has the message.
+        await world.startFresh(bob);
+        await signIn(bob, "bob");
+        await reachStage(bob, "needs-key");
+        await bob.messenger.account.startFresh();
+        await reachStage(bob, "ready");
+        const sent = [];
+        bob.onOutgoing = (event) => (sent.push(event.type), [event]);
+
+        await bob.messenger.timeline.markRead(ann.id);
+        await bob.messenger.chats.reveal(ann.id, [id]);
+        await bob.messenger.chats.reportScreenshot(ann.id, [id]);
+        await bob.messenger.chats.react(ann.id, id, "👍");
+        await deliver(bob, ann, "done");
+
+        expect(sent).toEqual(
+            expect.arrayContaining(["message.ack", "burn.started"]),
+        );
+        const { burnAt, reactions, state } = await hers();
+        expect({ burnAt, reactions, state }).toEqual({ state: "delivered" });
+        await expectTexts(ann, bob.id, [
+            "hers",
+            "[safety-number-changed]",
+            "done",
         ]);
     });
 });
