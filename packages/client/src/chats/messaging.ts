@@ -25,7 +25,7 @@ import {
 } from "../timeline/messages.ts";
 import { withReaction } from "../timeline/reactions.ts";
 import { createDeleting } from "./deleting.ts";
-import { createNotes } from "./notes.ts";
+import { createNotes, idProvedBy } from "./notes.ts";
 import { chatMessage, reaction } from "./payloads.ts";
 import { createReceipts } from "./receipts.ts";
 import { receiveMessages } from "./receiving.ts";
@@ -108,13 +108,15 @@ export function createMessaging(
             const transport = transportFor(chat?.type);
             await transport.checkCanWrite(tx, chatId);
             const { burnAfterSec = chat?.burnDefault?.seconds } = options;
+            const proof = chat?.type === "group" ? randomId(crypto) : undefined;
             const body = parseInput(chatMessage.schema, {
                 burnAfterSec: burnAfterSec ?? undefined,
                 content,
+                proof,
                 replyTo: options.replyTo,
                 wantsReceipt: receipts.areOn(),
             });
-            const id = randomId(crypto);
+            const id = proof ? idProvedBy(crypto, proof) : randomId(crypto);
             await appendMessage(tx, {
                 ...body,
                 authorId: identity.get().userId,

@@ -1,3 +1,6 @@
+import type { Primitives } from "@ems/crypto";
+
+import { context, toBase64 } from "@ems/crypto";
 import { chunk, groupBy } from "es-toolkit";
 
 import type { Core } from "../core.ts";
@@ -13,7 +16,7 @@ import { isFromUnacceptedKey } from "./safety.ts";
 
 /** What a reader tells an author. Nobody else hears it, so a group's traffic stays linear. */
 export interface Notes {
-    /** The note's `conversationId` has been turned into this device's. */
+    /** The note's `conversationId` and `ids` have been turned into this device's. */
     on<Body extends Note>(
         kind: PayloadKind<Body>,
         handler: (tx: Transaction, note: Body, origin: Origin) => Promise<void>,
@@ -22,35 +25,41 @@ export interface Notes {
         tx: Transaction,
         kind: PayloadKind<NoInfer<Details> & Note>,
         conversationId: string,
-        messages: readonly Pick<Message, "authorId" | "id">[],
+        messages: readonly Pick<Message, "authorId" | "id" | "proof">[],
         details: Details,
     ): Promise<void>;
 }
 
-export function createNotes({ identity }: Core, pairwise: Pairwise): Notes {
+export function createNotes(
+    { crypto, identity }: Core,
+    pairwise: Pairwise,
+): Notes {
+    /** The chat and messages that the note is about, if its sender may speak of them. */
     async function locate(
         tx: Transaction,
-        claimedId: string,
+        { conversationId, ids }: Note,
         origin: Origin,
-    ): Promise<string | undefined> {
+    ): Promise<Note | undefined> {
         const { isOwn, peerId } = origin;
-        if (isOwn) return claimedId;
-        if (claimedId === identity.get().userId)
-            return isFromUnacceptedKey(origin) ? undefined : peerId;
-        const claimed = await findConversation(tx, claimedId);
-        return claimed?.type === "group" ? claimedId : undefined;
+        if (isOwn) return { conversationId, ids };
+        if (conversationId === identity.get().userId)
+            return isFromUnacceptedKey(origin)
+                ? undefined
+                : { conversationId: peerId, ids };
+        const claimed = await findConversation(tx, conversationId);
+        return claimed?.type === "group"
+            ? {
+                  conversationId,
+                  ids: ids.map((proof) => idProvedBy(crypto, proof)),
+              }
+            : undefined;
     }
 
     return {
         on(kind, handler) {
             pairwise.on(kind, async (tx, note, origin) => {
-                const conversationId = await locate(
-                    tx,
-                    note.conversationId,
-                    origin,
-                );
-                if (conversationId)
-                    await handler(tx, { ...note, conversationId }, origin);
+                const located = await locate(tx, note, origin);
+                if (located) await handler(tx, { ...note, ...located }, origin);
             });
         },
         async tellAuthors(tx, kind, conversationId, messages, details) {
@@ -60,10 +69,16 @@ export function createNotes({ identity }: Core, pairwise: Pairwise): Notes {
                     await pairwise.queue(tx, kind, authorId, {
                         ...details,
                         conversationId,
-                        ids: some.map(({ id }) => id),
+                        ids: some.map(({ id, proof }) => proof ?? id),
                     });
                 }
             }
         },
     };
+}
+
+/** The relay sees a group message's id, so a note shows what it was made from: that it was read. */
+export function idProvedBy(crypto: Primitives, proof: string): string {
+    const hash = crypto.sha256(context("group-message-id", proof));
+    return toBase64(hash.subarray(0, 16));
 }

@@ -16,6 +16,7 @@ export const IDS_PER_PAYLOAD = 500;
 const noteSchema = z.object({
     /** As the note's sender knows it. */
     conversationId: z.string().max(64),
+    /** To the author of a group message, its `proof` goes in place of its id. */
     ids: z.array(idSchema).max(IDS_PER_PAYLOAD),
 });
 
@@ -27,6 +28,7 @@ export const chatMessage = definePayload(
     z.object({
         burnAfterSec: burnAfterSchema.optional(),
         content: sentContentSchema,
+        proof: idSchema.optional(),
         replyTo: idSchema.optional(),
         wantsReceipt: z.boolean(),
     }),

@@ -21,7 +21,10 @@ export interface Receipts {
     confirm(
         tx: Transaction,
         conversationId: string,
-        messages: readonly Pick<Message, "authorId" | "id" | "wantsReceipt">[],
+        messages: readonly Pick<
+            Message,
+            "authorId" | "id" | "proof" | "wantsReceipt"
+        >[],
         state: "delivered" | "read",
     ): Promise<void>;
 }

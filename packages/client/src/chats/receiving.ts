@@ -30,7 +30,7 @@ interface Batch {
 
 type Body = Pick<
     Message,
-    "burnAfterSec" | "content" | "replyTo" | "wantsReceipt"
+    "burnAfterSec" | "content" | "proof" | "replyTo" | "wantsReceipt"
 >;
 
 /** Puts the messages that a transport brings into the timeline, each once. */

@@ -29,6 +29,7 @@ export function bodyToResend(
     const {
         authorId,
         burnAfterSec,
+        proof,
         relayedAt = -Infinity,
         replyTo,
         wantsReceipt = false,
@@ -39,7 +40,7 @@ export function bodyToResend(
         deviceKnownSince <= relayedAt &&
         clock.now() - relayedAt < LIMITS.relayRetentionMs;
     return content && isOwed
-        ? { burnAfterSec, content, replyTo, wantsReceipt }
+        ? { burnAfterSec, content, proof, replyTo, wantsReceipt }
         : undefined;
 }
 

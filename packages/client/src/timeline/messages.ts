@@ -32,6 +32,8 @@ export interface Message {
     position: number;
     /** In a channel, where `authorId` is a member key. */
     post?: PostDetails;
+    /** In a group: the secret that its id is the hash of, which only its readers know. */
+    proof?: string | undefined;
     /** Each person's latest choice; an `emoji` of null was taken back. */
     reactions?: Record<string, { at: number; emoji: null | string }>;
     /** When the relay first took it from this device. */
