@@ -48,19 +48,19 @@ export const reaction = definePayload(
 export const deletion = definePayload(
     "delete",
     z.object({ messageId: idSchema, signature: signatureSchema }),
-    { audience: "both", hint: "silent", type: "message.delete" },
+    { audience: "both", hint: "silent", isKept: true, type: "message.delete" },
 );
 
 export const deletedHere = definePayload(
     "delete-for-me",
     z.object({ conversationId: z.string(), messageId: idSchema }),
-    OWN_DEVICES_ONLY,
+    { ...OWN_DEVICES_ONLY, isKept: true },
 );
 
 export const burnDefault = definePayload(
     "burn-default",
     z.object({ at: timeSchema, seconds: burnAfterSchema.nullable() }),
-    { audience: "both", hint: "silent", type: "message.send" },
+    { audience: "both", hint: "silent", isKept: true, type: "message.send" },
 );
 
 export const receipt = definePayload(
@@ -72,7 +72,12 @@ export const receipt = definePayload(
 export const burnStarted = definePayload(
     "burn-started",
     noteSchema.extend({ at: timeSchema }),
-    { audience: "recipient", hint: "silent", type: "burn.started" },
+    {
+        audience: "recipient",
+        hint: "silent",
+        isKept: true,
+        type: "burn.started",
+    },
 );
 
 export const screenshot = definePayload("screenshot", noteSchema, {

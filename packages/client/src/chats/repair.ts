@@ -5,15 +5,32 @@ import { chunk } from "es-toolkit";
 
 import type { Core } from "../core.ts";
 import type { Origin, Pairwise } from "../sessions/pairwise.ts";
+import type { PayloadKind } from "../sessions/payloads.ts";
 import type { Transaction } from "../storage/storage.ts";
 import type { Message } from "../timeline/messages.ts";
 
+import { findKept } from "../sessions/kept.ts";
 import { sentContentSchema } from "../timeline/content.ts";
 import { findMessage } from "../timeline/messages.ts";
-import { chatMessage, IDS_PER_PAYLOAD, resendRequest } from "./payloads.ts";
+import {
+    burnDefault,
+    burnStarted,
+    chatMessage,
+    deletedHere,
+    deletion,
+    IDS_PER_PAYLOAD,
+    resendRequest,
+} from "./payloads.ts";
 
 // Two devices that can never read each other would otherwise trade new sessions for ever.
 const RESET_INTERVAL_MS = MINUTE_MS;
+
+const KEPT_KINDS: PayloadKind<unknown>[] = [
+    burnDefault,
+    burnStarted,
+    deletedHere,
+    deletion,
+];
 
 interface Breakage {
     messages: { chatId: string; id: string }[];
@@ -44,7 +61,7 @@ export function bodyToResend(
         : undefined;
 }
 
-/** When envelopes do not open, starts a new session and has their sender send the messages again. */
+/** When envelopes do not open, starts a new session and has their sender send them again. */
 export function repairBrokenSessions(core: Core, pairwise: Pairwise): void {
     const { clock } = core;
     const breakages = new WeakMap<Transaction, Map<string, Breakage>>();
@@ -52,7 +69,7 @@ export function repairBrokenSessions(core: Core, pairwise: Pairwise): void {
 
     pairwise.onUnreadable(async (tx, reason, { envelope, peerId }) => {
         if (reason !== "undecryptable") return;
-        const { from, fromDevice, hint, id } = envelope;
+        const { from, fromDevice, id, type } = envelope;
         const known = await findMessage(tx, peerId, id);
         // A copy of something that was already read is the relay repeating itself.
         if (known && known.content.kind !== "undecryptable") return;
@@ -61,7 +78,9 @@ export function repairBrokenSessions(core: Core, pairwise: Pairwise): void {
             messages: [],
             userId: from,
         };
-        if (hint === "notify") breakage.messages.push({ chatId: peerId, id });
+        // Asking for a lost request could go on for ever.
+        if (type !== resendRequest.type)
+            breakage.messages.push({ chatId: peerId, id });
         breakages.set(tx, byDevice.set(fromDevice, breakage));
     });
 
@@ -93,6 +112,13 @@ export function repairBrokenSessions(core: Core, pairwise: Pairwise): void {
         id: string,
         { envelope, sender }: Origin,
     ): Promise<void> {
+        const [kept] = await findKept(tx, chatId, [id]);
+        const kind = KEPT_KINDS.find(({ name }) => name === kept?.name);
+        if (kind)
+            return pairwise.queue(tx, kind, chatId, kept?.body, {
+                id,
+                onlyDevice: envelope.fromDevice,
+            });
         const message = await findMessage(tx, chatId, id);
         const knownSince = sender.knownSince[envelope.fromDevice] ?? Infinity;
         const body = message && bodyToResend(core, message, knownSince);

@@ -18,7 +18,7 @@ import { mapInSteps } from "../support/steps.ts";
 import { admissionFor } from "./admissions.ts";
 import { noteKeyChange } from "./key-changes.ts";
 import { keyWanted, messageContext, senderKey } from "./payloads.ts";
-import { chainsIn } from "./records.ts";
+import { chainsIn, missedIn } from "./records.ts";
 
 /** One for each removal that a device slept through, from one sender. */
 const MOST_CHAINS = 1000;
@@ -154,6 +154,8 @@ export function createIntake(
                 const { from, hint, id, sender, sentAt, signingKey } = message;
                 const plaintext = await open(tx, groupId, message);
                 if (!plaintext) unopened.push(message);
+                if (!plaintext && hint !== "notify")
+                    await missedIn(groupId).put(tx, `${from}/${id}`, sentAt);
                 await noteKeyChange(core, tx, groupId, sender);
                 const source = {
                     conversationId: groupId,

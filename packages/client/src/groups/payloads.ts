@@ -7,7 +7,12 @@ import { z } from "zod";
 
 import type { Handling } from "../sessions/payloads.ts";
 
-import { chatMessage, IDS_PER_PAYLOAD } from "../chats/payloads.ts";
+import {
+    burnDefault,
+    chatMessage,
+    deletion,
+    IDS_PER_PAYLOAD,
+} from "../chats/payloads.ts";
 import { definePayload } from "../sessions/payloads.ts";
 
 const TO_ONE_MEMBER: Handling = {
@@ -39,6 +44,17 @@ export const keyWanted = definePayload(
 export const resentMessage = definePayload(
     "group-resent",
     z.object({ body: chatMessage.schema, groupId: digestSchema }),
+    TO_ONE_MEMBER,
+);
+
+/** As `resentMessage`, for what leaves no line in the timeline. */
+export const resentEvent = definePayload(
+    "group-event-resent",
+    z.object({
+        body: z.unknown(),
+        groupId: digestSchema,
+        name: z.enum([burnDefault.name, deletion.name]),
+    }),
     TO_ONE_MEMBER,
 );
 

@@ -48,12 +48,17 @@ export async function forgetKeys(
 ): Promise<void> {
     await ownChains.delete(tx, groupId);
     await rosterRevisions.delete(tx, groupId);
-    for (const recordsIn of [chainsIn, holdersIn, rosterOf])
+    for (const recordsIn of [chainsIn, holdersIn, missedIn, rosterOf])
         await recordsIn(groupId).clear(tx);
 }
 
 export function holdersIn(groupId: string): Records<HolderBatch> {
     return defineRecords(`group-holders/${groupId}`);
+}
+
+/** By `userId/id`: when each silent envelope that did not open was sent. */
+export function missedIn(groupId: string): Records<number> {
+    return defineRecords(`group-missed/${groupId}`);
 }
 
 export function rosterOf(groupId: string): Records<RosterEntry> {

@@ -8,9 +8,16 @@ import type { Inlet } from "./transport.ts";
 
 import { chatMessage } from "../chats/payloads.ts";
 import { bodyToResend } from "../chats/repair.ts";
+import { senderDevice } from "../devices/directory.ts";
+import { findKept } from "../sessions/kept.ts";
 import { findMessage, findMessages } from "../timeline/messages.ts";
-import { keyWanted, resentMessage, senderKey } from "./payloads.ts";
-import { holdersIn, ownChains, rosterOf } from "./records.ts";
+import {
+    keyWanted,
+    resentEvent,
+    resentMessage,
+    senderKey,
+} from "./payloads.ts";
+import { holdersIn, missedIn, ownChains, rosterOf } from "./records.ts";
 import { isMember } from "./replicas.ts";
 
 /** A key that went over a broken session is given again, with the messages that it would have opened. */
@@ -57,6 +64,37 @@ export function repairLostKeys(
                         { copyOf: message, id: message.id, onlyDevice },
                     );
             }
+            for (const { body, id, name } of await findKept(tx, groupId, ids))
+                await pairwise.queue(
+                    tx,
+                    resentEvent,
+                    from,
+                    { body, groupId, name },
+                    { id, onlyDevice },
+                );
+        },
+    );
+
+    pairwise.on(
+        resentEvent,
+        async (tx, { body, groupId, name }, { envelope, sender }) => {
+            const { from, fromDevice, id } = envelope;
+            const sentAt = await missedIn(groupId).get(tx, `${from}/${id}`);
+            if (sentAt === undefined || sender.former) return;
+            await missedIn(groupId).delete(tx, `${from}/${id}`);
+            const signingKey = senderDevice(sender, fromDevice)?.signingKey;
+            await inlet.take(
+                tx,
+                { plaintext: pack([name, body]), shows: false },
+                {
+                    conversationId: groupId,
+                    from,
+                    id,
+                    sentAt,
+                    signingKey,
+                    to: groupId,
+                },
+            );
         },
     );
 

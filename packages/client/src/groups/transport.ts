@@ -10,6 +10,7 @@ import type { Transaction } from "../storage/storage.ts";
 import type { GroupParcel } from "./courier.ts";
 import type { Replicas } from "./replicas.ts";
 
+import { keep } from "../sessions/kept.ts";
 import { readPlaintext } from "../sessions/payloads.ts";
 import { adminKeyOf, requireMember } from "./replicas.ts";
 
@@ -26,7 +27,7 @@ type Unreadable = Parameters<Transport["onUnreadable"]>[0];
 
 /** Many people, on sender keys. Only an admin may delete what someone else wrote. */
 export function createGroupTransport(
-    { crypto, identity, outbox }: Core,
+    { clock, crypto, identity, outbox }: Core,
     directory: Directory,
     pairwise: Pairwise,
     replicas: Replicas,
@@ -64,16 +65,16 @@ export function createGroupTransport(
                 // A message that is sent again comes over a session.
                 pairwise.afterBatch(listener);
             },
-            broadcast: (tx, { hint, name }, conversationId, body, messageId) =>
-                enqueue(tx, {
-                    conversationId,
+            async broadcast(tx, { hint, isKept, name }, to, body, messageId) {
+                const id = messageId ?? randomId(crypto);
+                if (isKept)
+                    await keep(tx, { at: clock.now(), body, id, name, to });
+                await enqueue(tx, {
+                    conversationId: to,
                     messageId,
-                    payload: {
-                        hint,
-                        id: messageId ?? randomId(crypto),
-                        plaintext: pack([name, body]),
-                    },
-                }),
+                    payload: { hint, id, plaintext: pack([name, body]) },
+                });
+            },
             checkCanWrite(_, groupId) {
                 requireMember(replicas, groupId);
                 return Promise.resolve();

@@ -11,6 +11,7 @@ import type { OpenedEnvelope } from "./mailbox.ts";
 import type { PayloadKind } from "./payloads.ts";
 
 import { createSessionCourier } from "./courier.ts";
+import { keep, removeOldKept } from "./kept.ts";
 import { openMailbox } from "./mailbox.ts";
 import { readPlaintext } from "./payloads.ts";
 
@@ -67,7 +68,7 @@ export async function openPairwise(
     core: Core,
     directory: Directory,
 ): Promise<Pairwise> {
-    const { crypto, identity, outbox } = core;
+    const { clock, crypto, identity, lifetime, outbox, storage } = core;
     const enqueue = outbox.register(createSessionCourier(core, directory));
     const handlers = new Map<string, Handler<unknown>>();
     const unreadableHandlers: Handler<Unreadable>[] = [];
@@ -93,11 +94,19 @@ export async function openPairwise(
             : unreadable(tx, "unsupported", origin);
     }
 
-    const queue: Pairwise["queue"] = (tx, kind, to, body, options = {}) => {
-        const { audience, hint, name, type } = kind;
+    const queue: Pairwise["queue"] = async (
+        tx,
+        kind,
+        to,
+        body,
+        options = {},
+    ) => {
+        const { audience, hint, isKept, name, type } = kind;
         const { copyOf, id = randomId(crypto), tracked, ...routing } = options;
         const plaintext = pack([name, body]);
-        return enqueue(tx, {
+        if (isKept && !routing.onlyDevice)
+            await keep(tx, { at: clock.now(), body, id, name, to });
+        await enqueue(tx, {
             // A ring must not wait behind an upload.
             conversationId: type === "call.signal" ? `calls/${to}` : to,
             copyOf,
@@ -105,6 +114,10 @@ export async function openPairwise(
             payload: { ...routing, audience, hint, id, plaintext, to, type },
         });
     };
+
+    lifetime.background(() =>
+        storage.write((tx) => removeOldKept(tx, clock.now())),
+    );
 
     return {
         afterBatch: (listener) => batchListeners.push(listener),

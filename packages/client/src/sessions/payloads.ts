@@ -11,6 +11,8 @@ export interface Handling {
      */
     audience: "both" | "own-devices" | "recipient";
     hint: Hint;
+    /** Stored, to be sent again after a broken session. Never for content or keys. */
+    isKept?: boolean;
     type: EnvelopeType;
 }
 
