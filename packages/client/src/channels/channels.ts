@@ -116,7 +116,7 @@ export async function loadChannels(
             await replicas.end(conversationId, "left");
         },
         posts: {
-            ...createPosts(core, { host, profile, publish, replicas }),
+            ...createPosts(core, { host, profile, publish, refresh, replicas }),
             react: signals.react,
         },
         preview: (idOrLink) => previewChannel(core, watching, idOrLink),

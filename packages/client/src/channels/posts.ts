@@ -30,12 +30,13 @@ interface PostParts {
     host: CharterHost;
     profile: OwnProfile;
     publish: Publish;
+    refresh: (channelId: string) => Promise<void>;
     replicas: Replicas;
 }
 
 export function createPosts(
     core: Core,
-    { host, profile, publish, replicas }: PostParts,
+    { host, profile, publish, refresh, replicas }: PostParts,
 ): Omit<Posts, "react"> {
     const { clock, crypto, outbox, storage } = core;
     const enqueue = outbox.register(createPostCourier(core, host, publish));
@@ -79,6 +80,24 @@ export function createPosts(
             const changed = change(post);
             if (changed) await publish(acting, kind, [changed]);
         });
+
+    // Only the relay knows whether a discarded post reached it. If so, catching up brings it back.
+    const retract = outbox.register<string>({
+        async deliver([{ conversationId: channelId, payload: postId }]) {
+            await refresh(channelId);
+            const isPublished = await storage.read((reader) =>
+                findMessage(reader, channelId, postId),
+            );
+            if (isPublished)
+                await revise(channelId, postId, "delete", (post) => post);
+            return { count: 1 };
+        },
+        name: "channel-retraction",
+    });
+    outbox.onDiscard(async (tx, { conversationId, id }) => {
+        if (replicas.get(conversationId))
+            await retract(tx, { conversationId, payload: id });
+    });
 
     async function send(
         channelId: string,
