@@ -10,6 +10,7 @@ import { findDeviceList } from "../devices/lists.ts";
 import { endpoint } from "../http/endpoint.ts";
 import { lockUser } from "../profiles/users.ts";
 import { accountTopic } from "../socket/signals.ts";
+import { isDeletedAccount } from "./tables.ts";
 
 /** Deletes accounts, with the help of each feature's `departure`. */
 export function createDeletion(
@@ -79,6 +80,9 @@ export function createDeletion(
 
     return {
         endpoints: [
+            endpoint(deletionRoutes.isDeleted, async ({ userId }) => ({
+                deleted: await isDeletedAccount(database.read, userId),
+            })),
             endpoint(deletionRoutes.holdings, async (_, { userId }) => ({
                 holdings: await holdingsOf(database.read, userId),
             })),

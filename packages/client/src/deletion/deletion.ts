@@ -11,6 +11,8 @@ import type { Channels } from "../channels/types.ts";
 import type { Core } from "../core.ts";
 import type { Timeline } from "../timeline/timeline.ts";
 
+import { createEraseAfter } from "./erasure.ts";
+
 /** Something to settle, or to know, before the account goes. */
 export interface Concern {
     /** The account cannot be deleted while this stands. */
@@ -45,6 +47,7 @@ export function createDeletion(
 ): Deletion {
     const { crypto, http, identity, outbox } = core;
     const finders: FindLosses[] = [];
+    const eraseAfter = createEraseAfter(core);
 
     const findHoldings = async (): Promise<Holding[]> =>
         (await http.call(deletionRoutes.holdings, {})).holdings;
@@ -88,14 +91,15 @@ export function createDeletion(
             // Whatever was just deleted for everyone must still be told.
             await outbox.idle();
             const { account, userId } = identity.get();
-            await http.call(deletionRoutes.deleteAccount, {
-                signature: signAccountDeletion(
-                    crypto,
-                    account.secretKey,
-                    userId,
-                ),
-            });
-            await core.erase();
+            await eraseAfter(() =>
+                http.call(deletionRoutes.deleteAccount, {
+                    signature: signAccountDeletion(
+                        crypto,
+                        account.secretKey,
+                        userId,
+                    ),
+                }),
+            );
         },
         async deleteOwned(conversationId) {
             // Subscribers' devices drop a channel's posts only for its owner's signature.

@@ -13,7 +13,9 @@ export async function startRelayProxy(serverUrl: string) {
     const relay = {
         /** Every JSON answer that it gave. */
         answers: [],
-        /** Given a request, whether to fail it as a broken server would. */
+        /** The status and body of a refused request. */
+        refusal: [500, { error: { code: "internal", message: "Refused" } }],
+        /** Given a request, whether to refuse it. */
         refuse: undefined,
         /** Given a request and the true answer, what to answer instead. */
         rewrite: undefined,
@@ -28,9 +30,7 @@ export async function startRelayProxy(serverUrl: string) {
             body: sent ? JSON.parse(sent) : undefined,
             path: incoming.url.split("?")[0],
         };
-        if (relay.refuse?.(request)) {
-            return [500, { error: { code: "internal", message: "Refused" } }];
-        }
+        if (relay.refuse?.(request)) return relay.refusal;
         const response = await fetch(serverUrl + incoming.url, {
             body: sent || undefined,
             headers: {

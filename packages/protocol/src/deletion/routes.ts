@@ -5,7 +5,7 @@ import { z } from "zod";
 
 import type { Route } from "../routes.ts";
 
-import { base64Of, signatureSchema } from "../values.ts";
+import { base64Of, idSchema, signatureSchema } from "../values.ts";
 
 const PURPOSE = context("account-deletion");
 
@@ -34,6 +34,15 @@ export const deletionRoutes = {
         path: "/me/holdings",
         summary:
             "What you must hand over or delete before deleting your account",
+    },
+    isDeleted: {
+        access: "anyone",
+        input: z.object({ userId: idSchema }),
+        method: "GET",
+        output: z.object({ deleted: z.boolean() }),
+        path: "/deletions/:userId",
+        summary:
+            "Whether an account was deleted, for a device that missed the answer",
     },
 } as const satisfies Record<string, Route>;
 
