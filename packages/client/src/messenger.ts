@@ -51,6 +51,7 @@ import { createOutbox } from "./outbox/outbox.ts";
 import { createLocalBilling } from "./premium/billing.ts";
 import { loadContacts } from "./profiles/contacts.ts";
 import { loadOwnProfile } from "./profiles/own-profile.ts";
+import { loadReceiptsChoice } from "./profiles/receipts-choice.ts";
 import { openPairwise } from "./sessions/pairwise.ts";
 import { createSealedCache } from "./storage/sealed-cache.ts";
 import { createStorage } from "./storage/storage.ts";
@@ -131,7 +132,8 @@ async function assemble(core: Core): Promise<Omit<Messenger, "close">> {
     const { connection, lifetime, outbox, platform, storage } = core;
     const directory = createDirectory(core);
     const pairwise = await openPairwise(core, directory);
-    const profile = await loadOwnProfile(core);
+    const receiptsChoice = await loadReceiptsChoice(core, pairwise);
+    const profile = await loadOwnProfile(core, receiptsChoice);
     const timeline = await loadTimeline(core, pairwise);
     const contacts = await loadContacts(core, directory, pairwise);
     const messaging = createMessaging(core, pairwise, profile, timeline);
@@ -163,6 +165,7 @@ async function assemble(core: Core): Promise<Omit<Messenger, "close">> {
         if (isReady()) {
             connection.start(pairwise.mailboxCursor);
             lifetime.background(() => contacts.fetchFromOwnDevices());
+            lifetime.background(() => receiptsChoice.fetchFromOwnDevices());
         } else connection.stop();
     });
     if (isReady()) connection.start(pairwise.mailboxCursor);

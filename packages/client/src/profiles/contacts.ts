@@ -1,7 +1,7 @@
 import type { Profile } from "@ems/protocol";
 
 import { idSchema, profileRoutes, profileSchema } from "@ems/protocol";
-import { chunk } from "es-toolkit";
+import { chunk, once } from "es-toolkit";
 import { z } from "zod";
 import { createStore } from "zustand/vanilla";
 
@@ -11,6 +11,7 @@ import type { Pairwise } from "../sessions/pairwise.ts";
 import type { Transaction } from "../storage/storage.ts";
 import type { ReadonlyStore } from "../support/store.ts";
 
+import { refreshPerson } from "../chats/direct-chat.ts";
 import { ClientError } from "../errors.ts";
 import { definePayload, OWN_DEVICES_ONLY } from "../sessions/payloads.ts";
 import { defineRecords } from "../storage/records.ts";
@@ -42,9 +43,11 @@ const contactsWanted = definePayload(
 type ContactsChange = z.infer<typeof contactsChanged.schema>;
 
 const stored = defineRecords<Profile>("contact");
+/** The ids of contacts whom the relay calls deleted. They come back if that proves untrue. */
+const departed = defineRecords<string>("departed-contact");
 
 export async function loadContacts(
-    { http, identity, storage }: Core,
+    { connection, http, identity, lifetime, storage }: Core,
     directory: Directory,
     pairwise: Pairwise,
 ): Promise<Contacts> {
@@ -58,6 +61,7 @@ export async function loadContacts(
         for (const profile of added) await stored.put(tx, profile.id, profile);
         for (const userId of removed) await stored.delete(tx, userId);
         const replaced = new Set([...removed, ...added.map(({ id }) => id)]);
+        for (const userId of replaced) await departed.delete(tx, userId);
         tx.afterCommit(() => {
             const kept = state
                 .getState()
@@ -81,14 +85,32 @@ export async function loadContacts(
             });
         }
     });
-    directory.onDeleted((tx, userId) =>
-        apply(tx, { added: [], removed: [userId] }),
-    );
+    directory.onDeleted(async (tx, userId) => {
+        if (!(await stored.get(tx, userId))) return;
+        await apply(tx, { added: [], removed: [userId] });
+        await departed.put(tx, userId, userId);
+    });
     directory.onUpdate(async (tx, { profile }) => {
-        if (await stored.get(tx, profile.id)) {
+        if (
+            (await stored.get(tx, profile.id)) ??
+            (await departed.get(tx, profile.id))
+        ) {
             await apply(tx, { added: [profile], removed: [] });
         }
     });
+
+    lifetime.onEnd(
+        connection.onOpen(
+            once(() => {
+                lifetime.background(async () => {
+                    for (const userId of await storage.read((reader) =>
+                        departed.all(reader),
+                    ))
+                        await refreshPerson(directory, userId);
+                });
+            }),
+        ),
+    );
 
     return {
         add: (profile) => change({ added: [profile], removed: [] }),

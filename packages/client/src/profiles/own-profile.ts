@@ -11,6 +11,7 @@ import { createStore } from "zustand/vanilla";
 import type { Core } from "../core.ts";
 import type { Subscribe } from "../support/emitter.ts";
 import type { ReadonlyStore } from "../support/store.ts";
+import type { ReceiptsChoice } from "./receipts-choice.ts";
 
 import { defineSingleRecord } from "../storage/records.ts";
 import { createEmitter } from "../support/emitter.ts";
@@ -37,10 +38,25 @@ export interface OwnProfileState {
 
 const stored = defineSingleRecord<OwnProfileState>("own-profile");
 
-export async function loadOwnProfile(core: Core): Promise<OwnProfile> {
+export async function loadOwnProfile(
+    core: Core,
+    receipts: ReceiptsChoice,
+): Promise<OwnProfile> {
     const { connection, http, lifetime, storage } = core;
     const saved = await storage.read((reader) => stored.get(reader));
-    const state = createStore<OwnProfileState>(() => saved ?? { blocked: [] });
+    let relayed = saved ?? { blocked: [] };
+    /** The relay can turn read receipts off, but only the user can turn them back on. */
+    const trusted = (): OwnProfileState =>
+        relayed.account && !receipts.state.getState().on
+            ? {
+                  ...relayed,
+                  account: { ...relayed.account, readReceipts: false },
+              }
+            : relayed;
+    const state = createStore(trusted);
+    receipts.state.subscribe(() => {
+        state.setState(trusted());
+    });
     const remoteChange = createEmitter();
     // In turn, so that a slow read never overwrites a later change.
     const inTurn = createSerial();
@@ -51,9 +67,10 @@ export async function loadOwnProfile(core: Core): Promise<OwnProfile> {
         inTurn(async () => {
             const part = await request();
             await storage.write((tx) =>
-                stored.put(tx, { ...state.getState(), ...part }),
+                stored.put(tx, { ...relayed, ...part }),
             );
-            state.setState(part);
+            relayed = { ...relayed, ...part };
+            state.setState(trusted());
             return part;
         });
 
@@ -84,6 +101,8 @@ export async function loadOwnProfile(core: Core): Promise<OwnProfile> {
             await keep(async () => ({
                 account: await http.call(profileRoutes.changeProfile, change),
             }));
+            if (change.readReceipts !== undefined)
+                await receipts.choose(change.readReceipts);
         },
         fetch: async () => (await fetchAccount()).account,
         isHandleFree: async (handle) =>
