@@ -10,6 +10,7 @@ import { ClientGate } from "./app/ClientGate";
 import { ErrorBoundary } from "./app/ErrorBoundary";
 import { ClientContext } from "./app/hooks";
 import { StorageGate } from "./app/StorageGate";
+import { useRestoredLanguage } from "./app/useRestoredLanguage";
 import { palette, useAppFonts } from "./theme";
 
 // Android can mount the app again in a runtime that is still alive, so the client lives outside it.
@@ -17,13 +18,14 @@ const client = createAppClient();
 
 export function App(): ReactElement {
     const hasFonts = useAppFonts();
+    const hasLanguage = useRestoredLanguage();
     return (
         <GestureHandlerRootView style={styles.root}>
             <SafeAreaProvider>
                 <KeyboardProvider>
                     <StatusBar style="light" />
                     <ClientContext value={client}>
-                        {hasFonts && (
+                        {hasFonts && hasLanguage && (
                             <StorageGate>
                                 <ErrorBoundary>
                                     <ClientGate />

@@ -1,7 +1,9 @@
 import type { ReactElement } from "react";
 
+import { mapValues } from "es-toolkit";
 import { Text as NativeText, StyleSheet, type TextProps } from "react-native";
 
+import { useLanguage } from "../i18n";
 import { textStyles, type TextVariant, type Tone, useTone } from "../theme";
 
 interface Props extends TextProps {
@@ -20,6 +22,9 @@ const DEFAULT_TONES: Partial<Record<TextVariant, Tone>> = {
     title: "title",
 };
 
+/** Their marks stack above and below the line, and come apart when letters are spaced. */
+const TALL_SCRIPTS = new Set(["km", "th"]);
+
 /** Sets its own size and colour. For a span inside it, nest React Native's `Text`. */
 export function Text({
     centered,
@@ -29,12 +34,13 @@ export function Text({
     ...rest
 }: Props): ReactElement {
     const color = useTone(tone ?? DEFAULT_TONES[variant] ?? "body");
+    const isTall = TALL_SCRIPTS.has(useLanguage());
     return (
         <NativeText
             maxFontSizeMultiplier={2}
             {...rest}
             style={[
-                variants[variant],
+                (isTall ? tallVariants : variants)[variant],
                 { color },
                 centered && styles.centered,
                 style,
@@ -44,4 +50,11 @@ export function Text({
 }
 
 const variants = StyleSheet.create(textStyles);
+const tallVariants = StyleSheet.create(
+    mapValues(textStyles, (style) => ({
+        ...style,
+        letterSpacing: 0,
+        lineHeight: Math.round(style.fontSize * 1.7),
+    })),
+);
 const styles = StyleSheet.create({ centered: { textAlign: "center" } });

@@ -1,4 +1,11 @@
-export { getT, setLanguage, useFormat, useLanguage, useT } from "./current";
+export {
+    getT,
+    restoreLanguage,
+    setLanguage,
+    useFormat,
+    useLanguage,
+    useT,
+} from "./current";
 export { type Format, startOfDay } from "./format";
 export { type Language, LANGUAGES } from "./languages";
 export {

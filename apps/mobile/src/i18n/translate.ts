@@ -1,7 +1,7 @@
 import { I18n } from "i18n-js";
 
 import { type Language, LANGUAGES } from "./languages";
-import { en } from "./locales/en";
+import en from "./locales/en.json";
 
 /** The dotted path of a string, such as `common.save`. A set of plural forms is one string. */
 export type StringKey = PathsIn<typeof en>;
@@ -24,10 +24,13 @@ export function codeText(t: Translate, code: string | undefined): string {
     return t(`errors.${isKeyOf(en.errors, code) ? code : "unknown"}`);
 }
 
-export function createTranslate(language: Language, locale: string): Translate {
-    const { plural, strings } = LANGUAGES[language];
-    const i18n = new I18n({ en }, { enableFallback: true, locale: language });
-    i18n.store({ [language]: strings });
+export function createTranslate(
+    language: Language,
+    locale: string,
+    strings: object,
+): Translate {
+    const { plural } = LANGUAGES[language];
+    const i18n = new I18n({ [language]: strings }, { locale: language });
     const numbers = new Intl.NumberFormat(locale);
     i18n.pluralization.register(language, (_, count) => [
         plural(count),

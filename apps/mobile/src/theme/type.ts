@@ -13,12 +13,17 @@ const FONT_FILES = {
     SpaceGrotesk_700Bold,
 };
 
+/** In browsers: Noto Sans, for the scripts that the fonts above lack. */
+export const SCRIPT_FONT = "NotoScript";
+
 /** Phones find missing characters by themselves. A browser may pick a serif, or emoji with no colour. */
 const WEB_FALLBACKS =
     '"Apple Color Emoji", "Segoe UI Emoji", "Noto Color Emoji", system-ui, sans-serif';
 
 function family(name: keyof typeof FONT_FILES): string {
-    return Platform.OS === "web" ? `${name}, ${WEB_FALLBACKS}` : name;
+    return Platform.OS === "web"
+        ? `${name}, ${SCRIPT_FONT}, ${WEB_FALLBACKS}`
+        : name;
 }
 
 export const fonts = {

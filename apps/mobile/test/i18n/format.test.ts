@@ -1,7 +1,8 @@
 import { createFormat } from "../../src/i18n/format";
+import en from "../../src/i18n/locales/en.json";
 import { createTranslate, errorText } from "../../src/i18n/translate";
 
-const t = createTranslate("en", "en-US");
+const t = createTranslate("en", "en-US", en);
 const format = createFormat(t, "en-US", true);
 
 afterEach(() => jest.useRealTimers());

@@ -1,3 +1,5 @@
+import messages from "./code-messages.json" with { type: "json" };
+
 /** `{code}` and `{minutes}` are filled in. */
 interface CodeStrings {
     body: string;
@@ -5,14 +7,8 @@ interface CodeStrings {
     subject: string;
 }
 
-const ENGLISH: CodeStrings = {
-    body: "Your sign-in code for Encrypted Messaging Super is {code}.\n\nIt expires in {minutes} minutes. Never share it. If you did not ask for it, ignore this message.",
-    sms: "{code} is your Encrypted Messaging Super code. Never share it.",
-    subject: "Your sign-in code",
-};
-
 /** By language tag, in lower case. */
-const STRINGS = new Map<string, CodeStrings>([["en", ENGLISH]]);
+const STRINGS = new Map<string, CodeStrings>(Object.entries(messages));
 
 /** In the closest language there is: `zh-Hant-TW`, then `zh-Hant`, then `zh`, then English. */
 export function codeMessage(
@@ -26,7 +22,7 @@ export function codeMessage(
             .map((_, index) =>
                 STRINGS.get(subtags.slice(0, index + 1).join("-")),
             )
-            .findLast((strings) => strings !== undefined) ?? ENGLISH;
+            .findLast((strings) => strings !== undefined) ?? messages.en;
     const fill = (text: string): string =>
         text.replace("{code}", code).replace("{minutes}", String(minutes));
     return { body: fill(body), sms: fill(sms), subject };

@@ -8,6 +8,7 @@ import {
     useLanguage,
     useT,
 } from "../../i18n";
+import { useAction } from "../../lib/useAction";
 
 const OPTIONS = Object.entries(LANGUAGES).map(([tag, { name }]) => ({
     label: name,
@@ -16,10 +17,11 @@ const OPTIONS = Object.entries(LANGUAGES).map(([tag, { name }]) => ({
 
 export function LanguageList(): ReactElement {
     const t = useT();
+    const choose = useAction(setLanguage);
     return (
         <OptionList
             label={t("me.language")}
-            onChange={setLanguage}
+            onChange={choose.run}
             options={OPTIONS}
             value={useLanguage()}
         />
