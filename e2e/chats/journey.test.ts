@@ -190,27 +190,37 @@ test("opens a long chat at the first unread, pages it, and jumps about", async (
     const ids: string[] = [];
     for (let n = 1; n <= 160; n++)
         ids.push(await bob.messenger.chats.sendText(annId, `Stop ${n}.`));
-    await bob.messenger.chats.sendText(annId, "About that", {
+    const lastId = await bob.messenger.chats.sendText(annId, "About that", {
         replyTo: ids[1],
     });
-    const scrollTo = (text: string, step: number) =>
-        expect(async () => {
-            await page.mouse.move(200, 400);
-            await page.mouse.wheel(0, step);
-            await expect(message(page, text)).toBeInViewport({ timeout: 100 });
-        }).toPass({ intervals: [0] });
+    // A message counts as read only once it has stayed on screen for a moment.
+    const isRead = async (id: string) =>
+        (await bob.messenger.timeline.find(annId, id))?.state === "read";
+    const hasDrawnBackTo = async (stop: number) =>
+        (await page.getByText(/^Stop \d+\.$/).allTextContents()).some(
+            (text) => Number(/\d+/.exec(text)) <= stop,
+        );
+    async function scrollUntil(step: number, holds: () => Promise<boolean>) {
+        await page.mouse.move(200, 400);
+        await expect
+            .poll(async () => (await holds()) || page.mouse.wheel(0, step), {
+                intervals: [400],
+            })
+            .toBe(true);
+    }
 
     await expect(chatRow(page, "Bob")).toHaveAccessibleName(/161 unread/);
     await expectAccessible(page);
     await chatRow(page, "Bob").click();
     await expect(page.getByText("161 new messages")).toBeInViewport();
-    await scrollTo("Stop 70.", 400);
+    await scrollUntil(400, () => isRead(ids[61]));
     await press(page, "Back");
     await expect(chatRow(page, "Bob")).toHaveAccessibleName(/, \d\d unread/);
 
     await chatRow(page, "Bob").click();
     await press(page, "Jump to latest");
     await expect(message(page, "About that")).toBeInViewport();
+    await expect.poll(() => isRead(lastId)).toBe(true);
     await press(page, "Back");
     await expect(chatRow(page, "Bob")).not.toHaveAccessibleName(/unread/);
 
@@ -218,7 +228,8 @@ test("opens a long chat at the first unread, pages it, and jumps about", async (
     await press(page, "Bob · Stop 2.");
     await expect(message(page, "Stop 2.")).toBeInViewport();
     await say(page, "Back at the end");
-    await scrollTo("Stop 90.", -400);
+    await expect(message(page, "Back at the end")).toBeInViewport();
+    await scrollUntil(-800, () => hasDrawnBackTo(90));
     await press(page, "Back");
 
     await page.getByRole("searchbox").fill("STOP ４２.");
