@@ -66,7 +66,12 @@ export const burnDefault = definePayload(
 export const receipt = definePayload(
     "receipt",
     noteSchema.extend({ state: z.enum(["delivered", "read"]) }),
-    { audience: "recipient", hint: "silent", type: "message.ack" },
+    {
+        audience: "recipient",
+        canWait: true,
+        hint: "silent",
+        type: "message.ack",
+    },
 );
 
 export const burnStarted = definePayload(

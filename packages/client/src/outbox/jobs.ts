@@ -16,6 +16,9 @@ export interface Job<Payload = unknown> extends NewJob<Payload> {
 }
 
 export interface NewJob<Payload = unknown> {
+    /** Does not start a send at once, in case more follow. */
+    canWait?: boolean | undefined;
+
     /** Jobs of one conversation go out in order; conversations do not wait for each other. */
     conversationId: string;
     /** A message that this job sends again. The job goes when the message does. */

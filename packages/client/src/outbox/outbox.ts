@@ -28,6 +28,7 @@ import {
 } from "./jobs.ts";
 
 const JOBS_PER_DELIVERY = 100;
+const GATHER_MS = 100;
 const GIVE_UP_AFTER_MS = DAY_MS;
 
 /** Everything that waits to be sent. It survives restarts, and keeps each conversation in order. */
@@ -77,6 +78,7 @@ export function createOutbox(
     const couriers = new Map<string, Courier<unknown>>();
     const discardListeners: DiscardListener[] = [];
     const lanes = new Map<string, Lane>();
+    const gathering = new Set<string>();
     const laneStopped = createEmitter();
     let upload: undefined | Upload;
 
@@ -190,6 +192,15 @@ export function createOutbox(
         }
     }
 
+    function wakeSoon(conversationId: string): void {
+        if (gathering.has(conversationId)) return;
+        gathering.add(conversationId);
+        lifetime.after(GATHER_MS, () => {
+            gathering.delete(conversationId);
+            wake(conversationId);
+        });
+    }
+
     async function wakeAll(): Promise<void> {
         for (const [conversationId, { cancelRetry }] of lanes) {
             cancelRetry?.();
@@ -204,7 +215,7 @@ export function createOutbox(
     ): Promise<void> {
         await addJob(tx, { ...job, queuedAt: clock.now() });
         tx.afterCommit(() => {
-            wake(job.conversationId);
+            (job.canWait ? wakeSoon : wake)(job.conversationId);
         });
     }
 

@@ -101,12 +101,14 @@ export async function openPairwise(
         body,
         options = {},
     ) => {
-        const { audience, hint, isKept, name, type } = kind;
+        const { audience, canWait, hint, isKept, name, type } = kind;
         const { copyOf, id = randomId(crypto), tracked, ...routing } = options;
         const plaintext = pack([name, body]);
         if (isKept && !routing.onlyDevice)
             await keep(tx, { at: clock.now(), body, id, name, to });
         await enqueue(tx, {
+            canWait,
+
             // A ring must not wait behind an upload.
             conversationId: type === "call.signal" ? `calls/${to}` : to,
             copyOf,

@@ -10,6 +10,8 @@ export interface Handling {
      * out, and `both` gives them a copy.
      */
     audience: "both" | "own-devices" | "recipient";
+    /** Worth a moment's wait, so that a run of them goes out together. */
+    canWait?: boolean;
     hint: Hint;
     /** Stored, to be sent again after a broken session. Never for content or keys. */
     isKept?: boolean;
