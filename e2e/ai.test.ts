@@ -28,7 +28,7 @@ test("check 8: Translate shows English under a Japanese message, and is disabled
     model,
     signUp,
 }) => {
-    const { page } = await signUp("Ann", { locale: "de-DE" });
+    const { page } = await signUp("Ann", { locale: "it-IT" });
     const yui = await addPeer("yui");
     await yui.messenger.chats.sendText(await reach(yui, "ann"), JAPANESE);
     await chatRow(page, "Yui").click();

@@ -148,11 +148,15 @@ export function createOutbox(
                 await completeJobs(tx, conversationId, done, clock.now());
                 await delivery.settle?.(tx);
             });
+            // Whatever was queued meanwhile wakes the lane itself.
+            return (
+                done.length <= rest.length || done.length === JOBS_PER_DELIVERY
+            );
         } catch (error) {
             if (!isRefusal(error)) throw error;
             await storage.write((tx) => fail(tx, first, failureCode(error)));
+            return true;
         }
-        return true;
     }
 
     async function drain(conversationId: string, lane: Lane): Promise<void> {
@@ -160,10 +164,8 @@ export function createOutbox(
             let seen = -1;
             while (seen !== lane.wakes && isOnline()) {
                 seen = lane.wakes;
-                if (await deliverNext(conversationId)) {
-                    lane.failures = 0;
-                    lane.wakes += 1;
-                }
+                if (await deliverNext(conversationId)) lane.wakes += 1;
+                lane.failures = 0;
             }
             lanes.delete(conversationId);
         } catch (error) {
