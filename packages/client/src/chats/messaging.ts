@@ -103,7 +103,7 @@ export function createMessaging(
     });
 
     const send: MessageActions["send"] = (chatId, content, options = {}) =>
-        storage.write(async (tx) => {
+        storage.writeShared(async (tx) => {
             const chat = await findConversation(tx, chatId);
             const transport = transportFor(chat?.type);
             await transport.checkCanWrite(tx, chatId);

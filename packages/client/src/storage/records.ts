@@ -3,6 +3,8 @@ import { chunk } from "es-toolkit";
 
 import type { Reader, Transaction } from "./storage.ts";
 
+import { plainQuery } from "./plain-query.ts";
+
 const ROWS_PER_QUERY = 250;
 
 /** Sealed values of one kind, found by id. The ids are readable. */
@@ -58,7 +60,12 @@ export function defineRecords<T>(kind: string): Records<T> {
             await remove(tx).where("id", "=", id).execute();
         },
         async get(reader, id) {
-            const [row] = await select(reader).where("id", "=", id).execute();
+            const [row] = await plainQuery<{ sealed: Uint8Array }>(
+                reader.sql,
+                "SELECT sealed FROM records WHERE kind = ? AND id = ?",
+                kind,
+                id,
+            );
             return row && open(reader, id, row.sealed);
         },
         async getMany(reader, ids) {

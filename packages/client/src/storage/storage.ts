@@ -4,9 +4,11 @@ import { pack, seal, unpack, unseal } from "@ems/crypto";
 
 import type { Subscribe } from "../support/emitter.ts";
 import type { Database, Sql } from "./database.ts";
+import type { Writes } from "./shared-commits.ts";
 
 import { ClientError } from "../errors.ts";
 import { createEmitter } from "../support/emitter.ts";
+import { shareCommits } from "./shared-commits.ts";
 
 /** For each conversation that a transaction touched, the messages that it touched. */
 export type Changes = ReadonlyMap<string, ReadonlySet<string>>;
@@ -22,12 +24,11 @@ export interface Sealer {
 }
 
 /** The database with its key. Never call `read` or `write`, or the network, from inside either. */
-export interface Storage extends Sealer {
+export interface Storage extends Sealer, Writes {
     /** Waits for the work already asked for, then wipes its copy of the key. */
     close(): Promise<void>;
     onChange: Subscribe<Changes>;
     read<T>(work: (reader: Reader) => Promise<T>): Promise<T>;
-    write<T>(work: (tx: Transaction) => Promise<T>): Promise<T>;
 }
 
 export interface Transaction extends Reader {
@@ -61,8 +62,31 @@ export function createStorage(
         return { ...sealer, sql };
     }
 
+    async function write<T>(work: (tx: Transaction) => Promise<T>): Promise<T> {
+        const effects: (() => void)[] = [];
+        const changes = new Map<string, Set<string>>();
+        const followUp = { scrub: false };
+        const result = await database.write((sql) =>
+            work({
+                ...readerOf(sql),
+                afterCommit: (effect) => effects.push(effect),
+                scrub: () => (followUp.scrub = true),
+                touch(conversationId, messageId) {
+                    const ids = changes.get(conversationId) ?? new Set();
+                    if (messageId !== undefined) ids.add(messageId);
+                    changes.set(conversationId, ids);
+                },
+            }),
+        );
+        for (const effect of effects) effect();
+        if (changes.size > 0) changed.emit(changes);
+        if (followUp.scrub) await database.scrub();
+        return result;
+    }
+
     return {
         ...sealer,
+        ...shareCommits(write),
         close: () =>
             database.read(() => {
                 ownKey?.fill(0);
@@ -71,26 +95,5 @@ export function createStorage(
             }),
         onChange: changed.on,
         read: (work) => database.read((sql) => work(readerOf(sql))),
-        async write(work) {
-            const effects: (() => void)[] = [];
-            const changes = new Map<string, Set<string>>();
-            const followUp = { scrub: false };
-            const result = await database.write((sql) =>
-                work({
-                    ...readerOf(sql),
-                    afterCommit: (effect) => effects.push(effect),
-                    scrub: () => (followUp.scrub = true),
-                    touch(conversationId, messageId) {
-                        const ids = changes.get(conversationId) ?? new Set();
-                        if (messageId !== undefined) ids.add(messageId);
-                        changes.set(conversationId, ids);
-                    },
-                }),
-            );
-            for (const effect of effects) effect();
-            if (changes.size > 0) changed.emit(changes);
-            if (followUp.scrub) await database.scrub();
-            return result;
-        },
     };
 }

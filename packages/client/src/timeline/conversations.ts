@@ -5,6 +5,8 @@ import { context } from "@ems/crypto";
 import type { Schema } from "../storage/schema.ts";
 import type { Reader, Transaction } from "../storage/storage.ts";
 
+import { plainQuery } from "../storage/plain-query.ts";
+
 /** A `mutedUntil` that never comes. */
 export const MUTED_FOR_GOOD = 8.64e15;
 
@@ -57,11 +59,11 @@ export async function findConversation(
     reader: Reader,
     id: string,
 ): Promise<Conversation | undefined> {
-    const row = await reader.sql
-        .selectFrom("conversations")
-        .selectAll()
-        .where("id", "=", id)
-        .executeTakeFirst();
+    const [row] = await plainQuery<Selectable<Schema["conversations"]>>(
+        reader.sql,
+        "SELECT * FROM conversations WHERE id = ?",
+        id,
+    );
     return row && openConversation(reader, row);
 }
 

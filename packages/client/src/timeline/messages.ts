@@ -11,6 +11,7 @@ import type { Reader, Sealer, Transaction } from "../storage/storage.ts";
 import type { MessageContent } from "./content.ts";
 
 import { blobNameOf } from "../media/attachment.ts";
+import { plainQuery } from "../storage/plain-query.ts";
 
 const IDS_PER_QUERY = 500;
 
@@ -64,12 +65,12 @@ export async function appendMessage(
     message: Omit<Message, "position">,
 ): Promise<Message> {
     const { conversationId, sentAt } = message;
-    const { last } = await tx.sql
-        .selectFrom("messages")
-        .select(({ fn }) => fn.max<null | number>("position").as("last"))
-        .where("conversation_id", "=", conversationId)
-        .executeTakeFirstOrThrow();
-    const placed = { ...message, position: (last ?? 0) + 1 };
+    const [last] = await plainQuery<{ position: number }>(
+        tx.sql,
+        "SELECT position FROM messages WHERE conversation_id = ? ORDER BY position DESC LIMIT 1",
+        conversationId,
+    );
+    const placed = { ...message, position: (last?.position ?? 0) + 1 };
     await saveMessages(tx, [placed]);
     await noteActivity(tx, conversationId, sentAt);
     return placed;
@@ -107,12 +108,13 @@ export async function noteActivity(
     conversationId: string,
     at: number,
 ): Promise<void> {
-    await tx.sql
-        .updateTable("conversations")
-        .set({ active_at: at })
-        .where("id", "=", conversationId)
-        .where("active_at", "<", at)
-        .execute();
+    await plainQuery(
+        tx.sql,
+        "UPDATE conversations SET active_at = ? WHERE id = ? AND active_at < ?",
+        at,
+        conversationId,
+        at,
+    );
 }
 
 export function openMessage(reader: Sealer, row: MessageRow): Message {

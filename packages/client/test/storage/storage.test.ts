@@ -74,3 +74,33 @@ test("a database from a newer app is refused, not changed", async () => {
         code: "storage_too_new",
     });
 });
+
+test("writes that share a commit keep their order, and one that fails takes no other with it", async () => {
+    const { storage } = await open();
+    const append = (letter) => async (tx) => {
+        await notes.put(
+            tx,
+            "log",
+            ((await notes.get(tx, "log")) ?? "") + letter,
+        );
+        if (letter === "!") throw new Error("Refused");
+        return tx;
+    };
+    const [a, b, , d] = await Promise.all([
+        storage.writeShared(append("a")),
+        storage.writeShared(append("b")),
+        storage.write(append("c")),
+        storage.writeShared(append("d")),
+    ]);
+    expect([a === b, a === d]).toEqual([true, false]);
+
+    const outcomes = await Promise.allSettled(
+        [..."e!f"].map((letter) => storage.writeShared(append(letter))),
+    );
+    expect(outcomes.map(({ status }) => status)).toEqual([
+        "fulfilled",
+        "rejected",
+        "fulfilled",
+    ]);
+    expect(await storage.read(notes.all)).toEqual(["abcdef"]);
+});
