@@ -41,6 +41,8 @@ export async function loadChatList(
         const fresh = await storage.read((reader) =>
             readSummaries(reader, readAll ? undefined : [...ids]),
         );
+        // A read that outlasts the lock must not bring back what the lock cleared.
+        if (lifetime.isOver()) return;
         const { chats } = store.getState();
         const kept = readAll ? [] : chats.filter(({ id }) => !ids.has(id));
         store.setState(listOf([...fresh, ...kept]));
