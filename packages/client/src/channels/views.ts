@@ -30,6 +30,7 @@ export function createViews(core: Core, replicas: Replicas): Views {
     }));
 
     function update(channelId: string): void {
+        if (core.lifetime.isOver()) return;
         const replica = replicas.get(channelId);
         if (!replica?.charter.keyring?.reseeding) progress.delete(channelId);
         const byId = new Map(state.getState().byId);

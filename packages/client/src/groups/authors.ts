@@ -16,6 +16,7 @@ export function createAuthors(
     const asked = new Set<string>();
 
     function show(profile: Profile): void {
+        if (lifetime.isOver()) return;
         state.setState(({ byId }) => ({
             byId: new Map(byId).set(profile.id, profile),
         }));

@@ -31,6 +31,7 @@ export function createViews(core: Core, replicas: Replicas): Views {
     }));
 
     function update(groupId: string, handout: Group["handout"]): void {
+        if (core.lifetime.isOver()) return;
         const replica = replicas.get(groupId);
         const byId = new Map(state.getState().byId);
         if (replica) byId.set(groupId, describe(core, replica, handout));
