@@ -39,6 +39,7 @@ catalog:
     "@fastify/proxy-addr": ^5.1.0
     "@fastify/static": ^11.0.0
     "@hookform/resolvers": ^7.0.0
+    "@nats-io/transport-node": ^3.5.0
     "@noble/ciphers": ^2.4.0
     "@noble/curves": ^2.4.0
     "@noble/hashes": ^2.4.0
@@ -59,6 +60,7 @@ catalog:
     "@testing-library/react-native": ^14.1.0
     "@types/better-sqlite3": ^9.6.0
     "@types/nodemailer": ^8.0.2
+    "@types/pg": ^8.23.1
     "@types/react": ~19.3.0
     "@types/smtp-server": ^3.5.13
     "@types/ws": ^8.18.1
@@ -118,6 +120,7 @@ catalog:
     msgpackr: ^2.1.0
     nodemailer: ^11.2.0
     openai: ^7.70.0
+    pg: ^8.23.1
     pino: ^10.3.0
     prom-client: ^15.1.3
     react: 19.3.0
