@@ -3,6 +3,7 @@ import type { ServerEvent } from "@ems/protocol";
 import { setImmediate as nextTurn } from "node:timers/promises";
 
 import type { Connection } from "../socket/connection.ts";
+import type { Multicast } from "../socket/multicast.ts";
 import type { Encoded } from "../socket/writer.ts";
 import type { RecordRow } from "./feeds.ts";
 
@@ -11,7 +12,7 @@ import { encodeOnce } from "../socket/writer.ts";
 import { toRecord } from "./feeds.ts";
 
 /** Between turns the server hears everyone else, however large the audience. */
-const SOCKETS_PER_TURN = 200;
+const SOCKETS_PER_TURN = 500;
 
 /**
  * Writes a channel's news to its sockets. The system call for each socket is nearly all of the cost,
@@ -43,6 +44,7 @@ interface Terms {
 export function createBroadcast(
     channelId: string,
     now: () => number,
+    multicast: Multicast,
 ): Broadcast {
     const audience = new Map<Connection, Listener>();
     /** The latest of the `total` pieces of news: those that someone has yet to hear. */
@@ -97,27 +99,37 @@ export function createBroadcast(
         return made;
     }
 
-    function tell(connection: Connection, listener: Listener): void {
-        const lacking = total - listener.heard;
-        if (lacking === 0) return;
-        listener.heard = total;
-        const { encoded, firstSeq } = sharedFor(lacking);
-        if (!connection.isLocked && listener.servedAfter < firstSeq) {
-            connection.sendEncoded(encoded);
-            return;
-        }
+    function tellApart(
+        connection: Connection,
+        terms: Terms,
+        lacking: number,
+    ): void {
         const pieces = backlog.slice(-lacking);
         const events = connection.isLocked
-            ? alertsOf(pieces, connection.userId, listener)
-            : eventsOf(pieces, listener.servedAfter);
+            ? alertsOf(pieces, connection.userId, terms)
+            : eventsOf(pieces, terms.servedAfter);
         for (const event of events) connection.send(event);
+    }
+
+    function tell(listeners: [Connection, Listener][]): void {
+        const alike = new Map<Encoded, Connection[]>();
+        for (const [connection, listener] of listeners) {
+            const lacking = total - listener.heard;
+            if (lacking === 0) continue;
+            listener.heard = total;
+            const { encoded, firstSeq } = sharedFor(lacking);
+            if (connection.isLocked || listener.servedAfter >= firstSeq)
+                tellApart(connection, listener, lacking);
+            else if (!alike.get(encoded)?.push(connection))
+                alike.set(encoded, [connection]);
+        }
+        for (const [encoded, connections] of alike)
+            multicast.send(connections, encoded);
     }
 
     const startRound = coalesce(async () => {
         const heardByAll = backlog.length;
-        await inTurns(audience, ([connection, listener]) => {
-            tell(connection, listener);
-        });
+        await inTurns(audience, tell);
         backlog.splice(0, heardByAll);
         shared.clear();
     });
@@ -139,14 +151,17 @@ export function createBroadcast(
     };
 }
 
+/** Items are taken only when their turn comes, so one that has left a live collection is passed over. */
 export async function inTurns<Item>(
     items: Iterable<Item>,
-    visit: (item: Item) => void,
+    visit: (some: Item[]) => void,
 ): Promise<void> {
-    let count = 0;
+    let some: Item[] = [];
     for (const item of items) {
-        visit(item);
-        count += 1;
-        if (count % SOCKETS_PER_TURN === 0) await nextTurn();
+        if (some.push(item) < SOCKETS_PER_TURN) continue;
+        visit(some);
+        some = [];
+        await nextTurn();
     }
+    visit(some);
 }

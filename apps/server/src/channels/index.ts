@@ -8,6 +8,7 @@ import type { Connection, EventHandlers } from "../socket/connection.ts";
 
 import { approach, requireMember } from "../charters/access.ts";
 import { RATES } from "../limits/rates.ts";
+import { createMulticast } from "../socket/multicast.ts";
 import { createAcks } from "./acks.ts";
 import { alertOfWaitingPosts } from "./alerts.ts";
 import { channelDeparture } from "./departure.ts";
@@ -21,7 +22,8 @@ import { countViews, react, readTallies, withOwnReaction } from "./tallies.ts";
 
 export function createChannels(services: Services): Feature {
     const { database, limiter, now } = services;
-    const presence = createPresence(services);
+    const multicast = createMulticast(services.log);
+    const presence = createPresence(services, multicast);
     const acks = createAcks(services);
 
     function noteAcks(
@@ -141,7 +143,10 @@ export function createChannels(services: Services): Feature {
                 if (connection.isLocked) await presence.follow(connection);
             },
         },
-        stop: acks.flush,
+        async stop() {
+            await multicast.close();
+            await acks.flush();
+        },
         async sweep() {
             await acks.flush();
             await sweepChannels(services);

@@ -1,6 +1,7 @@
 import type { Conversation } from "../charters/tables.ts";
 import type { Services } from "../services.ts";
 import type { Connection } from "../socket/connection.ts";
+import type { Multicast } from "../socket/multicast.ts";
 import type { Place } from "./places.ts";
 import type { Room } from "./room.ts";
 
@@ -29,7 +30,10 @@ interface Follower {
     unsubscribe: () => void;
 }
 
-export function createPresence(services: Services): Presence {
+export function createPresence(
+    services: Services,
+    multicast: Multicast,
+): Presence {
     const { bus, database } = services;
     const rooms = new Map<string, Room>();
     const followers = new Map<Connection, Follower>();
@@ -37,7 +41,8 @@ export function createPresence(services: Services): Presence {
 
     function roomOf(conversation: Conversation): Room {
         const room =
-            rooms.get(conversation.id) ?? openRoom(services, conversation);
+            rooms.get(conversation.id) ??
+            openRoom(services, multicast, conversation);
         rooms.set(conversation.id, room);
         room.noticeRow(conversation);
         return room;

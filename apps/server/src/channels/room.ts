@@ -6,6 +6,7 @@ import { chunk } from "es-toolkit";
 import type { Conversation } from "../charters/tables.ts";
 import type { Services } from "../services.ts";
 import type { Connection } from "../socket/connection.ts";
+import type { Multicast } from "../socket/multicast.ts";
 import type { Broadcast } from "./broadcast.ts";
 
 import { charterOf, findConversation } from "../charters/access.ts";
@@ -47,10 +48,18 @@ const selectOutsiders = prepared(
             .where("revision", ">", revision),
 );
 
-export function openRoom(services: Services, opened: Conversation): Room {
+export function openRoom(
+    services: Services,
+    multicast: Multicast,
+    opened: Conversation,
+): Room {
     const { bus, database, log, now } = services;
     const { id: channelId } = opened;
-    const { admit, audience, send } = createBroadcast(channelId, now);
+    const { admit, audience, send } = createBroadcast(
+        channelId,
+        now,
+        multicast,
+    );
     const watchers = new Set<Connection>();
     const sent = {
         revision: opened.revision,
@@ -89,8 +98,8 @@ export function openRoom(services: Services, opened: Conversation): Room {
             );
             audience.clear();
             watchers.clear();
-            await inTurns(told, (connection) => {
-                connection.sendEncoded(notice);
+            await inTurns(told, (some) => {
+                multicast.send(some, notice);
             });
         }
         if (conversation.revision === sent.revision) return;
@@ -144,8 +153,8 @@ export function openRoom(services: Services, opened: Conversation): Room {
                 type: "channel.tallies",
             })),
         );
-        await inTurns(watchers, (connection) => {
-            connection.sendEncoded(totals);
+        await inTurns(watchers, (some) => {
+            multicast.send(some, totals);
         });
     }, CHANNEL_LIMITS.tallyIntervalMs);
 

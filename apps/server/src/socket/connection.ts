@@ -1,16 +1,15 @@
 import type { ClientEvent, ServerEvent } from "@ems/protocol";
 
 import type { DeviceLogin } from "../auth/logins.ts";
-import type { Encoded } from "./writer.ts";
+import type { Outlet } from "./writer.ts";
 
 /** A socket that has said hello. */
-export interface Connection extends DeviceLogin {
+export interface Connection extends DeviceLogin, Outlet {
     /** Logs a fault in work that nobody awaits, and closes the socket so that the client resumes. */
     fail: (error: unknown) => void;
     /** A locked app can store nothing, so it is sent alerts alone. */
     isLocked: boolean;
     send: (event: ServerEvent) => void;
-    sendEncoded: (encoded: Encoded) => void;
 }
 
 export interface EventHandler<Event> {

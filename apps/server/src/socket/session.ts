@@ -121,6 +121,7 @@ export function startSession(
         const opened: Connection = {
             ...login,
             fail: refuseAndShut,
+            idleDescriptor: writer.idleDescriptor,
             isLocked: hello.resumeAfter === undefined,
             send: writer.send,
             sendEncoded: writer.sendEncoded,

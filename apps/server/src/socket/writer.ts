@@ -10,12 +10,17 @@ const MAX_BUFFERED_BYTES = 8 * MIB;
 /** Events encoded once, to be sent to any number of sockets. */
 export type Encoded = Buffer;
 
-export interface Writer {
+export interface Outlet {
+    /** Sends what is queued first. If then nothing waits, the socket may be written to directly. */
+    idleDescriptor: () => number | undefined;
+    /** Sends what is queued first. */
+    sendEncoded: (encoded: Encoded) => void;
+}
+
+export interface Writer extends Outlet {
     /** Sends what is queued first. */
     close: (code: number) => void;
     send: (event: ServerEvent) => void;
-    /** Sends what is queued first. */
-    sendEncoded: (encoded: Encoded) => void;
 }
 
 /**
@@ -43,6 +48,13 @@ export function createWriter(socket: WebSocket, stream: Duplex): Writer {
         close(code) {
             flush();
             socket.close(code);
+        },
+        idleDescriptor() {
+            flush();
+            return socket.readyState === socket.OPEN &&
+                stream.writableLength === 0
+                ? descriptorOf(stream)
+                : undefined;
         },
         send(event) {
             if (queue.push(event) === 1) setImmediate(flush);
@@ -83,6 +95,16 @@ function binaryHeader(length: number): Uint8Array {
         length >> 8,
         length,
     );
+}
+
+/** Node has no public way to ask. Windows gives -1, and bytes for a TLS socket must go through it. */
+function descriptorOf(stream: Duplex): number | undefined {
+    const { _handle, encrypted } = stream as {
+        _handle?: null | { fd?: number };
+        encrypted?: true;
+    };
+    const descriptor = _handle?.fd ?? -1;
+    return descriptor < 0 || encrypted ? undefined : descriptor;
 }
 
 /** Halves the list until each part fits in a frame. */

@@ -6,7 +6,11 @@ import { expect, test } from "vitest";
 import { createBroadcast } from "../../src/channels/broadcast.ts";
 
 test("posts that come during a round join it, and every socket gets each once and in order", async () => {
-    const { admit, send } = createBroadcast("channel", () => 0);
+    const { admit, send } = createBroadcast("channel", () => 0, {
+        send(outlets, encoded) {
+            for (const outlet of outlets) outlet.sendEncoded(encoded);
+        },
+    });
     const listen = (servedAfter = 0) => {
         const socket = { seqs: [], writes: 0 };
         const take = ({ records }) =>
@@ -23,7 +27,7 @@ test("posts that come during a round join it, and every socket gets each once an
         );
         return socket;
     };
-    const audience = range(3000).map(() => listen());
+    const audience = range(8000).map(() => listen());
     const joinedAtTwo = listen(2);
     let latecomer;
     for (const position of range(1, 7)) {

@@ -115,7 +115,7 @@ export function createPosts(
             profile.state.getState().account?.displayName ?? undefined;
         const authorName = charter.settings.showAuthors ? ownName : undefined;
         const reactionKey = randomKey(crypto);
-        await storage.write(async (tx) => {
+        await storage.writeShared(async (tx) => {
             const message = await appendMessage(tx, {
                 authorId: author,
                 content,
