@@ -14,8 +14,10 @@ minimumReleaseAge: 10080
 onlyBuiltDependencies:
     - node
 
-# On the web, a query of several rows returned corrupt BLOBs.
 patchedDependencies:
+    # On the web, Tab and screen readers went through recycled rows out of order.
+    "@shopify/flash-list": patches/@shopify__flash-list.patch
+    # On the web, a query of several rows returned corrupt BLOBs.
     expo-sqlite: patches/expo-sqlite.patch
     # On Android, any page got the microphone and camera unasked if the app itself had them.
     react-native-webview: patches/react-native-webview.patch
