@@ -12,7 +12,11 @@ export default defineConfig({
         expect: { poll: { interval: 10, timeout: 20_000 } },
         hookTimeout: 60_000,
         include: ["{packages/*,apps/bot,apps/server}/test/**/*.test.ts"],
+        // Loading the server and the client anew would take longer than most files' tests.
+        isolate: false,
         maxWorkers: "100%",
+        restoreMocks: true,
         testTimeout: 120_000,
+        unstubEnvs: true,
     },
 });

@@ -1,4 +1,4 @@
-import { expect, test, vi } from "vitest";
+import { afterAll, expect, test, vi } from "vitest";
 
 import { burnStarted, receipt, screenshot } from "../../src/chats/payloads.ts";
 import { openPairwise } from "../../src/sessions/pairwise.ts";
@@ -7,6 +7,9 @@ import { say, startGroup } from "./support.ts";
 
 // Only to reach a device's sessions, as a changed app could.
 vi.mock("../../src/sessions/pairwise.ts", { spy: true });
+// Test files share their modules, so this one loads its own and takes them away again.
+vi.hoisted(() => vi.resetModules());
+afterAll(() => void vi.resetModules());
 
 test("someone who knows only the ids cannot send a receipt, a burn start or a screenshot notice", async () => {
     const { ann, bob, cat, id, world } = await startGroup();
