@@ -9,6 +9,7 @@ import { createTranslation } from "./ai/index.ts";
 import { createAssistant } from "./assistant/index.ts";
 import { createAuth } from "./auth/index.ts";
 import { createTokens } from "./auth/tokens.ts";
+import { HINTS_LOST } from "./bus/bus.ts";
 import { createBusiness } from "./business/index.ts";
 import { createCalls } from "./calls/index.ts";
 import { createChannels } from "./channels/index.ts";
@@ -88,7 +89,7 @@ export async function startServer(
             sweeper.stop(),
         ]);
         for (const feature of features) await feature.stop?.();
-        await services.database.close();
+        await services.close();
     }
 
     async function listen(
@@ -113,6 +114,8 @@ export async function startServer(
         return { port, url: `http://${hostInUrl(host)}:${port}` };
     }
 
+    // If this node was killed, it may have stored something and not said so.
+    services.bus.publish(HINTS_LOST, null);
     const { port, url } = await listen(app, settings.EMS_HOST, "PORT");
     const watched =
         metrics &&

@@ -12,9 +12,15 @@ import type { BlobStore } from "./media/blob-store.ts";
 import type { Settings } from "./settings.ts";
 
 import { createLocalBus } from "./bus/bus.ts";
+import { openNatsBus } from "./bus/nats.ts";
+import { openPostgres } from "./database/postgres.ts";
 import { migrate } from "./database/schema.ts";
 import { openSqlite } from "./database/sqlite.ts";
 import { createLocalLimiter } from "./limits/limiter.ts";
+import {
+    createAllowances,
+    createSharedLimiter,
+} from "./limits/shared-limiter.ts";
 import { openBlobStore } from "./media/open-store.ts";
 
 export interface ServerOptions {
@@ -29,6 +35,8 @@ export interface ServerOptions {
 export interface Services {
     blobs: BlobStore;
     bus: Bus;
+    /** Finishes the writes under way, and closes every connection. */
+    close: () => Promise<void>;
     crypto: Primitives;
     database: Database;
     limiter: Limiter;
@@ -46,29 +54,48 @@ export async function openServices(
         print = (line) => void process.stdout.write(`${line}\n`),
     }: ServerOptions = {},
 ): Promise<Services> {
+    const log = pino(
+        {
+            base: null,
+            level: settings.EMS_LOG_LEVEL,
+            serializers: { err: describeError },
+        },
+        logStream,
+    );
+    const { EMS_DATABASE_URL, EMS_NATS_URL } = settings;
     const blobs = await openBlobStore(settings);
-    const database = openSqlite(settings.EMS_DATA_DIR, now);
-    await database.write(migrate).catch(async (error: unknown) => {
+    const database = EMS_DATABASE_URL
+        ? await openPostgres(EMS_DATABASE_URL, log)
+        : openSqlite(settings.EMS_DATA_DIR, now);
+    const limiter = EMS_DATABASE_URL
+        ? createSharedLimiter(EMS_DATABASE_URL, { log, now, settings })
+        : createLocalLimiter(now);
+    let bus = createLocalBus();
+
+    async function close(): Promise<void> {
         await database.close();
+        await Promise.all([limiter.close(), bus.close()]);
+    }
+
+    try {
+        await database.write(migrate);
+        if (EMS_DATABASE_URL) await database.write(createAllowances);
+        if (EMS_NATS_URL) bus = await openNatsBus(EMS_NATS_URL, log);
+    } catch (error) {
+        await close();
         throw error;
-    });
+    }
     return {
         blobs,
-        bus: createLocalBus(),
+        bus,
+        close,
         crypto: createNodePrimitives<nodeCrypto.KeyObject, Buffer>(
             nodeCrypto,
             (bytes) => Buffer.from(bytes),
         ),
         database,
-        limiter: createLocalLimiter(now),
-        log: pino(
-            {
-                base: null,
-                level: settings.EMS_LOG_LEVEL,
-                serializers: { err: describeError },
-            },
-            logStream,
-        ),
+        limiter,
+        log,
         now,
         print,
         settings,

@@ -26,6 +26,7 @@ const settingsSchema = z
             )
             .default("USD"),
         EMS_DATA_DIR: z.string().default("./data"),
+        EMS_DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }).optional(),
         EMS_HOST: z.string().default("127.0.0.1"),
         EMS_LOG_LEVEL: z
             .enum(["debug", "info", "warn", "error", "silent"])
@@ -42,6 +43,11 @@ const settingsSchema = z
             .max(LONGEST_MODEL_WAIT_MS / SECOND_MS)
             .default(60),
         EMS_MODEL_URL: z.url({ protocol: /^https?$/ }).optional(),
+        EMS_NATS_URL: z
+            .string()
+            .transform((list) => list.split(/\s*,\s*/))
+            .pipe(z.array(z.url({ protocol: /^(nats|tls)$/ })))
+            .optional(),
         EMS_NEW_SOCKETS_PER_IP: count.default(500),
         EMS_PREMIUM_PROMOTION: z.stringbool().default(true),
         EMS_REQUESTS_PER_IP_MINUTE: count.default(6000),

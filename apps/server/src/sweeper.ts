@@ -11,11 +11,12 @@ interface Sweeper {
 }
 
 export function startSweeper(
-    { database, log }: Services,
+    { database, limiter, log }: Services,
     features: Feature[],
 ): Sweeper {
     const jobs = [
         ...features.flatMap(({ sweep }) => sweep ?? []),
+        limiter.sweep,
         database.scrub,
     ];
     let lastRound = Promise.resolve();

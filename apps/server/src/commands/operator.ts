@@ -33,7 +33,10 @@ export async function withServices(
     job: (services: Services) => Promise<void>,
 ): Promise<void> {
     const settings = readSettings(process.env);
-    if (!existsSync(sqliteFile(settings.EMS_DATA_DIR))) {
+    if (
+        !settings.EMS_DATABASE_URL &&
+        !existsSync(sqliteFile(settings.EMS_DATA_DIR))
+    ) {
         throw new Error(
             `There is no server data in ${resolve(settings.EMS_DATA_DIR)}. Set EMS_DATA_DIR.`,
         );
@@ -42,6 +45,6 @@ export async function withServices(
     try {
         await job(services);
     } finally {
-        await services.database.close();
+        await services.close();
     }
 }

@@ -19,7 +19,7 @@ export const restore: Command = {
         const folder = resolve(name);
         if (!existsSync(sqliteFile(folder)))
             throw new Error(`There is no backup or server data in ${folder}.`);
-        const { blobs, database, print } = await openServices(
+        const { blobs, close, database, print } = await openServices(
             readSettings(process.env),
         );
         await withDataFolder(folder, async (source) => {
@@ -31,7 +31,7 @@ export const restore: Command = {
                 await requireNoAccounts(sql);
                 await copyRows(tables, source, sql);
             });
-        }).finally(database.close);
+        }).finally(close);
         print(`Restored from ${folder}.`);
     },
     summary:
@@ -44,7 +44,7 @@ async function requireNoAccounts(sql: Sql): Promise<void> {
         await sql.selectFrom("users").select("id").limit(1).executeTakeFirst()
     ) {
         throw new Error(
-            "This server has accounts already. Restore into a new EMS_DATA_DIR.",
+            "This server has accounts already. Restore into a new EMS_DATA_DIR or EMS_DATABASE_URL.",
         );
     }
 }

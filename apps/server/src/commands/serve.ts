@@ -1,9 +1,18 @@
 import { once } from "es-toolkit";
 import { parseArgs } from "node:util";
 
+import type { Settings } from "../settings.ts";
 import type { Command } from "./command.ts";
 
 import { readSettings, startServer } from "../index.ts";
+
+/** A node that shared only some of these would keep messages, files or calls from the others. */
+const SHARED_BY_NODES = [
+    "EMS_DATABASE_URL",
+    "EMS_NATS_URL",
+    "EMS_S3_URL",
+    "EMS_TURN_SECRET",
+] as const;
 
 export const serve: Command = {
     name: "serve",
@@ -13,11 +22,8 @@ export const serve: Command = {
             options: { demo: { type: "boolean" } },
         });
         const settings = readSettings(process.env, values.demo);
-        if (!settings.demo && !settings.EMS_SMTP_URL && !settings.EMS_SMS_URL) {
-            throw new Error(
-                "Nobody could sign in. Set EMS_SMTP_URL or EMS_SMS_URL, or pass --demo.",
-            );
-        }
+        const gaps = settings.demo ? [] : gapsIn(settings);
+        if (gaps.length > 0) throw new Error(gaps.join("\n"));
         const server = await startServer(settings);
         const close = once(server.close);
         for (const signal of ["SIGINT", "SIGTERM"]) {
@@ -33,3 +39,21 @@ export const serve: Command = {
     summary: "Run the server. With --demo, it needs no mail or SMS service.",
     usage: "[--demo]",
 };
+
+/** What a real server cannot do without. */
+function gapsIn(settings: Settings): string[] {
+    const gaps = [];
+    if (!settings.EMS_SMTP_URL && !settings.EMS_SMS_URL) {
+        gaps.push(
+            "Nobody could sign in. Set EMS_SMTP_URL or EMS_SMS_URL, or pass --demo.",
+        );
+    }
+    const isNode = settings.EMS_DATABASE_URL ?? settings.EMS_NATS_URL;
+    const unset = SHARED_BY_NODES.filter((name) => !settings[name]);
+    if (isNode && unset.length > 0) {
+        gaps.push(
+            `Nodes share a database, a bus, a file store and coturn. Set ${unset.join(", ")} too.`,
+        );
+    }
+    return gaps;
+}

@@ -21,7 +21,7 @@ export interface Database {
     ) => Promise<void>;
     /**
      * Runs the job atomically, and resolves once it is on disk. A job that throws changes nothing.
-     * Jobs take effect in the order of these calls, one at a time.
+     * Jobs take effect in the order of these calls, one at a time across all nodes.
      * Others wait for it, so it must do no other I/O.
      */
     write: <Result>(job: (sql: Sql) => Promise<Result>) => Promise<Result>;

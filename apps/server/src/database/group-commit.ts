@@ -5,12 +5,12 @@ import type { Database, Sql } from "./database.ts";
 const JOBS_PER_COMMIT = 1000;
 
 export interface TransactionControl {
-    begin: () => void;
-    commit: () => void;
+    begin: Step;
+    commit: Step;
     releaseSavepoint: () => void;
     /** Does nothing if the database has already rolled back by itself. */
     rollback: () => void;
-    rollbackToSavepoint: () => void;
+    rollbackToSavepoint: Step;
     savepoint: () => void;
 }
 
@@ -20,10 +20,13 @@ interface Job {
     run: () => Promise<() => void>;
 }
 
+type Step = () => Promise<void> | void;
+
 /** The jobs of one turn of the event loop share a transaction, and so one flush to disk. */
 export function createGroupCommit(
     sql: Sql,
     control: TransactionControl,
+    jobsPerCommit = JOBS_PER_COMMIT,
 ): Pick<Database, "write"> & {
     /** Runs the task outside any transaction, and holds later jobs back until it ends. */
     betweenCommits: (task: () => Promise<void>) => Promise<void>;
@@ -35,9 +38,9 @@ export function createGroupCommit(
 
     async function attempt({ reject, run }: Job): Promise<() => void> {
         control.savepoint();
-        const settle = await run().catch((error: unknown) => {
+        const settle = await run().catch(async (error: unknown) => {
             try {
-                control.rollbackToSavepoint();
+                await control.rollbackToSavepoint();
             } catch {
                 // A full disk ends the whole transaction, and its error is the one worth reporting.
                 throw error;
@@ -52,13 +55,15 @@ export function createGroupCommit(
 
     async function commit(jobs: Job[]): Promise<void> {
         try {
-            control.begin();
+            await control.begin();
             const outcomes = [];
             for (const job of jobs) outcomes.push(await attempt(job));
-            control.commit();
+            await control.commit();
             for (const settle of outcomes) settle();
         } catch (error) {
-            for (const { reject } of jobs) reject(error);
+            // Those that wait behind them fail too, so that none overtakes one that is tried again.
+            for (const { reject } of [...jobs, ...queue.splice(0)])
+                reject(error);
             control.rollback();
         }
     }
@@ -67,8 +72,7 @@ export function createGroupCommit(
         do {
             await nextTurn();
             for (const task of tasks.splice(0)) await task();
-            if (queue.length > 0)
-                await commit(queue.splice(0, JOBS_PER_COMMIT));
+            if (queue.length > 0) await commit(queue.splice(0, jobsPerCommit));
         } while (queue.length + tasks.length > 0);
         draining = undefined;
     }

@@ -73,6 +73,8 @@ const MIGRATIONS: Record<string, Migration> = {
 export async function migrate(sql: Sql): Promise<void> {
     const { error } = await new Migrator({
         db: sql,
+        // It runs as one job, which is a transaction already.
+        disableTransactions: true,
         provider: { getMigrations: () => Promise.resolve(MIGRATIONS) },
     }).migrateToLatest();
     if (error instanceof Error) throw error;

@@ -8,7 +8,7 @@ import type { Services } from "../services.ts";
 
 /** Prometheus's page, for a port of its own. Labels are routes' patterns, and never users' words. */
 export function createMetricsApp(
-    { database }: Services,
+    { bus, database }: Services,
     app: FastifyInstance,
     countSockets: () => number,
 ): FastifyInstance {
@@ -30,6 +30,9 @@ export function createMetricsApp(
         });
     }
     gauge("ems_sockets", "Open sockets on this node", countSockets);
+    gauge("ems_bus_connected", "1 while hints reach the other nodes", () =>
+        Number(bus.isConnected()),
+    );
     gauge(
         "ems_write_wait_seconds",
         "How long an empty write took just now, or -1 if it failed",

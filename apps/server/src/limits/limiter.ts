@@ -4,7 +4,13 @@ import { LRUCache } from "lru-cache";
 const KEYS_PER_RATE = 200_000;
 
 export interface Limiter {
-    /** Spends from the key's allowance, or spends nothing and throws `rate_limited`. */
+    close: () => Promise<void>;
+    /** Forgets allowances that have come back in full. */
+    sweep: () => Promise<void>;
+    /**
+     * Spends from the key's allowance, or spends nothing and throws `rate_limited`.
+     * Calls are answered in the order that they were made.
+     */
     take: (rate: Rate, key: string, cost?: number) => Promise<void>;
 }
 
@@ -12,6 +18,8 @@ export interface Limiter {
 export interface Rate {
     count: number;
     perMs: number;
+    /** Each node counts for itself. For what guards only the work of the node that holds a socket. */
+    perNode?: true;
     /** What is counted, in the plural. It names the rate, and shows in the refusal. */
     what: string;
 }
@@ -23,7 +31,10 @@ export function createLocalLimiter(now: () => number): Limiter {
         LRUCache<string, { at: number; spent: number }>
     >();
     return {
-        take({ count, perMs, what }, key, cost = 1) {
+        close: () => Promise.resolve(),
+        sweep: () => Promise.resolve(),
+        take(rate, key, cost = 1) {
+            const { count, perMs, what } = rate;
             // Bounded by size, since a cache with `max` allocates all of it at the start.
             const buckets =
                 rates.get(what) ??
@@ -36,18 +47,22 @@ export function createLocalLimiter(now: () => number): Limiter {
             const last = buckets.get(key) ?? { at, spent: 0 };
             const regained = (Math.max(0, at - last.at) * count) / perMs;
             const spent = Math.max(0, last.spent - regained) + cost;
-            if (spent > count) {
-                const waitMs = Math.ceil(((spent - count) * perMs) / count);
-                return Promise.reject(
-                    new ProtocolError(
-                        "rate_limited",
-                        `Too many ${what}`,
-                        waitMs,
-                    ),
-                );
-            }
+            if (spent > count) return Promise.reject(tooMany(rate, spent));
             buckets.set(key, { at, spent });
             return Promise.resolve();
         },
     };
+}
+
+/** The refusal of a request that would have brought what is spent up to `spent`. */
+export function tooMany(
+    { count, perMs, what }: Rate,
+    spent: number,
+): ProtocolError {
+    const waitMs = Math.ceil(((spent - count) * perMs) / count);
+    return new ProtocolError(
+        "rate_limited",
+        `Too many ${what}`,
+        Math.max(1, waitMs),
+    );
 }

@@ -27,7 +27,12 @@ export const RATES = {
         what: "codes for this address",
     },
     enrolments: { count: 60, perMs: HOUR_MS, what: "new devices" },
-    eventsPerDevice: { count: 50_000, perMs: MINUTE_MS, what: "events" },
+    eventsPerDevice: {
+        count: 50_000,
+        perMs: MINUTE_MS,
+        perNode: true,
+        what: "events",
+    },
     foundings: { count: 100, perMs: DAY_MS, what: "new channels and groups" },
     groupAdditions: {
         count: 20_000,

@@ -13,6 +13,8 @@ import type { Feature } from "../feature.ts";
 import type { Services } from "../services.ts";
 import type { Session } from "./session.ts";
 
+import { HINTS_LOST } from "../bus/bus.ts";
+import { coalesce } from "../coalesce.ts";
 import { refuseRaw } from "../http/errors.ts";
 import { createDispatch } from "./dispatch.ts";
 import { createLobby } from "./lobby.ts";
@@ -86,14 +88,19 @@ export function createRelay(
         refuseRaw(stream, new ProtocolError("bad_request", message));
     });
 
-    async function heartbeat(): Promise<void> {
+    async function forEachSession(step: "check" | "heartbeat"): Promise<void> {
         for (const some of chunk([...sessions.values()], SOCKETS_PER_TURN)) {
-            await Promise.all(some.map((session) => session.heartbeat()));
+            await Promise.all(some.map((session) => session[step]()));
             await nextTurn();
         }
     }
 
+    const heartbeat = (): Promise<void> => forEachSession("heartbeat");
     let beating = Promise.resolve();
+    const unsubscribe = services.bus.subscribe(
+        HINTS_LOST,
+        coalesce(() => (beating = beating.then(() => forEachSession("check")))),
+    );
     const timer = setInterval(() => {
         beating = beating.then(heartbeat);
     }, HEARTBEAT_MS);
@@ -101,6 +108,7 @@ export function createRelay(
     return {
         async close() {
             clearInterval(timer);
+            unsubscribe();
             sockets.close();
             const ended = Promise.all(
                 [...sessions.values()].map((session) => session.ended),

@@ -33,6 +33,8 @@ const BEATS = {
 const INTERNAL_ERROR = 1011;
 
 export interface Session {
+    /** Sends whatever the database holds for the socket, hint or no hint. */
+    check: () => Promise<void>;
     /** Resolves once the socket has closed and every feature has let go of it. */
     ended: Promise<void>;
     heartbeat: () => Promise<void>;
@@ -181,7 +183,13 @@ export function startSession(
     // For a broken or oversized frame, `ws` has already closed the socket with the standard code.
     socket.on("error", () => (isShut = true));
 
+    async function check(): Promise<void> {
+        if (connection && isGreeted)
+            await catchUp(connection).catch(refuseAndShut);
+    }
+
     return {
+        check,
         ended: end().catch((err: unknown) => {
             log.error({ err }, "Closing a socket failed");
         }),
@@ -194,8 +202,7 @@ export function startSession(
                 if (beats >= BEATS.untilHello) shut(SOCKET_CLOSE.tooSlow);
             } else {
                 if (silentBeats >= BEATS.silentUntilPinged) socket.ping();
-                if (isGreeted && beats % BEATS.betweenCatchUps === 0)
-                    await catchUp(connection).catch(refuseAndShut);
+                if (beats % BEATS.betweenCatchUps === 0) await check();
             }
         },
     };

@@ -9,7 +9,7 @@ import { readSettings } from "../../src/index.ts";
 import { openBlobStore } from "../../src/media/open-store.ts";
 import { ownServer, runCli } from "../fixtures.ts";
 import { signUp, testCrypto } from "../support/index.ts";
-import { startSeaweed } from "./seaweed.ts";
+import { startSeaweed } from "../support/seaweed.ts";
 
 let s3;
 beforeAll(async () => {

@@ -1,7 +1,24 @@
+import type { SpawnOptions } from "node:child_process";
+
 import { spawn } from "node:child_process";
+import { randomInt } from "node:crypto";
 import { once } from "node:events";
-import { existsSync } from "node:fs";
+import { existsSync, globSync } from "node:fs";
+import { createServer } from "node:net";
 import { delimiter, join } from "node:path";
+
+/** Debian keeps servers off an ordinary user's PATH. */
+const FOLDERS = [
+    ...(process.env["PATH"] ?? "").split(delimiter),
+    ...globSync("/usr/lib/postgresql/*/bin"),
+    "/usr/sbin",
+];
+
+const givenPorts = new Set<number>();
+
+export function findProgram(name: string): string | undefined {
+    return FOLDERS.map((folder) => join(folder, name)).find(existsSync);
+}
 
 /** Whether tests that need this program can run. In CI, they must. */
 export function hasProgram(name: string, tests: string): boolean {
@@ -12,15 +29,34 @@ export function hasProgram(name: string, tests: string): boolean {
     return false;
 }
 
+/** Below the range that the system hands out, so that nothing else is given it while a program restarts. */
+export async function sparePort(): Promise<number> {
+    const port = randomInt(20_000, 30_000);
+    if (givenPorts.has(port)) return sparePort();
+    givenPorts.add(port);
+    const probe = createServer().listen(port, "127.0.0.1");
+    try {
+        await once(probe, "listening");
+    } catch {
+        return sparePort();
+    }
+    await once(probe.close(), "close");
+    return port;
+}
+
 /** Resolves to what stops the program, once it has written `readyText`. It inherits no settings. */
 export function startProgram(
     name: string,
     args: string[],
     readyText: string,
-    cwd: string,
+    { killSignal = "SIGKILL", ...options }: SpawnOptions = {},
 ): Promise<() => Promise<void>> {
-    const child = spawn(findProgram(name) ?? name, args, { cwd, env: {} });
-    const kill = (): boolean => child.kill("SIGKILL");
+    const child = spawn(findProgram(name) ?? name, args, {
+        env: {},
+        ...options,
+        stdio: "pipe",
+    });
+    const kill = (): boolean => child.kill(killSignal);
     process.once("exit", kill);
     async function stop(): Promise<void> {
         process.off("exit", kill);
@@ -28,9 +64,12 @@ export function startProgram(
     }
     return new Promise((resolve, reject) => {
         let output = "";
+        let isReady = false;
         function hear(text: Buffer): void {
+            if (isReady) return;
             output += String(text);
-            if (output.includes(readyText)) resolve(stop);
+            isReady = output.includes(readyText);
+            if (isReady) resolve(stop);
         }
         child.stdout.on("data", hear);
         child.stderr.on("data", hear);
@@ -38,11 +77,4 @@ export function startProgram(
             reject(new Error(`${name} did not start:\n${output}`));
         });
     });
-}
-
-function findProgram(name: string): string | undefined {
-    return (process.env["PATH"] ?? "")
-        .split(delimiter)
-        .map((folder) => join(folder, name))
-        .find(existsSync);
 }

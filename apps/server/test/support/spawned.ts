@@ -33,7 +33,7 @@ export interface SpawnedServer {
     url: string;
 }
 
-interface SpawnOptions {
+export interface SpawnOptions {
     /** Flags for Node itself, such as `--cpu-prof`. */
     nodeArgs?: string[];
     settings?: Environment;

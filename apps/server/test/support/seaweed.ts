@@ -1,18 +1,23 @@
 import { AwsClient } from "aws4fetch";
-import { randomInt } from "node:crypto";
-import { once } from "node:events";
+import { retry } from "es-toolkit";
 import { writeFile } from "node:fs/promises";
-import { createServer } from "node:net";
 import { join } from "node:path";
-import { expect, vi } from "vitest";
 
-import { makeDataFolder, removeDataFolder } from "../support/data-folder.ts";
-import { startProgram } from "../support/programs.ts";
+import type { Environment } from "../../src/index.ts";
+
+import { makeDataFolder, removeDataFolder } from "./data-folder.ts";
+import { sparePort, startProgram } from "./programs.ts";
 
 const S3_KEYS = { accessKeyId: "ems", secretAccessKey: "a-test-key" };
 
+export interface TestBucket {
+    countObjects: () => Promise<number>;
+    settings: Environment;
+    stop: () => Promise<void>;
+}
+
 /** SeaweedFS, with one bucket and one key. */
-export async function startSeaweed() {
+export async function startSeaweed(): Promise<TestBucket> {
     const folder = await makeDataFolder();
     const credentials = [
         { accessKey: S3_KEYS.accessKeyId, secretKey: S3_KEYS.secretAccessKey },
@@ -23,7 +28,7 @@ export async function startSeaweed() {
             identities: [{ actions: ["Admin"], credentials, name: "ems" }],
         }),
     );
-    const ports = {};
+    const ports: Record<string, number> = {};
     for (const part of ["master", "volume", "filer", "s3"]) {
         ports[`${part}.port`] = await sparePort();
         ports[`${part}.port.grpc`] = await sparePort();
@@ -50,27 +55,29 @@ export async function startSeaweed() {
             ...Object.entries(flags).map(([key, value]) => `-${key}=${value}`),
         ],
         "Start Seaweed S3 API Server",
-        folder,
+        { cwd: folder },
     );
     const url = `http://127.0.0.1:${ports["s3.port"]}/media`;
     const client = new AwsClient({ ...S3_KEYS, service: "s3" });
-    async function stop() {
+    async function stop(): Promise<void> {
         await stopWeed();
         await removeDataFolder(folder);
     }
     // It answers some seconds before it has a volume to write to.
-    async function prepareBucket() {
+    async function prepareBucket(): Promise<void> {
         await client.fetch(url, { method: "PUT" });
         const put = await client.fetch(`${url}/probe`, {
             body: "x",
             method: "PUT",
         });
-        expect(put.status).toBe(200);
+        if (!put.ok) throw new Error(`SeaweedFS answered ${put.status}`);
     }
-    await vi.waitFor(prepareBucket, 150_000).catch(async (error) => {
-        await stop();
-        throw error;
-    });
+    await retry(prepareBucket, { delay: 100, retries: 1500 }).catch(
+        async (error: unknown) => {
+            await stop();
+            throw error;
+        },
+    );
     return {
         async countObjects() {
             const page = await client.fetch(`${url}?list-type=2`);
@@ -83,21 +90,4 @@ export async function startSeaweed() {
         },
         stop,
     };
-}
-
-const given = new Set();
-
-/** Below the range that the system hands out, so that no other test can be given it meanwhile. */
-async function sparePort() {
-    const port = randomInt(20_000, 30_000);
-    if (given.has(port)) return sparePort();
-    given.add(port);
-    const probe = createServer().listen(port, "127.0.0.1");
-    try {
-        await once(probe, "listening");
-    } catch {
-        return sparePort();
-    }
-    await once(probe.close(), "close");
-    return port;
 }
