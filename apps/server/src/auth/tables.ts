@@ -1,6 +1,11 @@
 import type { Sql } from "../database/database.ts";
 
-import { belongsTo, primaryKey, required } from "../database/columns.ts";
+import {
+    belongsTo,
+    indexBy,
+    primaryKey,
+    required,
+} from "../database/columns.ts";
 
 export interface AuthTables {
     logins: {
@@ -45,6 +50,7 @@ export async function createAuthTables({ schema }: Sql): Promise<void> {
         .addColumn("generation", "integer", required)
         .addColumn("refreshedAt", "bigint", required)
         .execute();
+    await indexBy(schema, "logins", "refreshedAt");
     await schema
         .createIndex("loginsByUser")
         .on("logins")

@@ -13,10 +13,9 @@ import type { Sql } from "../database/database.ts";
 import type { Endpoint } from "../http/endpoint.ts";
 import type { Services } from "../services.ts";
 
-import { searchable } from "../database/search.ts";
 import { endpoint } from "../http/endpoint.ts";
 import { setHandle } from "../profiles/handles.ts";
-import { lockUser, ownAccount } from "../profiles/users.ts";
+import { lockUser, ownAccount, setSearchText } from "../profiles/users.ts";
 
 type OwnedBot = Bot & { ownerId: string };
 
@@ -51,23 +50,22 @@ export function botEndpoints(
         );
         const id =
             (await findBot(sql, "ownerId", ownerId))?.id ?? randomId(crypto);
-        const names = {
-            displayName,
-            searchText: searchable(`${handle} ${displayName}`),
-        };
         // It has no address, so no sign-in code can ever open it.
         await sql
             .insertInto("users")
             .values({
-                ...names,
                 createdAt: now(),
+                displayName,
                 id,
                 locale: "en",
                 readReceipts: 0,
             })
-            .onConflict((conflict) => conflict.column("id").doUpdateSet(names))
+            .onConflict((conflict) =>
+                conflict.column("id").doUpdateSet({ displayName }),
+            )
             .execute();
         await setHandle(sql, id, handle);
+        await setSearchText(sql, id, handle, displayName);
         const chosen = { ...words, enabled: Number(enabled) };
         await sql
             .insertInto("bots")

@@ -2,7 +2,12 @@ import type { CallReply } from "@ems/protocol";
 
 import type { Sql } from "../database/database.ts";
 
-import { belongsTo, primaryKey, required } from "../database/columns.ts";
+import {
+    belongsTo,
+    indexBy,
+    primaryKey,
+    required,
+} from "../database/columns.ts";
 
 export interface CallTables {
     callReplies: { callId: string; reply: CallReply; userId: string };
@@ -50,6 +55,7 @@ export async function createCallTables({ schema }: Sql): Promise<void> {
         .addColumn("seenAt", "bigint", required)
         .addPrimaryKeyConstraint("callSeatsKey", ["callId", "userId"])
         .execute();
+    await indexBy(schema, "callSeats", "deviceId");
     await schema
         .createTable("callReplies")
         .addColumn("callId", "text", belongsTo("calls.id"))
@@ -57,4 +63,5 @@ export async function createCallTables({ schema }: Sql): Promise<void> {
         .addColumn("reply", "text", required)
         .addPrimaryKeyConstraint("callRepliesKey", ["callId", "userId"])
         .execute();
+    await indexBy(schema, "callReplies", "userId");
 }

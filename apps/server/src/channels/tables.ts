@@ -2,7 +2,12 @@ import type { SeatHead, StoredRecord } from "@ems/protocol";
 
 import type { Sql } from "../database/database.ts";
 
-import { belongsTo, primaryKey, required } from "../database/columns.ts";
+import {
+    belongsTo,
+    indexBy,
+    primaryKey,
+    required,
+} from "../database/columns.ts";
 
 export interface ChannelTables {
     /** How far each device has stored a channel whose history is `new-posts`. */
@@ -63,6 +68,7 @@ async function createFeeds({ schema }: Sql): Promise<void> {
         .addColumn("body", "bytea")
         .addPrimaryKeyConstraint("recordsKey", ["conversationId", "seq"])
         .execute();
+    await indexBy(schema, "records", "announcerId");
     await schema
         .createIndex("recordsByPost")
         .on("records")
@@ -147,6 +153,7 @@ async function createTallies({ schema }: Sql): Promise<void> {
         .addColumn("token", "bytea", required)
         .addPrimaryKeyConstraint("reactionsKey", ["postId", "userId"])
         .execute();
+    await indexBy(schema, "reactions", "userId");
     await schema
         .createTable("reactionCounts")
         .addColumn("postId", "text", ofPost)
@@ -165,4 +172,5 @@ async function createTallies({ schema }: Sql): Promise<void> {
         .addColumn("userId", "text", required)
         .addPrimaryKeyConstraint("viewsKey", ["postId", "userId"])
         .execute();
+    await indexBy(schema, "views", "userId");
 }

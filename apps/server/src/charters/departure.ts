@@ -46,6 +46,7 @@ export function charterDeparture(services: Services): Departure {
                         admission: null,
                         card: NOTHING,
                         forgetAt: now(),
+                        searchText: null,
                     })
                     .where("userId", "=", userId)
                     .execute();

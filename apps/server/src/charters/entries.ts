@@ -12,7 +12,7 @@ import type { Sql } from "../database/database.ts";
 import type { Edit } from "./editing.ts";
 
 import { prepared } from "../database/prepared.ts";
-import { searchable } from "../database/search.ts";
+import { indexable } from "../database/search.ts";
 import { requireWholeJoinLog } from "../groups/joins.ts";
 import { setAvatar } from "../profiles/avatars.ts";
 import { setHandle } from "../profiles/handles.ts";
@@ -62,7 +62,7 @@ export async function applyProfile({ charter, sql }: Edit): Promise<void> {
     await setHandle(sql, id, profile.handle);
     await setAvatar(sql, id, profile.avatarId);
     if (visibility === "private") return;
-    const searchText = searchable(
+    const searchText = indexable(
         `${profile.handle ?? ""} ${profile.name} ${profile.description}`,
     );
     await sql

@@ -10,15 +10,17 @@ import { requireVisible } from "./access.ts";
 import { charterDeparture } from "./departure.ts";
 import { discoverEndpoints } from "./discover.ts";
 import { editConversation } from "./editing.ts";
-import { endConversation, purge, sweepCharters } from "./ending.ts";
+import { endConversation } from "./ending.ts";
 import { appendEntry, newEntryOf } from "./entries.ts";
 import { joiningEndpoints } from "./joining.ts";
 import { membershipEndpoints } from "./membership.ts";
 import { oversightEndpoints } from "./oversight.ts";
+import { createPurger } from "./purging.ts";
 import { rolesOf } from "./roles.ts";
 
 export function createCharters(services: Services): Feature {
     const { crypto, limiter } = services;
+    const purger = createPurger(services);
     return {
         departure: charterDeparture(services),
         endpoints: [
@@ -83,10 +85,11 @@ export function createCharters(services: Services): Feature {
                             await endConversation(edit, "deleted", proof);
                         },
                     );
-                    await purge(services, conversationId);
+                    await purger.clear(conversationId);
                 },
             ),
         ],
-        sweep: () => sweepCharters(services),
+        stop: purger.stop,
+        sweep: purger.sweep,
     };
 }

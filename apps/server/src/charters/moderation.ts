@@ -7,7 +7,8 @@ import type { Services } from "../services.ts";
 import { findHandleOwner } from "../profiles/handles.ts";
 import { approach } from "./access.ts";
 import { editConversation } from "./editing.ts";
-import { endConversation, purge } from "./ending.ts";
+import { endConversation } from "./ending.ts";
+import { purge } from "./purging.ts";
 
 /* What the server's operator can do. They act as no account. */
 const OPERATOR = "";

@@ -7,6 +7,7 @@ import {
     may,
     parseInput,
 } from "@ems/protocol";
+import { sql as raw } from "kysely";
 
 import type { Sql } from "../database/database.ts";
 import type { Endpoint } from "../http/endpoint.ts";
@@ -14,6 +15,7 @@ import type { Services } from "../services.ts";
 import type { Member } from "./tables.ts";
 
 import { matchesQuery } from "../database/search.ts";
+import { firstMatches } from "../database/stretches.ts";
 import { endpoint } from "../http/endpoint.ts";
 import { RATES } from "../limits/rates.ts";
 import { selectProfiles } from "../profiles/users.ts";
@@ -161,30 +163,18 @@ export async function pageOfMembers(
         standing,
     }: RouteInput<typeof charterRoutes.members>,
 ): Promise<{ next: null | string; rows: Member[] }> {
-    let select = read
-        .selectFrom("members")
-        .selectAll("members")
-        .where("conversationId", "=", conversationId)
-        .where("standing", "=", standing)
-        .where("revision", ">", parseInput(countSchema, after));
-    if (query) {
-        await limiter.take(RATES.searches, userId);
-        select = select.where((row) =>
-            matchesQuery(
-                row
-                    .selectFrom("users")
-                    .select("searchText")
-                    .whereRef("id", "=", "members.userId")
-                    .$asScalar(),
-                query,
-            ),
-        );
-    }
+    if (query) await limiter.take(RATES.searches, userId);
     const { more, rows } = toPage(
-        await select
-            .orderBy("revision")
-            .limit(CHARTER_LIMITS.page + 1)
-            .execute(),
+        await firstMatches(
+            read
+                .selectFrom("members")
+                .selectAll()
+                .where("conversationId", "=", conversationId)
+                .where("standing", "=", standing),
+            { after: [parseInput(countSchema, after)], columns: ["revision"] },
+            query ? matchesQuery(raw.ref("searchText"), query) : raw.lit(true),
+            CHARTER_LIMITS.page + 1,
+        ),
     );
     return { next: more ? String(rows.at(-1)?.revision) : null, rows };
 }

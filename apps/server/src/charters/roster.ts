@@ -87,6 +87,10 @@ export async function enter(
             readSeq: 0,
             ...values,
             conversationId: conversation.id,
+            searchText: sql
+                .selectFrom("users")
+                .select("searchText")
+                .where("id", "=", userId),
             userId,
         })
         .onConflict((conflict) =>

@@ -11,7 +11,12 @@ import { sql } from "kysely";
 
 import type { Sql } from "../database/database.ts";
 
-import { belongsTo, primaryKey, required } from "../database/columns.ts";
+import {
+    belongsTo,
+    indexBy,
+    primaryKey,
+    required,
+} from "../database/columns.ts";
 
 export interface CharterTables {
     /** Each key that is or was an admin's, and the end of its chain of records. */
@@ -89,6 +94,8 @@ export interface Member {
     mutedUntil: null | number;
     readSeq: number;
     revision: number;
+    /** A copy of the account's, so that a search reads one index and nothing else. */
+    searchText: null | string;
     /** The seed that the grant's path keys are from. Null unless this card has a member's seat. */
     seatGeneration: null | number;
     since: number;
@@ -127,10 +134,12 @@ async function createConversations({ schema }: Sql): Promise<void> {
         .addColumn("searchText", "text")
         .addColumn("listing", "text")
         .execute();
+    await indexBy(schema, "conversations", "ending");
+    await indexBy(schema, "conversations", "ownerId");
     await schema
         .createIndex("conversationsBySize")
         .on("conversations")
-        .columns(["memberCount", "id", "searchText"])
+        .columns(["memberCount", "id", "kind", "searchText"])
         .where("searchText", "is not", null)
         .execute();
     await schema
@@ -173,6 +182,7 @@ async function createMembers({ schema }: Sql): Promise<void> {
         .addColumn("standing", "text", required)
         .addColumn("since", "bigint", required)
         .addColumn("revision", "bigint", required)
+        .addColumn("searchText", "text")
         .addColumn("forgetAt", "bigint")
         .addColumn("joinedSeq", "bigint", required)
         .addColumn("readSeq", "bigint", required)
@@ -197,7 +207,7 @@ async function createMembers({ schema }: Sql): Promise<void> {
     await schema
         .createIndex("membersByStanding")
         .on("members")
-        .columns(["conversationId", "standing", "revision"])
+        .columns(["conversationId", "standing", "revision", "searchText"])
         .execute();
     await schema
         .createIndex("membersBySeat")
@@ -227,6 +237,7 @@ async function createMembers({ schema }: Sql): Promise<void> {
         .addColumn("recordHash", "text")
         .addPrimaryKeyConstraint("adminsKey", ["conversationId", "memberKey"])
         .execute();
+    await indexBy(schema, "admins", "userId");
 }
 
 async function createOversight({ schema }: Sql): Promise<void> {
@@ -243,6 +254,7 @@ async function createOversight({ schema }: Sql): Promise<void> {
         .addColumn("postId", "text")
         .addPrimaryKeyConstraint("deedsKey", ["conversationId", "id"])
         .execute();
+    await indexBy(schema, "deeds", "subjectId");
     await schema.createIndex("deedsByAge").on("deeds").column("at").execute();
     await schema
         .createTable("reports")
@@ -253,4 +265,5 @@ async function createOversight({ schema }: Sql): Promise<void> {
         .addColumn("note", "text", required)
         .addPrimaryKeyConstraint("reportsKey", ["conversationId", "userId"])
         .execute();
+    await indexBy(schema, "reports", "userId");
 }

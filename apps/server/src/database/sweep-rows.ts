@@ -5,7 +5,8 @@ import { expressionBuilder, sql } from "kysely";
 import type { Database } from "./database.ts";
 import type { Tables } from "./schema.ts";
 
-const ROWS_PER_JOB = 2000;
+/** A row may touch a page of its own in each of its indexes. */
+const ROWS_PER_JOB = 250;
 
 /** Deletes any number of rows, a batch at a time, so that other writes never wait for long. */
 export async function sweepRows<Table extends keyof Tables>(

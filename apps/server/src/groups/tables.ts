@@ -2,7 +2,7 @@ import type { GroupMessage } from "@ems/protocol";
 
 import type { Sql } from "../database/database.ts";
 
-import { belongsTo, required } from "../database/columns.ts";
+import { belongsTo, indexBy, required } from "../database/columns.ts";
 
 export interface GroupTables {
     groupCursors: { deviceId: string; groupId: string; seq: number };
@@ -40,6 +40,7 @@ export async function createGroupTables({ schema }: Sql): Promise<void> {
         .addColumn("seq", "bigint", required)
         .addPrimaryKeyConstraint("groupCursorsKey", ["deviceId", "groupId"])
         .execute();
+    await indexBy(schema, "groupCursors", "groupId");
     await schema
         .createTable("groupJoins")
         .addColumn("groupId", "text", inGroup)

@@ -8,7 +8,6 @@ import type { Feature } from "../feature.ts";
 import type { Services } from "../services.ts";
 
 import { requireDevice } from "../auth/logins.ts";
-import { searchable } from "../database/search.ts";
 import { isDeletedAccount } from "../deletion/tables.ts";
 import { findDeviceList } from "../devices/lists.ts";
 import { endpoint } from "../http/endpoint.ts";
@@ -17,7 +16,13 @@ import { announceAccountChange } from "../socket/signals.ts";
 import { createAvatars, eraseAvatar, setAvatar } from "./avatars.ts";
 import { blockEndpoints } from "./blocks.ts";
 import { findHandleOwner, setHandle } from "./handles.ts";
-import { lockUser, noSuchPerson, ownAccount, selectProfiles } from "./users.ts";
+import {
+    lockUser,
+    noSuchPerson,
+    ownAccount,
+    selectProfiles,
+    setSearchText,
+} from "./users.ts";
 
 export function createProfiles(services: Services): Feature {
     const { bus, database, limiter } = services;
@@ -102,11 +107,14 @@ async function changeProfile(
             displayName: displayName ?? current.displayName,
             locale: locale ?? current.locale,
             readReceipts: Number(readReceipts ?? current.readReceipts),
-            searchText: searchable(
-                `${current.handle ?? ""} ${displayName ?? current.displayName ?? ""}`,
-            ),
         })
         .where("id", "=", userId)
         .execute();
+    await setSearchText(
+        sql,
+        userId,
+        current.handle,
+        displayName ?? current.displayName,
+    );
     return ownAccount(sql, userId);
 }

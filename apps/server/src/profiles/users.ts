@@ -6,6 +6,8 @@ import { ProtocolError } from "@ems/protocol";
 import type { Sql } from "../database/database.ts";
 import type { Tables } from "../database/schema.ts";
 
+import { indexable } from "../database/search.ts";
+
 export async function findOrCreateUser(
     sql: Sql,
     kind: "email" | "phone",
@@ -82,4 +84,27 @@ export function selectProfiles(
                 .as("profiles"),
         )
         .selectAll("profiles");
+}
+
+/** What finds this account in lists of members. */
+export async function setSearchText(
+    sql: Sql,
+    userId: string,
+    handle: null | string,
+    displayName: null | string,
+): Promise<void> {
+    const searchText = indexable(`${handle ?? ""} ${displayName ?? ""}`);
+    const changed = await sql
+        .updateTable("users")
+        .set({ searchText })
+        .where("id", "=", userId)
+        .where("searchText", "is distinct from", searchText)
+        .returning("id")
+        .executeTakeFirst();
+    if (!changed) return;
+    await sql
+        .updateTable("members")
+        .set({ searchText })
+        .where("userId", "=", userId)
+        .execute();
 }

@@ -15,24 +15,35 @@ export async function readHistory(
     now: number,
 ): Promise<RouteOutput<typeof walletRoutes.history>> {
     const [time = Number.MAX_SAFE_INTEGER, id = ""] = before?.split(".") ?? [];
+    // Each side is read off its own index, however long the history is.
+    const newest = (which: Partial<Transfer>) =>
+        sql
+            .selectFrom("transfers")
+            .select("id")
+            .where((row) => row.and(which))
+            .where((row) =>
+                row(
+                    row.refTuple("createdAt", "id"),
+                    "<",
+                    row.tuple(Number(time), id),
+                ),
+            )
+            .orderBy("createdAt", "desc")
+            .orderBy("id", "desc")
+            .limit(PAGE_SIZE);
+    const paid = await newest({ payerId: walletId }).execute();
+    const received = await newest({
+        payeeId: walletId,
+        status: "succeeded",
+    }).execute();
+    const ids = [...paid, ...received].map((row) => row.id);
+    if (ids.length === 0) return { next: null, txns: [] };
     const rows = await sql
         .selectFrom("transfers as t")
         .leftJoin("transfers as refund", "refund.refundOf", "t.id")
         .selectAll("t")
         .select("refund.id as refundId")
-        .where((row) =>
-            row.or([
-                row("t.payerId", "=", walletId),
-                row.and({ "t.payeeId": walletId, "t.status": "succeeded" }),
-            ]),
-        )
-        .where((row) =>
-            row(
-                row.refTuple("t.createdAt", "t.id"),
-                "<",
-                row.tuple(Number(time), id),
-            ),
-        )
+        .where("t.id", "in", ids)
         .orderBy("t.createdAt", "desc")
         .orderBy("t.id", "desc")
         .limit(PAGE_SIZE)

@@ -88,11 +88,15 @@ export async function createWalletTables({ schema }: Sql): Promise<void> {
         .addColumn("createdAt", "bigint", required)
         .addCheckConstraint("movesForward", sql`"amountMinor" > 0`)
         .execute();
-    for (const column of ["payerId", "payeeId", "status"]) {
+    for (const [name, columns] of Object.entries({
+        transfersByPayee: ["payeeId", "status", "createdAt", "id"],
+        transfersByPayer: ["payerId", "createdAt", "id"],
+        transfersByStatus: ["status", "createdAt"],
+    })) {
         await schema
-            .createIndex(`transfersBy_${column}`)
+            .createIndex(name)
             .on("transfers")
-            .columns([column, "createdAt"])
+            .columns(columns)
             .execute();
     }
     await schema

@@ -80,13 +80,14 @@ export function seedMembers(
                 `Member ${position}`,
                 `member_${position}`,
             ];
+            const searchText = `${handle} ${displayName}`.toLowerCase();
             insert("users", {
                 createdAt: 0,
                 displayName,
                 id: member.userId,
                 locale: "en",
                 readReceipts: 1,
-                searchText: `${handle} ${displayName}`.toLowerCase(),
+                searchText,
             });
             insert("handles", { handle, ownerId: member.userId });
             insert("deviceLists", rows.deviceList);
@@ -99,6 +100,7 @@ export function seedMembers(
                 joinedSeq: group.lastSeq,
                 readSeq: 0,
                 revision: group.revision + index + 1,
+                searchText,
             });
         }
         database
