@@ -64,7 +64,6 @@ catalog:
     "@types/nodemailer": ^8.0.2
     "@types/pg": ^8.23.1
     "@types/react": ~19.3.0
-    "@types/smtp-server": ^3.5.13
     "@types/ws": ^8.18.1
     aws4fetch: ^1.0.20
     axios: ^1.20.0
@@ -78,7 +77,6 @@ catalog:
     expo: 58.1.5
     expo-asset: ~58.0.0
     expo-audio: ~58.0.0
-    expo-blur: ~58.0.0
     expo-camera: ~58.0.0
     expo-clipboard: ~58.0.0
     expo-constants: ~58.0.0

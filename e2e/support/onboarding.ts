@@ -2,7 +2,7 @@ import type { Page } from "@playwright/test";
 
 import { expect } from "@playwright/test";
 
-export const DEMO_CODE = "000000";
+const DEMO_CODE = "000000";
 
 export interface Account {
     email: string;

@@ -11,14 +11,9 @@ export type { Case } from "./business/inbox.ts";
 export { listBots } from "./business/service.ts";
 export type { CallLine } from "./calls/lines.ts";
 export type * from "./calls/types.ts";
-export {
-    allowsReaction,
-    postActions,
-    postReactions,
-} from "./channels/post-view.ts";
+export { postActions, postReactions } from "./channels/post-view.ts";
 export type * from "./channels/types.ts";
 export type * from "./charters/types.ts";
-export type { SafetyNumber } from "./chats/safety.ts";
 export * from "./client.ts";
 export { parseContactCode } from "./contacts/contact-code.ts";
 export type { BookEntry, BookMatch } from "./contacts/finder.ts";
@@ -44,9 +39,8 @@ export type { Attachment } from "./media/attachment.ts";
 export { blobNameOf, fileNameOf } from "./media/attachment.ts";
 export type { NewAttachment } from "./media/drafts.ts";
 export type { Messenger } from "./messenger.ts";
-export type { Bridge, BridgePrompts, HostedApp } from "./mini-apps/bridge.ts";
+export type { Bridge, HostedApp } from "./mini-apps/bridge.ts";
 export type { NearbyOffer } from "./mini-apps/mini-apps.ts";
-export type { ConnectionStatus } from "./network/connection.ts";
 export type { Notice } from "./notifications/notices.ts";
 export type { ReadonlyStore } from "./support/store.ts";
 export type { ChatSummary } from "./timeline/chat-list.ts";
@@ -58,9 +52,8 @@ export type {
     Draft,
 } from "./timeline/conversations.ts";
 export { MUTED_FOR_GOOD } from "./timeline/conversations.ts";
-export type { Message, MessageState } from "./timeline/messages.ts";
+export type { Message } from "./timeline/messages.ts";
 export type { TimelineMessage } from "./timeline/pages.ts";
-export type { ReactionTotal } from "./timeline/reactions.ts";
 export { reactionTotals } from "./timeline/reactions.ts";
 export { matcherFor } from "./timeline/search.ts";
 export type { TimelineState, TimelineWindow } from "./timeline/window.ts";
@@ -71,9 +64,7 @@ export type {
     Action,
     Bot,
     ConversationProfile,
-    ConversationSettings,
     Currency,
-    InviteStatus,
     KnowledgeDocument,
     Listing,
     MiniApp,
@@ -81,7 +72,6 @@ export type {
     Offer,
     Order,
     OwnAccount,
-    OwnDevice,
     Plan,
     Point,
     PremiumStatus,
@@ -115,7 +105,6 @@ export {
     linkNameSchema,
     MEDIA_LIMITS,
     MINI_APP_CATEGORIES,
-    MINI_APP_LIMITS,
     MINI_APP_PERMISSIONS,
     miniAppFormSchema,
     MINUTE_MS,

@@ -7,7 +7,7 @@ export type * from "./calls/rtc.ts";
 export type { ByteSource, Files } from "./media/files.ts";
 import type { ReadonlyStore } from "./support/store.ts";
 
-export type { NodeCryptoApi, Primitives } from "@ems/crypto";
+export type { Primitives } from "@ems/crypto";
 export {
     createNoblePrimitives,
     createNodePrimitives,

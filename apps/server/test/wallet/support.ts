@@ -8,7 +8,7 @@ import {
 import { signUp, testCrypto } from "../support/index.ts";
 
 export const PIN = "271828";
-export const SHOP = {
+const SHOP = {
     category: "other",
     name: "Tea shop",
     permissions: ["pay"],

@@ -3,7 +3,7 @@ import { normalizeTyped } from "@ems/protocol";
 import { ClientError } from "../errors.ts";
 
 export const PIN_DIGITS = { max: 6, min: 4 };
-export const PASSCODE_LENGTH = { max: 128, min: 8 };
+const PASSCODE_LENGTH = { max: 128, min: 8 };
 
 export type LockMethod = "passcode" | "pin";
 

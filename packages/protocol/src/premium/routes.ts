@@ -24,8 +24,6 @@ const subscriptionSchema = z.object({
     renewing: z.boolean(),
 });
 
-export type Subscription = z.infer<typeof subscriptionSchema>;
-
 const statusSchema = z.object({
     /** `local` grants a plan at once, and charges nothing. */
     billing: z.enum(["local", "off"]),

@@ -7,7 +7,7 @@ import { ProtocolError } from "../errors.ts";
 import { LIMITS } from "../limits.ts";
 import { parsePacked } from "../values.ts";
 
-export const FRAME_VERSION = 1;
+const FRAME_VERSION = 1;
 
 const frameSchema = z.tuple([z.int(), z.unknown()]);
 

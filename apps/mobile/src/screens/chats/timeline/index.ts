@@ -7,6 +7,6 @@ export { MessageMenu } from "./MessageMenu";
 export { MessageRow } from "./MessageRow";
 export { Notice } from "./Notice";
 export { Quote } from "./Quote";
-export { ReactionPills, type ReactionTotal } from "./ReactionPills";
+export { ReactionPills } from "./ReactionPills";
 export type { Entry } from "./rows";
 export { Timeline, type TimelineHandle } from "./Timeline";

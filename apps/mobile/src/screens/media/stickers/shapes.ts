@@ -1,7 +1,7 @@
 /* SVG pieces on a canvas of 100 by 100, from which the pack draws its one character: a red panda. */
 
 export const INK = "#2b1712";
-export const FUR = "#f0703a";
+const FUR = "#f0703a";
 export const CREAM = "#fff3e2";
 export const RED = "#ff3b4e";
 export const GOLD = "#ffd23f";
