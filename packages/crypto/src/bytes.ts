@@ -1,6 +1,9 @@
 import { base64urlnopad } from "@scure/base";
 import { Packr } from "msgpackr";
 
+import { CryptoError } from "./errors.ts";
+import { isPlainPack } from "./plain-pack.ts";
+
 export { concatBytes, equalBytes, utf8ToBytes } from "@noble/ciphers/utils.js";
 
 // Plain MessagePack only: references would let a small input unfold into a huge value.
@@ -34,5 +37,10 @@ export function toBase64(bytes: Uint8Array): string {
 }
 
 export function unpack(bytes: Uint8Array): unknown {
-    return packr.unpack(bytes);
+    try {
+        if (isPlainPack(bytes)) return packr.unpack(bytes);
+    } catch {
+        // A map with a list for a key, say. The library's own message would quote the bytes.
+    }
+    throw new CryptoError("Not plain MessagePack");
 }

@@ -110,12 +110,24 @@ export class ProtocolError extends Error {
     }
 }
 
+const TO_FIRST_FAULT: z.core.ParseContextInternal<z.core.$ZodIssue> = {
+    abortEarly: true,
+};
+
+/** As `safeParse`, which would describe every fault: gigabytes, for one frame of wrong items. */
+export function checkInput<Schema extends z.ZodType>(
+    schema: Schema,
+    input: unknown,
+): z.ZodSafeParseResult<z.output<Schema>> {
+    return schema.safeParse(input, TO_FIRST_FAULT);
+}
+
 /** Parses input from outside, or throws `bad_request` naming the first field at fault. */
 export function parseInput<Schema extends z.ZodType>(
     schema: Schema,
     input: unknown,
 ): z.output<Schema> {
-    const result = schema.safeParse(input);
+    const result = checkInput(schema, input);
     if (result.success) return result.data;
     const [issue] = result.error.issues;
     const field = issue?.path.join(".") ?? "";

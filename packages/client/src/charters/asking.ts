@@ -1,6 +1,8 @@
 import type { ClientEvent } from "@ems/protocol";
 import type { z } from "zod";
 
+import { checkInput } from "@ems/protocol";
+
 import type { Core } from "../core.ts";
 
 import { ClientError } from "../errors.ts";
@@ -11,7 +13,7 @@ export async function ask<Result>(
     schema: z.ZodType<Result>,
     event: ClientEvent,
 ): Promise<Result> {
-    const result = schema.safeParse(await connection.request(event));
+    const result = checkInput(schema, await connection.request(event));
     if (result.success) return result.data;
     throw new ClientError("untrusted_reply", { cause: result.error });
 }

@@ -1,5 +1,5 @@
 import { pack, randomId, toBase64 } from "@ems/crypto";
-import { GROUP_LIMITS, may } from "@ems/protocol";
+import { checkInput, GROUP_LIMITS, may } from "@ems/protocol";
 
 import type { Receiver, Transport } from "../chats/transport.ts";
 import type { Core } from "../core.ts";
@@ -102,7 +102,7 @@ export function createGroupTransport(
             },
             on({ name, schema }, receiver) {
                 receivers.set(name, async (tx, unchecked, source) => {
-                    const body = schema.safeParse(unchecked);
+                    const body = checkInput(schema, unchecked);
                     if (body.success) await receiver(tx, body.data, source);
                     return body.success;
                 });

@@ -1,6 +1,7 @@
 import type { ClientEvent, FrameEvent, ServerEvent } from "@ems/protocol";
 
 import {
+    checkInput,
     decodeFrame,
     encodeFrame,
     ProtocolError,
@@ -69,7 +70,7 @@ export function openLink(
 
     function receive(unchecked: unknown): void {
         // An event that only a newer app knows is passed over.
-        const { data: event } = serverEventSchema.safeParse(unchecked);
+        const { data: event } = checkInput(serverEventSchema, unchecked);
         if (!event || closedBy) return;
         if (event.type !== "reply") onEvent(event);
         else if (event.ref !== undefined) {

@@ -2,6 +2,7 @@ import type { Route, RouteInput, RouteOutput } from "@ems/protocol";
 import type { AxiosRequestConfig, AxiosResponse } from "axios";
 
 import {
+    checkInput,
     errorBodySchema,
     hasBody,
     PATH_PARAMETER,
@@ -79,7 +80,7 @@ function readReply<R extends Route>(
     { data, status }: AxiosResponse<unknown>,
 ): RouteOutput<R> {
     if (status < 300) {
-        const output = route.output.safeParse(data);
+        const output = checkInput(route.output, data);
         if (output.success) return output.data as RouteOutput<R>;
         throw new ClientError("untrusted_reply", { cause: output.error });
     }

@@ -1,6 +1,7 @@
 import type { Envelope } from "@ems/protocol";
 
 import { pack, randomId } from "@ems/crypto";
+import { checkInput } from "@ems/protocol";
 
 import type { Core } from "../core.ts";
 import type { Directory, KnownPerson } from "../devices/directory.ts";
@@ -130,7 +131,7 @@ export async function openPairwise(
         on(kind, handler) {
             handlers.set(kind.name, async (tx, unchecked, origin) => {
                 if (kind.audience === "own-devices" && !origin.isOwn) return;
-                const body = kind.schema.safeParse(unchecked);
+                const body = checkInput(kind.schema, unchecked);
                 await (body.success
                     ? handler(tx, body.data, origin)
                     : unreadable(tx, "unsupported", origin));
