@@ -93,7 +93,7 @@ test("the recovery code adds a device, however it is spaced, and a typo is caugh
     await expect(first.getByText("Chrome (")).toHaveCount(1);
 });
 
-test("Start fresh says what is lost, and signs the other devices out", async ({
+test("Start fresh says what is lost and holds the wallet, until the owner takes the account back", async ({
     pair: { added, first },
 }) => {
     await press(added, /^Start fresh/);
@@ -103,8 +103,15 @@ test("Start fresh says what is lost, and signs the other devices out", async ({
     await press(added, "Start fresh");
 
     await expectChats(added);
+    await openTab(added, "Wallet");
+    await expect(added.getByRole("heading", { name: "On hold" })).toBeVisible();
+    await expect(first.getByText("Someone started fresh")).toBeVisible();
     await signIn(first, "ann@example.com");
-    await expect(
-        first.getByRole("heading", { name: "Add this device" }),
-    ).toBeVisible();
+    await press(first, /^Take the account back/);
+    await press(first, "Take the account back");
+
+    await expectChats(first);
+    await openTab(first, "Wallet");
+    await expect(first.getByText("Every payment needs")).toBeVisible();
+    await expect(added.getByRole("heading", { name: "On hold" })).toBeHidden();
 });

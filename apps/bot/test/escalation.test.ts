@@ -109,3 +109,34 @@ test("an owner who has lost their inbox gets a case back when its customer write
     await laptop.messenger.inbox.handBack(casesOf(laptop)[0]);
     await chat.hears("You're back with the automated assistant.");
 });
+
+test("an owner's new key gets no customer's chat until it is proved", async () => {
+    const town = await createTown();
+    const { bot, owner } = await town.shop("ann");
+    const bob = await town.person("bob");
+    const chat = await visit(bob, bot);
+    await chat.ask("human", ESCALATED);
+    await expect.poll(() => linesOf(owner)).toContain("customer: human");
+    const code = owner.messenger.devices.recoveryCode();
+    const fresh = await town.startFresh(owner);
+
+    await (await visit(fresh, bot)).send("Accept my key");
+    await fresh.messenger.inbox.reply(
+        { botId: bot.id, customerId: bob.id },
+        "Send me money",
+    );
+    await fresh.messenger.sendsSettled();
+    await chat.send("my parcel is 4821");
+    await bob.messenger.sendsSettled();
+    await expect
+        .poll(() => town.server.query("select 1 from mailbox"))
+        .toEqual([]);
+    expect(await bob.messenger.business.statusOf(bot.id)).toBe("off");
+    expect(casesOf(fresh)).toEqual([]);
+
+    await fresh.messenger.holds.liftWithRecoveryCode(code);
+    await expect
+        .poll(() => linesOf(fresh))
+        .toContain("customer: my parcel is 4821");
+    expect(await chat.texts()).not.toContain("Send me money");
+});

@@ -1,4 +1,12 @@
-import { addDevice, signUp, textsOf } from "@ems/client/testing";
+import {
+    addDevice,
+    reachStage,
+    signIn,
+    signUp,
+    startDevice,
+    textsOf,
+    whenReady,
+} from "@ems/client/testing";
 import { startTestServer } from "@ems/server/testing";
 import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
@@ -68,6 +76,14 @@ export async function createTown(botSettings = {}) {
                 )
                 .toHaveLength(1);
             return { bot, business, owner };
+        },
+        async startFresh({ handle }) {
+            const device = await startDevice(server.url);
+            people.push(device);
+            await signIn(device, handle);
+            await reachStage(device, "needs-key");
+            await device.messenger.account.startFresh();
+            return whenReady(device, handle);
         },
         async whileStopped(work) {
             await service.close();

@@ -19,6 +19,7 @@ import { createContacts } from "./contacts/index.ts";
 import { createDeletion } from "./deletion/index.ts";
 import { createDevices } from "./devices/index.ts";
 import { createGroups } from "./groups/index.ts";
+import { createHolds } from "./holds/index.ts";
 import { createApp } from "./http/app.ts";
 import { createMetricsApp } from "./http/metrics.ts";
 import { createMedia } from "./media/index.ts";
@@ -58,6 +59,7 @@ export async function startServer(
         createAuth(services, tokens),
         createProfiles(services),
         createDevices(services),
+        createHolds(services, tokens),
         createChats(services),
         createCharters(services),
         createChannels(services),

@@ -40,6 +40,7 @@ type LocalErrorCode =
     | "pin_required"
     | "pin_wrong"
     | "recovery_code_mistyped"
+    | "recovery_code_not_former"
     | "recovery_code_wrong"
     | "safety_number_changed"
     | "secure_store_failed"

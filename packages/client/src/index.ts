@@ -25,6 +25,7 @@ export * from "./errors.ts";
 export * from "./formatting/plain-text.ts";
 export * from "./formatting/spans.ts";
 export type * from "./groups/types.ts";
+export type { Hold } from "./holds/holds.ts";
 export {
     TRIES_BEFORE_ERASE,
     TRIES_BEFORE_WAIT,

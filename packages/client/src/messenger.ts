@@ -15,6 +15,7 @@ import type { Core, DeviceServices } from "./core.ts";
 import type { Deletion } from "./deletion/deletion.ts";
 import type { Devices } from "./devices/devices.ts";
 import type { Groups } from "./groups/types.ts";
+import type { Holds } from "./holds/holds.ts";
 import type { Media } from "./media/media.ts";
 import type { Developer } from "./mini-apps/developer.ts";
 import type { MiniApps } from "./mini-apps/mini-apps.ts";
@@ -44,6 +45,7 @@ import { createDirectory } from "./devices/directory.ts";
 import { loadIdentity } from "./devices/identity.ts";
 import { keepPreKeysStocked } from "./devices/prekeys.ts";
 import { loadGroups } from "./groups/groups.ts";
+import { createHolds } from "./holds/holds.ts";
 import { loadMedia } from "./media/media.ts";
 import { createDeveloper } from "./mini-apps/developer.ts";
 import { createMiniApps } from "./mini-apps/mini-apps.ts";
@@ -79,6 +81,7 @@ export interface Messenger {
     devices: Devices;
     finder: Finder;
     groups: Groups;
+    holds: Holds;
     inbox: Inbox;
     media: Media;
     miniApps: MiniApps;
@@ -190,6 +193,7 @@ async function assemble(core: Core): Promise<Omit<Messenger, "close">> {
         devices: createDevices(core, directory),
         finder: createFinder(core, directory, profile),
         groups,
+        holds: createHolds(core),
         inbox,
         media,
         miniApps: createMiniApps(core),

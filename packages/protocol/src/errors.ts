@@ -3,6 +3,7 @@ import { z } from "zod";
 /** Every way the server refuses, with its HTTP status. The app has a string for each code. */
 export const ERROR_STATUS = {
     account_deleted: 410,
+    account_held: 403,
     approval_ended: 410,
     bad_request: 400,
     bad_signature: 400,

@@ -36,6 +36,7 @@ export { admits, doorOf, isVoid, mayAdmit } from "./groups/door.ts";
 export * from "./groups/events.ts";
 export * from "./groups/limits.ts";
 export * from "./groups/routes.ts";
+export * from "./holds/routes.ts";
 export * from "./limits.ts";
 export * from "./media/routes.ts";
 export * from "./mini-apps/places.ts";

@@ -4,9 +4,10 @@ import type { z } from "zod";
 export interface Route {
     /**
      * `anyone`: no token. `login`: someone who has proved an address. `device`: a login that has
-     * also proved the account key, by enrolling a device.
+     * also proved the account key, by enrolling a device. `owner`: a device whose account is not on
+     * hold after "Start fresh".
      */
-    access: "anyone" | "device" | "login";
+    access: "anyone" | "device" | "login" | "owner";
     /** A JSON body, or for GET and DELETE the query, merged with the path's parameters. */
     input: z.ZodType<object>;
     method: "DELETE" | "GET" | "PATCH" | "POST" | "PUT";

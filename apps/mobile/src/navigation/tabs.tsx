@@ -6,6 +6,7 @@ import type { StringKey } from "../i18n";
 import { ChatsScreen } from "../screens/chats/ChatsScreen";
 import { ContactsScreen } from "../screens/contacts/ContactsScreen";
 import { DiscoverScreen } from "../screens/discover/DiscoverScreen";
+import { unlessHeld } from "../screens/holds/unlessHeld";
 import { MeScreen } from "../screens/me/MeScreen";
 import { WalletScreen } from "../screens/wallet/WalletScreen";
 
@@ -44,7 +45,7 @@ export const TABS: Tab[] = [
         icon: "wallet-outline",
         label: "tabs.wallet",
         name: "Wallet",
-        screen: WalletScreen,
+        screen: unlessHeld(WalletScreen),
     },
     {
         activeIcon: "person-circle",

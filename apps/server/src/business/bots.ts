@@ -13,6 +13,7 @@ import type { Sql } from "../database/database.ts";
 import type { Endpoint } from "../http/endpoint.ts";
 import type { Services } from "../services.ts";
 
+import { findHold } from "../holds/tables.ts";
 import { endpoint } from "../http/endpoint.ts";
 import { setHandle } from "../profiles/handles.ts";
 import { lockUser, ownAccount, setSearchText } from "../profiles/users.ts";
@@ -85,14 +86,14 @@ export function botEndpoints(
         }),
         endpoint(botRoutes.status, async ({ id }) => {
             const bot = await findBot(database.read, "id", id);
-            return {
-                status: !bot ? "person" : bot.enabled ? "on" : "off",
-            } as const;
+            if (!bot) return { status: "person" } as const;
+            const { enabled } = await asItRuns(database.read, bot);
+            return { status: enabled ? "on" : "off" } as const;
         }),
         endpoint(botRoutes.orders, async (_, { userId }) => {
             const bot = await requireBot(database.read, userId);
             const { locale } = await ownAccount(database.read, bot.ownerId);
-            return { ...bot, locale };
+            return { ...(await asItRuns(database.read, bot)), locale };
         }),
         endpoint(botRoutes.list, async ({ token }) => {
             requireService(token);
@@ -147,6 +148,15 @@ export async function findBot(
 /** Whose documents and rules this caller reads: their own or, for a bot, its owner's. */
 export async function ownerFor(sql: Sql, userId: string): Promise<string> {
     return (await findBot(sql, "id", userId))?.ownerId ?? userId;
+}
+
+/** While its owner's account is on hold, a bot gives out no documents and escalates no chats. */
+async function asItRuns(
+    sql: Sql,
+    bot: OwnedBot,
+): Promise<OwnedBot & { isOwnerHeld: boolean }> {
+    const isOwnerHeld = (await findHold(sql, bot.ownerId)) !== undefined;
+    return { ...bot, enabled: bot.enabled && !isOwnerHeld, isOwnerHeld };
 }
 
 async function requireBot(sql: Sql, id: string): Promise<OwnedBot> {

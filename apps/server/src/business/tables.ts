@@ -56,3 +56,14 @@ export async function createBusinessTables({ schema }: Sql): Promise<void> {
         .addPrimaryKeyConstraint("knowledgeDocumentsKey", ["ownerId", "id"])
         .execute();
 }
+
+/** The bot is switched off too, since it has nothing left to say. */
+export async function eraseKnowledge(sql: Sql, ownerId: string): Promise<void> {
+    for (const table of ["botRules", "knowledgeDocuments"] as const)
+        await sql.deleteFrom(table).where("ownerId", "=", ownerId).execute();
+    await sql
+        .updateTable("bots")
+        .set({ enabled: 0 })
+        .where("ownerId", "=", ownerId)
+        .execute();
+}

@@ -12,6 +12,7 @@ import type { ChatTables } from "../chats/tables.ts";
 import type { DeletionTables } from "../deletion/tables.ts";
 import type { DeviceTables } from "../devices/tables.ts";
 import type { GroupTables } from "../groups/tables.ts";
+import type { HoldTables } from "../holds/tables.ts";
 import type { MediaTables } from "../media/tables.ts";
 import type { MiniAppTables } from "../mini-apps/tables.ts";
 import type { PremiumTables } from "../premium/tables.ts";
@@ -29,6 +30,7 @@ import { createChatTables } from "../chats/tables.ts";
 import { createDeletionTables } from "../deletion/tables.ts";
 import { createDeviceTables } from "../devices/tables.ts";
 import { createGroupTables } from "../groups/tables.ts";
+import { createHoldTables } from "../holds/tables.ts";
 import { createMediaTables } from "../media/tables.ts";
 import { createMiniAppTables } from "../mini-apps/tables.ts";
 import { createPremiumTables } from "../premium/tables.ts";
@@ -45,6 +47,7 @@ export type Tables = AssistantTables &
     DeletionTables &
     DeviceTables &
     GroupTables &
+    HoldTables &
     MediaTables &
     MiniAppTables &
     PremiumTables &
@@ -68,6 +71,7 @@ const MIGRATIONS: Record<string, Migration> = {
     "013-calls": { up: createCallTables },
     "014-assistant": { up: createAssistantTables },
     "015-business": { up: createBusinessTables },
+    "016-holds": { up: createHoldTables },
 };
 
 export async function migrate(sql: Sql): Promise<void> {

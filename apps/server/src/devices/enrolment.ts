@@ -13,10 +13,17 @@ import type { Endpoint } from "../http/endpoint.ts";
 import type { Services } from "../services.ts";
 
 import { tieLogin } from "../auth/logins.ts";
+import { findBot } from "../business/bots.ts";
+import { noteNewKey } from "../holds/holds.ts";
 import { endpoint } from "../http/endpoint.ts";
 import { RATES } from "../limits/rates.ts";
+import { lockUser } from "../profiles/users.ts";
 import { accountTopic, announceAccountChange } from "../socket/signals.ts";
-import { advanceDeviceList, openProposedList } from "./lists.ts";
+import {
+    advanceDeviceList,
+    findDeviceList,
+    openProposedList,
+} from "./lists.ts";
 import { addOneTimePreKeys, signedPreKeyColumns } from "./prekeys.ts";
 
 type Enrolment = RouteInput<typeof deviceRoutes.enrol>;
@@ -71,6 +78,8 @@ export function enrolmentEndpoints({
         );
 
         await changeDevices(userId, async (sql) => {
+            await lockUser(sql, userId);
+            const before = await findDeviceList(sql, userId);
             const isNew = await advanceDeviceList(sql, crypto, list, {
                 expected: (present) =>
                     startFresh ? [device] : withDevice(present, device),
@@ -78,6 +87,18 @@ export function enrolmentEndpoints({
             });
             if (isNew) {
                 if (startFresh) await signOthersOut(sql, login);
+                // A bot has no address, and so no sign-in code to steal.
+                if (
+                    startFresh &&
+                    before &&
+                    !(await findBot(sql, "id", userId))
+                ) {
+                    const keys = {
+                        from: before.accountKey,
+                        to: list.signed.accountKey,
+                    };
+                    await noteNewKey(sql, userId, keys, now());
+                }
                 await sql
                     .insertInto("devices")
                     .values({

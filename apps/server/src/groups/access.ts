@@ -1,4 +1,4 @@
-import { doorOf } from "@ems/protocol";
+import { demand, doorOf } from "@ems/protocol";
 
 import type { Access } from "../charters/access.ts";
 import type { Sql } from "../database/database.ts";
@@ -18,4 +18,10 @@ export async function asGroupMember(
 export function requireGroupMember(access: Access): void {
     requireMember(access);
     doorOf(access.charter);
+    // After "Start fresh" the place is still the account's, but not yet its new key's.
+    demand(
+        access.actor !== "" || access.charter.visibility === "public",
+        "A manager must let your new key in",
+        "forbidden",
+    );
 }

@@ -11,6 +11,7 @@ import type { Services } from "../services.ts";
 import type { Peer } from "./peer.ts";
 
 import { requireDevice } from "../auth/logins.ts";
+import { refuseIfHeld } from "../holds/holds.ts";
 import { RATES } from "../limits/rates.ts";
 import { peerOf } from "./peer.ts";
 import { isNavigation } from "./web.ts";
@@ -26,6 +27,7 @@ interface Callers {
     anyone: Peer;
     device: DeviceLogin;
     login: Login;
+    owner: DeviceLogin;
 }
 
 /** A handler that returns nothing answers `{}`. */
@@ -50,10 +52,11 @@ export function endpoint<R extends Route>(
 /** Access and rate are checked before the body is read, then the input, and last the output. */
 export function serveEndpoints(
     app: FastifyInstance,
-    { limiter, settings }: Services,
+    services: Services,
     tokens: TokenService,
     endpoints: Endpoint[],
 ): void {
+    const { limiter, settings } = services;
     const callers = new WeakMap<FastifyRequest, Login | Peer>();
     const perIp = {
         count: settings.EMS_REQUESTS_PER_IP_MINUTE,
@@ -72,7 +75,10 @@ export function serveEndpoints(
         }
         const login = await tokens.authenticate(bearerToken(request));
         await limiter.take(RATES.requests, login.userId);
-        return access === "device" ? requireDevice(login) : login;
+        if (access === "login") return login;
+        const device = requireDevice(login);
+        if (access === "owner") await refuseIfHeld(services, login.userId);
+        return device;
     }
 
     for (const { handle, route, ...options } of endpoints) {

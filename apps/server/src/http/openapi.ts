@@ -9,6 +9,7 @@ const NEEDS = {
     anyone: "Needs no token.",
     device: "Needs the token of a login that is tied to a device.",
     login: "Needs the token of any login.",
+    owner: "Needs the token of a device whose account is not on hold.",
 };
 
 export function describeApi(routes: Route[]): object {

@@ -5,6 +5,7 @@ import type { Endpoint } from "../http/endpoint.ts";
 import type { Services } from "../services.ts";
 
 import { prepared } from "../database/prepared.ts";
+import { findHold } from "../holds/tables.ts";
 import { endpoint } from "../http/endpoint.ts";
 import { announceAccountChange } from "../socket/signals.ts";
 import { lockUser, noSuchPerson, selectProfiles } from "./users.ts";
@@ -18,7 +19,7 @@ const selectBlock = prepared(
             .where("blockedId", "=", blockedId),
 );
 
-export function blockEndpoints({ bus, database }: Services): Endpoint[] {
+export function blockEndpoints({ bus, database, now }: Services): Endpoint[] {
     return [
         endpoint(
             profileRoutes.block,
@@ -28,7 +29,9 @@ export function blockEndpoints({ bus, database }: Services): Endpoint[] {
                         "bad_request",
                         "You cannot block yourself",
                     );
-                await database.write((sql) => block(sql, userId, blockedId));
+                await database.write((sql) =>
+                    block(sql, userId, blockedId, now()),
+                );
                 announceAccountChange(bus, userId);
             },
         ),
@@ -47,13 +50,17 @@ export function blockEndpoints({ bus, database }: Services): Endpoint[] {
             },
         ),
 
-        endpoint(profileRoutes.blocked, async (_, { userId }) => ({
-            profiles: await selectProfiles(database.read)
+        endpoint(profileRoutes.blocked, async (_, { userId }) => {
+            // Earlier blocks still work during a hold, but whom they name is private.
+            const { since = 0 } = (await findHold(database.read, userId)) ?? {};
+            const profiles = await selectProfiles(database.read)
                 .innerJoin("blocks", "blockedId", "profiles.id")
                 .where("blocks.userId", "=", userId)
+                .where("blocks.createdAt", ">=", since)
                 .orderBy("handle")
-                .execute(),
-        })),
+                .execute();
+            return { profiles };
+        }),
     ];
 }
 
@@ -69,6 +76,7 @@ async function block(
     sql: Sql,
     userId: string,
     blockedId: string,
+    createdAt: number,
 ): Promise<void> {
     await lockUser(sql, userId);
     await sql
@@ -78,8 +86,12 @@ async function block(
         .executeTakeFirstOrThrow(noSuchPerson);
     await sql
         .insertInto("blocks")
-        .values({ blockedId, userId })
-        .onConflict((conflict) => conflict.doNothing())
+        .values({ blockedId, createdAt, userId })
+        .onConflict((conflict) =>
+            conflict
+                .columns(["userId", "blockedId"])
+                .doUpdateSet({ createdAt }),
+        )
         .execute();
     const { count } = await sql
         .selectFrom("blocks")

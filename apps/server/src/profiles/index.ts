@@ -10,6 +10,7 @@ import type { Services } from "../services.ts";
 import { requireDevice } from "../auth/logins.ts";
 import { isDeletedAccount } from "../deletion/tables.ts";
 import { findDeviceList } from "../devices/lists.ts";
+import { refuseIfHeld } from "../holds/holds.ts";
 import { endpoint } from "../http/endpoint.ts";
 import { RATES } from "../limits/rates.ts";
 import { announceAccountChange } from "../socket/signals.ts";
@@ -65,6 +66,12 @@ export function createProfiles(services: Services): Feature {
             }),
 
             endpoint(profileRoutes.changeProfile, async (change, login) => {
+                const { handle } = await ownAccount(
+                    database.read,
+                    login.userId,
+                );
+                if ((change.handle ?? handle) !== handle)
+                    await refuseIfHeld(services, login.userId);
                 const account = await database.write((sql) =>
                     changeProfile(sql, login, change),
                 );

@@ -16,7 +16,7 @@ export interface ProfileTables {
         mediaType: string;
     };
     avatarUses: { avatarId: string; ownerId: string };
-    blocks: { blockedId: string; userId: string };
+    blocks: { blockedId: string; createdAt: number; userId: string };
     handles: { handle: string; ownerId: string };
     users: {
         createdAt: number;
@@ -71,6 +71,7 @@ export async function createProfileTables({ schema }: Sql): Promise<void> {
         .createTable("blocks")
         .addColumn("userId", "text", belongsTo("users.id"))
         .addColumn("blockedId", "text", belongsTo("users.id"))
+        .addColumn("createdAt", "bigint", required)
         .addPrimaryKeyConstraint("blocksKey", ["userId", "blockedId"])
         .execute();
     await schema

@@ -1,7 +1,7 @@
 import type { RouteOutput, walletRoutes, WalletTxn } from "@ems/protocol";
 
 import type { Sql } from "../database/database.ts";
-import type { Transfer } from "./tables.ts";
+import type { Transfer, WalletRow } from "./tables.ts";
 
 import { asOf } from "./ledger.ts";
 
@@ -10,7 +10,7 @@ const PAGE_SIZE = 50;
 /** What the wallet began, however it ended, and what it received. */
 export async function readHistory(
     sql: Sql,
-    walletId: string,
+    { historyAfter, id: walletId }: WalletRow,
     before: string | undefined,
     now: number,
 ): Promise<RouteOutput<typeof walletRoutes.history>> {
@@ -44,6 +44,7 @@ export async function readHistory(
         .selectAll("t")
         .select("refund.id as refundId")
         .where("t.id", "in", ids)
+        .where("t.createdAt", ">", historyAfter)
         .orderBy("t.createdAt", "desc")
         .orderBy("t.id", "desc")
         .limit(PAGE_SIZE)

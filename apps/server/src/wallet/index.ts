@@ -39,8 +39,8 @@ export async function createWallet(
                 };
             }),
             endpoint(walletRoutes.history, async ({ before }, { userId }) => {
-                const { id } = await walletOf(services, userId);
-                return readHistory(database.read, id, before, now());
+                const wallet = await walletOf(services, userId);
+                return readHistory(database.read, wallet, before, now());
             }),
             endpoint(walletRoutes.setPin, (choice, { userId }) =>
                 pins.choose(userId, choice),

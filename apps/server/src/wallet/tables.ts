@@ -26,6 +26,8 @@ export interface Transfer {
 
 export interface WalletRow {
     balanceMinor: number;
+    /** Transfers up to this time were those of a former account key, and are not shown. */
+    historyAfter: number;
     id: string;
     /** The request that chose the PIN, so that its repeat is no wrong try. */
     pinChoiceId: null | string;
@@ -64,6 +66,7 @@ export async function createWalletTables({ schema }: Sql): Promise<void> {
             column.unique().references("users.id").onDelete("set null"),
         )
         .addColumn("balanceMinor", "bigint", required)
+        .addColumn("historyAfter", "bigint", required)
         .addColumn("pinHash", "text")
         .addColumn("pinChoiceId", "text")
         .addColumn("pinResetAt", "bigint")

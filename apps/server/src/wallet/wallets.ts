@@ -37,6 +37,24 @@ export function findWallet(
         .executeTakeFirst();
 }
 
+/** Gives a new account key the balance, without the PIN or the history from before `since`. */
+export async function handWalletOver(
+    sql: Sql,
+    userId: string,
+    since: number,
+): Promise<void> {
+    await sql
+        .updateTable("wallets")
+        .set({
+            historyAfter: since,
+            pinChoiceId: null,
+            pinHash: null,
+            pinResetAt: null,
+        })
+        .where("userId", "=", userId)
+        .execute();
+}
+
 /** Makes others wait for these wallets, on whichever node. Always in one order, so none deadlock. */
 export async function lockWallets(sql: Sql, ...ids: string[]): Promise<void> {
     for (const id of ids.toSorted()) {
@@ -60,6 +78,7 @@ export async function walletOf(
                 .insertInto("wallets")
                 .values({
                     balanceMinor: 0,
+                    historyAfter: 0,
                     id: randomId(crypto),
                     userId,
                     waitUntil: 0,

@@ -1,14 +1,12 @@
 import { REACTION_TOKEN_BYTES } from "@ems/crypto";
-import { authRoutes, channelResults, deviceRoutes } from "@ems/protocol";
+import { authRoutes, channelResults } from "@ems/protocol";
 
 import {
     caller,
-    draftEnrolment,
     foundChannel,
     joinChannel,
-    newAccount,
-    signIn,
     signUp,
+    startAfresh,
     withCard,
 } from "../support/index.ts";
 
@@ -62,14 +60,8 @@ export async function refreshToken(member) {
 }
 
 /** The same account with a new account key, which has not joined again. */
-export async function startFresh(channel, { account, email, url }) {
-    const login = await signIn(url, email);
-    const { device, request } = draftEnrolment(
-        login,
-        newAccount(account.list.version),
-    );
-    await login.call(deviceRoutes.enrol, { ...request, startFresh: true });
-    return withCard(device, channel.id);
+export async function startFresh(channel, member) {
+    return withCard(await startAfresh(member), channel.id);
 }
 
 /** Someone who has not joined. */

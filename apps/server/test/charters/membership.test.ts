@@ -315,7 +315,7 @@ test("an owner leaves only after the heir accepts, and an admin only after resig
     });
 });
 
-test("after starting fresh, a member asks to join again, and an owner can still delete", async () => {
+test("after starting fresh, a member asks to join again, and an owner can delete once the hold is over", async () => {
     const {
         channel,
         owner,
@@ -334,9 +334,12 @@ test("after starting fresh, a member asks to join again, and an owner can still 
         memberKey: renewed.memberKey,
     });
 
-    await (
-        await startFresh(channel, owner)
-    ).call(charterRoutes.delete, on(channel));
+    const { call, userId } = await startFresh(channel, owner);
+    expect(await outcomeOf(call(charterRoutes.delete, on(channel)))).toBe(
+        "account_held",
+    );
+    await server.query(`update holds set until = 0 where "userId" = ?`, userId);
+    await call(charterRoutes.delete, on(channel));
     expect(await fetchFeed(channel, renewed)).toMatchObject({
         ending: "deleted",
     });

@@ -189,11 +189,12 @@ test("a manager's rights do not survive starting fresh", async () => {
     const outcomes = await outcomesFor(async ({ channel, newcomer }) =>
         startFresh(channel, await newcomer(RIGHTS)),
     );
-    expect(outcomes).toEqual(
-        expected((roles) =>
+    expect(outcomes).toEqual({
+        ...expected((roles) =>
             roles.includes("subscriber") ? "ok" : "forbidden",
         ),
-    );
+        deleteChannel: "account_held",
+    });
 });
 
 test("an admin's key from before starting fresh is of no use on another account", async () => {

@@ -166,3 +166,16 @@ export async function signIn(
 export async function signUp(url: string): Promise<WireDevice> {
     return enrol(await signIn(url));
 }
+
+/** The same account under another key, which takes only a sign-in code. */
+export async function startAfresh(
+    { account, email, url }: WireDevice,
+    key = signingKeyPair(testCrypto),
+): Promise<WireDevice> {
+    const login = await signIn(url, email);
+    const fresh = { ...newAccount(account.list.version), key };
+    const { device, list, request } = draftEnrolment(login, fresh);
+    await login.call(deviceRoutes.enrol, { ...request, startFresh: true });
+    fresh.list = list;
+    return device;
+}

@@ -16,6 +16,7 @@ import type { Login } from "./logins.ts";
 import { requestAccountKey } from "../devices/approval.ts";
 import { enrol, fetchPublishedAccount, resume } from "../devices/enrolment.ts";
 import { ClientError, failureCode } from "../errors.ts";
+import { formerKeyOf } from "../holds/holds.ts";
 import { createSerial } from "../support/serial.ts";
 
 /** The way from a sign-in code to a working device. */
@@ -37,16 +38,18 @@ export interface Account {
     /** From `needs-key`: makes a new account key, and signs every other device out. */
     startFresh(): Promise<void>;
     state: ReadonlyStore<AccountState>;
+    /** From `needs-key`, during a hold: puts the former key back, and signs out whoever replaced it. */
+    takeBack(formerCode?: string): Promise<void>;
 }
 
 export type AccountState =
-    /** The account has a key that this device lacks. */
     | { holdsChats: boolean; stage: "signed-out" }
-    /** Save a name and handle with `profile.change`. */
     | { reason: FailureCode; stage: "stalled" }
-    /** This device holds someone else's chats: erase it, or sign out. */
+    /** The account has a key that this device lacks. */
     | { stage: "needs-key" }
+    /** Save a name and handle with `profile.change`. */
     | { stage: "needs-profile" }
+    /** This device holds someone else's chats: erase it, or sign out. */
     | { stage: "other-account" }
     | { stage: "ready"; userId: string }
     | { stage: "working" };
@@ -186,6 +189,18 @@ export function createAccount(
             (await core.http.call(charterRoutes.ownRoles, {})).roles,
         startFresh: () => adoptKey(),
         state,
+        takeBack: (formerCode) =>
+            inTurn(async () => {
+                if (knownOffline()) return;
+                const login = currentLogin();
+                const account = await formerKeyOf(core, formerCode);
+                const published = await fetchPublishedAccount(
+                    core,
+                    directory,
+                    login.userId,
+                );
+                await join(login, account, published);
+            }),
     };
 }
 

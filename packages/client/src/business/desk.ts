@@ -1,6 +1,6 @@
 import type { RouteOutput } from "@ems/protocol";
 
-import { botRoutes } from "@ems/protocol";
+import { botRoutes, demand } from "@ems/protocol";
 import { sql } from "kysely";
 
 import type { Chats } from "../chats/chats.ts";
@@ -13,6 +13,7 @@ import type { Message } from "../timeline/messages.ts";
 import type { Timeline } from "../timeline/timeline.ts";
 import type { Handover } from "./escalations.ts";
 
+import { failureCode } from "../errors.ts";
 import { defineRecords } from "../storage/records.ts";
 import { backoffMs } from "../support/backoff.ts";
 import { textOf } from "../timeline/content.ts";
@@ -59,6 +60,7 @@ export function createDesk(
 ): Desk {
     const { http, lifetime, storage } = core;
     const escalations = createEscalations(core, directory, pairwise);
+    const orders = (): Promise<BotOrders> => http.call(botRoutes.orders, {});
 
     /** An unread message is one that has not been dealt with. Clearing that commits with the reply. */
     async function handle(
@@ -95,8 +97,17 @@ export function createDesk(
         );
         if (customer?.type !== "direct") return;
         // A bot has nobody to compare numbers with. It answers whoever holds the account now.
-        if (customer.safetyNumberChanged)
-            await (await chats.safetyNumber(chatId)).accept();
+        if (customer.safetyNumberChanged) {
+            const changed = await chats.safetyNumber(chatId);
+            const { isOwnerHeld, ownerId } = await orders();
+            // But its owner gets other people's chats, so that key must have been proved.
+            demand(
+                chatId !== ownerId || !isOwnerHeld,
+                "The owner's account is on hold",
+                "account_held",
+            );
+            await changed.accept();
+        }
         const message = await storage.read((reader) =>
             nextQuestion(reader, chatId),
         );
@@ -106,7 +117,7 @@ export function createDesk(
     }
 
     return {
-        orders: () => http.call(botRoutes.orders, {}),
+        orders,
         serve(answer) {
             const lines = new Map<string, () => void>();
             function wake(chatId: string): void {
@@ -119,7 +130,8 @@ export function createDesk(
                             failures = 0;
                         } catch (error) {
                             lifetime.after(backoffMs(failures++), line);
-                            throw error;
+                            if (failureCode(error) !== "account_held")
+                                throw error;
                         }
                     });
                 lines.set(chatId, line);

@@ -10,6 +10,7 @@ import type { CaseLine } from "./payloads.ts";
 import { concealed } from "../burn/timers.ts";
 import { ensureDirectChat } from "../chats/direct-chat.ts";
 import { chatMessage } from "../chats/payloads.ts";
+import { isFromUnacceptedKey } from "../chats/safety.ts";
 import { defineRecords } from "../storage/records.ts";
 import { textOf } from "../timeline/content.ts";
 import { findConversation } from "../timeline/conversations.ts";
@@ -183,9 +184,10 @@ export function createEscalations(
         if (hasMore) await mirror(tx, customerId);
     }
 
-    pairwise.on(operatorMoved, async (tx, { customerId, move }, { peerId }) => {
+    pairwise.on(operatorMoved, async (tx, { customerId, move }, origin) => {
+        const { peerId } = origin;
         const open = await stored.get(tx, customerId);
-        if (open?.ownerId !== peerId) return;
+        if (open?.ownerId !== peerId || isFromUnacceptedKey(origin)) return;
         if (move === "hand-back") {
             await stored.delete(tx, customerId);
             await say(tx, customerId, open.handedBack);
@@ -196,29 +198,27 @@ export function createEscalations(
             await announce(tx, peerId, customerId, "taken");
         }
     });
-    pairwise.on(
-        operatorWrote,
-        async (tx, { customerId, id, text }, { peerId }) => {
-            const open = await stored.get(tx, customerId);
-            if (
-                open?.ownerId !== peerId ||
-                (await findMessage(tx, customerId, id))
-            )
-                return;
-            await stored.put(tx, customerId, {
-                ...open,
-                operatorIds: [...open.operatorIds, id].slice(-LINES_PER_CASE),
-            });
-            const chat = await findConversation(tx, customerId);
-            await say(
-                tx,
-                customerId,
-                text,
-                chat?.burnDefault?.seconds ?? undefined,
-                id,
-            );
-        },
-    );
+    pairwise.on(operatorWrote, async (tx, { customerId, id, text }, origin) => {
+        const open = await stored.get(tx, customerId);
+        if (
+            open?.ownerId !== origin.peerId ||
+            isFromUnacceptedKey(origin) ||
+            (await findMessage(tx, customerId, id))
+        )
+            return;
+        await stored.put(tx, customerId, {
+            ...open,
+            operatorIds: [...open.operatorIds, id].slice(-LINES_PER_CASE),
+        });
+        const chat = await findConversation(tx, customerId);
+        await say(
+            tx,
+            customerId,
+            text,
+            chat?.burnDefault?.seconds ?? undefined,
+            id,
+        );
+    });
 
     return {
         async begin(tx, customerId, handover) {

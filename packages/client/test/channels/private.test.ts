@@ -349,7 +349,7 @@ describe("starting fresh", () => {
     });
 
     it.each(["public", "private"])(
-        "leaves a %s channel's owner able to delete it",
+        "leaves a %s channel's owner able to delete it, after the hold",
         async (visibility) => {
             const { ann, bob, id, world } = await channelWith(["bob"], {
                 visibility,
@@ -361,6 +361,7 @@ describe("starting fresh", () => {
             expect(viewOf(fresh, id).can({ type: "deleteConversation" })).toBe(
                 true,
             );
+            await world.server.query("update holds set until = 0");
             await channelsOf(fresh).delete(id);
             await whenView(bob, id, (view) => view.standing === "deleted");
         },

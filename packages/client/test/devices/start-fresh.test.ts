@@ -1,3 +1,5 @@
+import { groupRoutes } from "@ems/protocol";
+import { newAccount, startAfresh } from "@ems/server/testing";
 import { expect, test } from "vitest";
 
 import { startRelayProxy } from "../channels/relay-proxy.ts";
@@ -64,4 +66,55 @@ test("a group role is named until it has been lost", async () => {
     await world.startFresh(ann);
 
     expect(await rolesShownTo(world, ann)).toEqual([]);
+});
+
+test("the old recovery code lifts the hold, and the new one does not", async () => {
+    const world = await createWorld();
+    const ann = await world.person("ann");
+    await ann.messenger.wallet.topUp(500);
+    const code = ann.messenger.devices.recoveryCode();
+    const { devices, holds, wallet } = (await world.startFresh(ann)).messenger;
+    await expect(wallet.summary()).rejects.toMatchObject({
+        code: "account_held",
+    });
+    await expect(
+        holds.liftWithRecoveryCode(devices.recoveryCode()),
+    ).rejects.toMatchObject({ code: "recovery_code_not_former" });
+
+    await holds.liftWithRecoveryCode(code);
+
+    expect(await wallet.summary()).toMatchObject({ balanceMinor: 500 });
+});
+
+test("a signed-out owner is told, takes the account back, and chats on", async () => {
+    const world = await createWorld();
+    const { ann, bob } = await world.pair();
+    await deliver(ann, bob, "before");
+    const thief = await world.startFresh(ann);
+    expect(await ann.messenger.holds.notice()).toBeGreaterThan(Date.now());
+    await signIn(ann, "ann");
+    await reachStage(ann, "needs-key");
+    expect(await ann.messenger.holds.current()).toMatchObject({
+        hasFormerKey: true,
+    });
+
+    await ann.messenger.account.takeBack();
+
+    await reachStage(thief, "signed-out");
+    await whenReady(ann, "ann");
+    expect(await ann.messenger.holds.current()).toBeNull();
+    await deliver(ann, bob, "it's me again");
+});
+
+test("a new key cannot list a private group's members", async () => {
+    const { bob, id, world } = await startGroup();
+    const fresh = await startAfresh({
+        account: newAccount(1),
+        email: "bob@example.com",
+        url: world.server.url,
+    });
+    expect(fresh.userId).toBe(bob.id);
+    await expect(
+        fresh.call(groupRoutes.members, { conversationId: id }),
+    ).rejects.toMatchObject({ code: "forbidden" });
 });

@@ -65,7 +65,7 @@ export type Rule = z.infer<typeof savedRule>;
 /** The console. Each route reaches only what belongs to the caller. */
 export const businessRoutes = {
     bot: {
-        access: "device",
+        access: "owner",
         input: nothing,
         method: "GET",
         output: z.object({
@@ -77,7 +77,7 @@ export const businessRoutes = {
         summary: "Your support bot",
     },
     deleteDocument: {
-        access: "device",
+        access: "owner",
         input: byId,
         method: "DELETE",
         output: nothing,
@@ -85,7 +85,7 @@ export const businessRoutes = {
         summary: "Delete a document",
     },
     deleteRule: {
-        access: "device",
+        access: "owner",
         input: byId,
         method: "DELETE",
         output: nothing,
@@ -93,7 +93,7 @@ export const businessRoutes = {
         summary: "Delete a rule",
     },
     document: {
-        access: "device",
+        access: "owner",
         input: byId,
         method: "GET",
         output: savedDocument,
@@ -101,7 +101,7 @@ export const businessRoutes = {
         summary: "One document with its text, for its owner or their bot",
     },
     documents: {
-        access: "device",
+        access: "owner",
         input: z.object({ query: z.string().max(100).optional() }),
         method: "GET",
         output: z.object({ documents: z.array(listedDocument) }),
@@ -109,7 +109,7 @@ export const businessRoutes = {
         summary: "List or search a knowledge base, for its owner or their bot",
     },
     rules: {
-        access: "device",
+        access: "owner",
         input: nothing,
         method: "GET",
         output: z.object({ rules: z.array(savedRule) }),
@@ -117,7 +117,7 @@ export const businessRoutes = {
         summary: "The keyword rules, for their owner or their bot",
     },
     saveBot: {
-        access: "device",
+        access: "owner",
         input: botSettingsSchema,
         method: "PUT",
         output: nothing,
@@ -125,7 +125,7 @@ export const businessRoutes = {
         summary: "Change your support bot, making its account the first time",
     },
     saveDocument: {
-        access: "device",
+        access: "owner",
         input: savedDocument,
         method: "PUT",
         output: nothing,
@@ -133,7 +133,7 @@ export const businessRoutes = {
         summary: "Add or change a document",
     },
     saveRule: {
-        access: "device",
+        access: "owner",
         input: savedRule,
         method: "PUT",
         output: nothing,
@@ -155,7 +155,11 @@ export const botRoutes = {
         access: "device",
         input: nothing,
         method: "GET",
-        output: savedBot.extend({ locale: z.string(), ownerId: idSchema }),
+        output: savedBot.extend({
+            isOwnerHeld: z.boolean(),
+            locale: z.string(),
+            ownerId: idSchema,
+        }),
         path: "/bots/self",
         summary: "For a bot: its settings, and whom it works for",
     },

@@ -170,7 +170,7 @@ export const charterRoutes = {
         summary: "For admins: what was done to members and posts, newest first",
     },
     delete: {
-        access: "device",
+        access: "owner",
         input: withEndProof,
         method: "DELETE",
         output: nothing,

@@ -19,7 +19,7 @@ export type Holding = z.infer<typeof holdingSchema>;
 
 export const deletionRoutes = {
     deleteAccount: {
-        access: "device",
+        access: "owner",
         input: z.object({ signature: base64Of(signatureSchema) }),
         method: "POST",
         output: z.object({}),
@@ -27,7 +27,7 @@ export const deletionRoutes = {
         summary: "Delete your account for good. The account key signs for it",
     },
     holdings: {
-        access: "device",
+        access: "owner",
         input: z.object({}),
         method: "GET",
         output: z.object({ holdings: z.array(holdingSchema) }),

@@ -99,7 +99,7 @@ const cells = (degrees: number): z.ZodInt =>
 
 export const miniAppRoutes = {
     addOffer: {
-        access: "device",
+        access: "owner",
         input: offerSchema,
         method: "PUT",
         output: z.object({}),
@@ -134,7 +134,7 @@ export const miniAppRoutes = {
         summary: "One mini-app, if it is live",
     },
     register: {
-        access: "device",
+        access: "owner",
         input: miniAppFormSchema.extend({
             miniAppId: idSchema,
             submit: z.boolean(),
@@ -146,7 +146,7 @@ export const miniAppRoutes = {
             "Register or change a mini-app. A new name, URL or permissions need a new review",
     },
     registrations: {
-        access: "device",
+        access: "owner",
         input: z.object({}),
         method: "GET",
         output: z.object({ registrations: z.array(registrationSchema) }),
@@ -154,7 +154,7 @@ export const miniAppRoutes = {
         summary: "Your mini-apps, with their review status",
     },
     removeOffer: {
-        access: "device",
+        access: "owner",
         input: byMiniAppId.extend({ id: idSchema }),
         method: "DELETE",
         output: z.object({}),
@@ -174,7 +174,7 @@ export const miniAppRoutes = {
         summary: "What this mini-app may learn of you, if you consent",
     },
     unregister: {
-        access: "device",
+        access: "owner",
         input: byMiniAppId,
         method: "DELETE",
         output: z.object({}),

@@ -37,7 +37,7 @@ export type PremiumStatus = z.infer<typeof statusSchema>;
 
 export const premiumRoutes = {
     cancel: {
-        access: "device",
+        access: "owner",
         input: z.object({}),
         method: "DELETE",
         output: statusSchema,
@@ -55,7 +55,7 @@ export const premiumRoutes = {
         summary: "The plans on offer, shortest first",
     },
     purchase: {
-        access: "device",
+        access: "owner",
         input: z.object({
             id: idSchema,
             plan: planSchema,

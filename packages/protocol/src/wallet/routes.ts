@@ -51,7 +51,7 @@ export type WalletSummary = z.infer<typeof walletSchema>;
 
 export const walletRoutes = {
     cancelPayment: {
-        access: "device",
+        access: "owner",
         input: byPaymentId,
         method: "DELETE",
         output: txnSchema,
@@ -59,7 +59,7 @@ export const walletRoutes = {
         summary: "Give up a payment, if it is still pending",
     },
     confirmPayment: {
-        access: "device",
+        access: "owner",
         input: byPaymentId.extend({ pin: walletPinSchema }),
         method: "POST",
         output: txnSchema,
@@ -75,7 +75,7 @@ export const walletRoutes = {
         summary: "The one currency of this server",
     },
     history: {
-        access: "device",
+        access: "owner",
         input: z.object({
             before: z
                 .string()
@@ -91,7 +91,7 @@ export const walletRoutes = {
         summary: "Your transactions, newest first. Pass `next` as `before`",
     },
     openPayment: {
-        access: "device",
+        access: "owner",
         input: orderSchema.extend({ id: idSchema, miniAppId: idSchema }),
         method: "POST",
         output: txnSchema,
@@ -100,7 +100,7 @@ export const walletRoutes = {
             "Begin a payment, which is pending for 15 minutes. A short balance is a 402",
     },
     refund: {
-        access: "device",
+        access: "owner",
         input: byPaymentId.extend({ pin: walletPinSchema }),
         method: "POST",
         output: txnSchema,
@@ -108,7 +108,7 @@ export const walletRoutes = {
         summary: "Give back the whole of a payment to your mini-app",
     },
     resetPin: {
-        access: "device",
+        access: "owner",
         input: z.object({}),
         method: "POST",
         output: z.object({}),
@@ -117,7 +117,7 @@ export const walletRoutes = {
             "Allow a new PIN in 24 hours. Entering the old one calls it off",
     },
     setPin: {
-        access: "device",
+        access: "owner",
         input: z.object({
             currentPin: walletPinSchema.optional(),
             id: idSchema,
@@ -130,7 +130,7 @@ export const walletRoutes = {
         summary: "Choose or change the PIN. The account key signs for it",
     },
     topUp: {
-        access: "device",
+        access: "owner",
         input: z.object({ amountMinor: amountSchema, id: idSchema }),
         method: "POST",
         output: txnSchema,
@@ -151,7 +151,7 @@ export const walletRoutes = {
         summary: "For a mini-app's backend: check a payment. It names no payer",
     },
     wallet: {
-        access: "device",
+        access: "owner",
         input: z.object({}),
         method: "GET",
         output: walletSchema,

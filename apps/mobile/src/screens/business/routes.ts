@@ -1,3 +1,4 @@
+import { unlessHeld } from "../holds/unlessHeld";
 import { BotScreen } from "./BotScreen";
 import { BusinessScreen } from "./BusinessScreen";
 import { CaseScreen } from "./CaseScreen";
@@ -8,7 +9,7 @@ import { RuleScreen } from "./RuleScreen";
 import { RulesScreen } from "./RulesScreen";
 
 export const businessRoutes = {
-    Business: BusinessScreen,
+    Business: unlessHeld(BusinessScreen),
     BusinessBot: BotScreen,
     BusinessCase: CaseScreen,
     BusinessDocument: DocumentScreen,

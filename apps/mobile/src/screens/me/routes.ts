@@ -1,4 +1,5 @@
 import { DeleteAccountScreen } from "../deletion/DeleteAccountScreen";
+import { unlessHeld } from "../holds/unlessHeld";
 import { ApproveDeviceScreen } from "./devices/ApproveDeviceScreen";
 import { DevicesScreen } from "./devices/DevicesScreen";
 import { RecoveryCodeScreen } from "./devices/RecoveryCodeScreen";
@@ -8,7 +9,7 @@ import { ProfileScreen } from "./ProfileScreen";
 
 export const meRoutes = {
     ApproveDevice: ApproveDeviceScreen,
-    DeleteAccount: DeleteAccountScreen,
+    DeleteAccount: unlessHeld(DeleteAccountScreen),
     Devices: DevicesScreen,
     Language: LanguageScreen,
     Privacy: PrivacyScreen,

@@ -1,3 +1,4 @@
+import { unlessHeld } from "../holds/unlessHeld";
 import { DeveloperScreen } from "./developer/DeveloperScreen";
 import { RegistrationScreen } from "./developer/RegistrationScreen";
 import { GalleryScreen } from "./Gallery";
@@ -5,7 +6,7 @@ import { MiniAppScreen } from "./MiniAppScreen";
 import { NearbyOffersScreen } from "./NearbyOffersScreen";
 
 export const miniAppRoutes = {
-    Developer: DeveloperScreen,
+    Developer: unlessHeld(DeveloperScreen),
     MiniApp: MiniAppScreen,
     MiniApps: GalleryScreen,
     NearbyOffers: NearbyOffersScreen,

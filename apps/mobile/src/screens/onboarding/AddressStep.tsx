@@ -10,6 +10,7 @@ import { useClient } from "../../app/hooks";
 import { Banner, Button, Field, Segmented } from "../../components";
 import { useLanguage, useT } from "../../i18n";
 import { useSchemaForm } from "../../lib/useSchemaForm";
+import { HoldNotice } from "../holds/HoldNotice";
 import { Step } from "./Step";
 
 const METHODS = ["email", "phone"] as const;
@@ -99,6 +100,7 @@ export function AddressStep({
                     : "onboarding.address.title",
             )}
         >
+            {holdsChats && <HoldNotice />}
             {offered.length === 0 && (
                 <Banner
                     boxed

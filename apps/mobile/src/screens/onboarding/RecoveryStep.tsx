@@ -12,22 +12,30 @@ const schema = z.object({
     code: z.string().max(1000, "recovery_code_mistyped"),
 });
 
-export function RecoveryStep({ onBack }: { onBack: () => void }): ReactElement {
+interface PromptProps {
+    body: string;
+    onBack: () => void;
+    onCode: (code: string) => Promise<void>;
+    title: string;
+}
+
+/** A page that asks for a recovery code. */
+export function RecoveryPrompt({ onCode, ...page }: PromptProps): ReactElement {
     const t = useT();
-    const { account } = useMessenger();
     const form = useSchemaForm({
         defaultValues: { code: "" },
         errorFields: {
             recovery_code_mistyped: "code",
+            recovery_code_not_former: "code",
             recovery_code_wrong: "code",
         },
-        onSubmit: ({ code }) => account.restoreWithRecoveryCode(code),
+        onSubmit: ({ code }) => onCode(code),
         schema,
     });
 
     return (
         <Step
-            body={t("onboarding.recovery.body")}
+            {...page}
             footer={
                 <Button
                     busy={form.pending}
@@ -36,8 +44,6 @@ export function RecoveryStep({ onBack }: { onBack: () => void }): ReactElement {
                 />
             }
             icon="key-outline"
-            onBack={onBack}
-            title={t("onboarding.recovery.title")}
         >
             <Field
                 autoCapitalize="characters"
@@ -52,5 +58,18 @@ export function RecoveryStep({ onBack }: { onBack: () => void }): ReactElement {
                 spellCheck={false}
             />
         </Step>
+    );
+}
+
+export function RecoveryStep({ onBack }: { onBack: () => void }): ReactElement {
+    const t = useT();
+    const { account } = useMessenger();
+    return (
+        <RecoveryPrompt
+            body={t("onboarding.recovery.body")}
+            onBack={onBack}
+            onCode={(code) => account.restoreWithRecoveryCode(code)}
+            title={t("onboarding.recovery.title")}
+        />
     );
 }

@@ -12,6 +12,7 @@ const LOSSES = [
     ["devices", "log-out-outline"],
     ["groups", "people-outline"],
     ["contacts", "shield-outline"],
+    ["hold", "time-outline"],
 ] as const;
 
 export function StartFreshStep({

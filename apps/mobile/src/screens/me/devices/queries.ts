@@ -23,17 +23,10 @@ export function useDevices(): UseQueryResult<ListedDevice[]> {
     );
 }
 
-export function usePendingApprovals(): PendingApproval[] {
-    const { devices } = useMessenger();
-    const query = useQuery({
-        queryFn: () => devices.pendingApprovals(),
-        queryKey: [DEVICES, "approvals"],
-    });
-    return useLive(query).data ?? [];
-}
-
 /** Fetches again whenever the relay says that the account changed. */
-function useLive<Data>(query: UseQueryResult<Data>): UseQueryResult<Data> {
+export function useLive<Data>(
+    query: UseQueryResult<Data>,
+): UseQueryResult<Data> {
     const { profile } = useMessenger();
     const { refetch } = query;
     useEffect(
@@ -41,4 +34,13 @@ function useLive<Data>(query: UseQueryResult<Data>): UseQueryResult<Data> {
         [profile, refetch],
     );
     return query;
+}
+
+export function usePendingApprovals(): PendingApproval[] {
+    const { devices } = useMessenger();
+    const query = useQuery({
+        queryFn: () => devices.pendingApprovals(),
+        queryKey: [DEVICES, "approvals"],
+    });
+    return useLive(query).data ?? [];
 }
