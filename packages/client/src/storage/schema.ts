@@ -58,6 +58,7 @@ export interface Schema {
         sealed: Uint8Array;
     };
     records: { id: string; kind: string; sealed: Uint8Array };
+    search_pages: { page: number; sealed: Uint8Array };
     tombstones: {
         at: number;
         conversation_id: string;

@@ -23,6 +23,7 @@ import {
     saveMessages,
     updateMessages,
 } from "./messages.ts";
+import { keepSearchPages } from "./search-pages.ts";
 import { searchMessages } from "./search.ts";
 import { openWindow } from "./window.ts";
 
@@ -96,6 +97,7 @@ export async function loadTimeline(
 ): Promise<Timeline> {
     const muteListeners: MuteListener[] = [];
     const readListeners: [ConversationType, ReadListener][] = [];
+    const fillSearchPages = keepSearchPages(storage, lifetime);
 
     const arrange = (
         conversationId: string,
@@ -181,7 +183,8 @@ export async function loadTimeline(
                     draft: draft.text || draft.replyTo ? draft : undefined,
                 }),
             ),
-        search: (query, options) => searchMessages(storage, query, options),
+        search: (query, options) =>
+            searchMessages(storage, query, options).finally(fillSearchPages),
         setTheme: (conversationId, theme) => arrange(conversationId, { theme }),
     };
 }

@@ -39,7 +39,14 @@ export async function readWithKey({ folder }: TestDevice): Promise<Buffer> {
                 .selectAll()
                 .where("kind", "!=", "install")
                 .execute();
+            const pages = await sql
+                .selectFrom("search_pages")
+                .selectAll()
+                .execute();
             return [
+                pages.map(({ page, sealed }) =>
+                    reader.open(context("search-page", page), sealed),
+                ),
                 chats.map((row) => openConversation(reader, row)),
                 messages.map((row) => openMessage(reader, row)),
                 records.map(({ id, kind, sealed }) =>
