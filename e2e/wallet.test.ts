@@ -83,7 +83,7 @@ test("each sample reaches a receipt or a saved result", async ({ signUp }) => {
     await press(page, /Mobile credit/);
     await app.getByLabel("Phone number").fill("+855 12 345 678");
     await tap(page, "See packs");
-    await tap(page, "Small");
+    await tap(page, "1 GB");
     await pay();
 
     await press(page, /Crypto holdings/);

@@ -1,6 +1,6 @@
 export type { Consent } from "./ai/consent.ts";
 export { translatableText, translationKey } from "./ai/translator.ts";
-export { ASSISTANT_ID } from "./assistant/assistant.ts";
+export { ASSISTANT_ID } from "./assistant/id.ts";
 export { localTime } from "./assistant/turns.ts";
 export type { AccountState } from "./auth/account.ts";
 export { serverAddressSchema } from "./auth/server-address.ts";
@@ -118,6 +118,7 @@ export {
     RIGHTS,
     ROLE_PRESETS,
     ruleSchema,
+    sampleOf,
     SECOND_MS,
     signInCodeSchema,
     taskTitleSchema,

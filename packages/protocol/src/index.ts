@@ -41,6 +41,7 @@ export * from "./limits.ts";
 export * from "./media/routes.ts";
 export * from "./mini-apps/places.ts";
 export * from "./mini-apps/routes.ts";
+export * from "./mini-apps/samples.ts";
 export * from "./premium/routes.ts";
 export * from "./profiles/routes.ts";
 export * from "./routes.ts";

@@ -4,9 +4,12 @@ import { Image } from "expo-image";
 import { StyleSheet, View } from "react-native";
 
 import { colorForId, radius } from "../theme";
+import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 
 export interface AvatarProps {
+    /** Takes the place of the initial. */
+    icon?: IconName | undefined;
     /** Picks the colour behind the initial. */
     id: string;
     name: string;
@@ -16,6 +19,7 @@ export interface AvatarProps {
 
 /** Hidden from screen readers, since the name always stands beside it. */
 export function Avatar({
+    icon,
     id,
     name,
     size = 42,
@@ -31,15 +35,19 @@ export function Avatar({
                 { backgroundColor: colorForId(id), height: size, width: size },
             ]}
         >
-            <Text
-                allowFontScaling={false}
-                selectable={false}
-                style={{ fontSize: size * 0.4, lineHeight: size }}
-                tone="onAccent"
-                variant="label"
-            >
-                {initial.toUpperCase()}
-            </Text>
+            {icon ? (
+                <Icon name={icon} size={size / 2} tone="onAccent" />
+            ) : (
+                <Text
+                    allowFontScaling={false}
+                    selectable={false}
+                    style={{ fontSize: size * 0.4, lineHeight: size }}
+                    tone="onAccent"
+                    variant="label"
+                >
+                    {initial.toUpperCase()}
+                </Text>
+            )}
             {uri ? (
                 <Image
                     accessibilityLabel=""

@@ -1,15 +1,15 @@
 import { choice, field, form, note, show } from "./page.js";
 import { checkout, madeUp } from "./shop.js";
+import { language, t } from "./words.js";
 
 const BILLERS = ["City Power", "Clearwell Water", "Fibre Home"];
 
 function lookUp(entry) {
     const { biller } = entry;
     const account = entry.account.replace(/[\s-]/g, "");
-    if (!/^\d{6,12}$/.test(account))
-        throw new Error("An account number has 6 to 12 digits.");
+    if (!/^\d{6,12}$/.test(account)) throw new Error(t("badAccount"));
     const now = new Date();
-    const month = now.toLocaleDateString("en", {
+    const month = now.toLocaleDateString(language, {
         month: "long",
         year: "numeric",
     });
@@ -21,11 +21,11 @@ function lookUp(entry) {
         now.getMonth(),
     ].join(".");
     checkout({
-        description: `${biller}, ${month}`,
+        description: `${biller} · ${month}`,
         details: [
-            ["Biller", biller],
-            ["Account", account],
-            ["Period", month],
+            [t("biller"), biller],
+            [t("account"), account],
+            [t("period"), month],
         ],
         onBack: () => start(entry),
         orderId,
@@ -35,17 +35,17 @@ function lookUp(entry) {
 
 function start({ account = "", biller } = {}) {
     show(
-        "Pay a bill",
-        note("Sample data. Any 6 to 12 digits find a made-up bill."),
+        t("payBill"),
         form(
-            "Find my bill",
+            t("findBill"),
             lookUp,
-            choice("Biller", "biller", BILLERS, biller),
-            field("Account number", "account", {
+            choice(t("biller"), "biller", BILLERS, biller),
+            field(t("account"), "account", {
                 inputMode: "numeric",
                 value: account,
             }),
         ),
+        note(t("billNote")),
     );
 }
 

@@ -1,49 +1,60 @@
-import { button, choice, field, form, note, row, show } from "./page.js";
+import { button, choice, facts, field, form, note, row, show } from "./page.js";
 import { checkout, money } from "./shop.js";
+import { language, t } from "./words.js";
 
 const CARRIERS = ["Firefly Mobile", "Lotus Tel", "Northwave"];
+/** Gigabytes, days and price. */
 const PACKS = [
-    ["Small", "1 GB for 7 days", 2],
-    ["Medium", "6 GB for 14 days", 8],
-    ["Large", "20 GB for 30 days", 15],
+    [1, 7, 2],
+    [6, 14, 8],
+    [20, 30, 15],
 ];
+
+function measure(amount, unit) {
+    return amount.toLocaleString(language, { style: "unit", unit });
+}
 
 function packs(entry) {
     const { carrier } = entry;
     const number = entry.number.replace(/[\s().-]/g, "");
-    if (!/^\+?\d{7,15}$/.test(number))
-        throw new Error("A phone number has 7 to 15 digits.");
+    if (!/^\+?\d{7,15}$/.test(number)) throw new Error(t("badPhone"));
+    const line = [
+        [t("phone"), number],
+        [t("carrier"), carrier],
+    ];
     show(
-        "Choose a pack",
-        note(`Sample data. For ${number} on ${carrier}.`),
-        ...PACKS.map(([name, about, price]) =>
-            row(name, about, money(price), () =>
+        t("choosePack"),
+        facts(line),
+        ...PACKS.map(([gigabytes, days, price]) => {
+            const terms = [
+                measure(gigabytes, "gigabyte"),
+                measure(days, "day"),
+            ];
+            const pack = terms.join(" · ");
+            return row(...terms, money(price), () =>
                 checkout({
-                    description: `${carrier}, ${about}`,
-                    details: [
-                        ["Number", number],
-                        ["Carrier", carrier],
-                        ["Pack", about],
-                    ],
+                    description: `${carrier} · ${pack}`,
+                    details: [...line, [t("pack"), pack]],
                     onBack: () => packs(entry),
                     price,
                 }),
-            ),
-        ),
-        button("Change number", () => start(entry)),
+            );
+        }),
+        button(t("back"), () => start(entry)),
+        note(t("sample")),
     );
 }
 
 function start({ carrier, number = "" } = {}) {
     show(
-        "Buy mobile credit",
-        note("Sample data. These carriers and packs are made up."),
+        t("buyCredit"),
         form(
-            "See packs",
+            t("seePacks"),
             packs,
-            field("Phone number", "number", { type: "tel", value: number }),
-            choice("Carrier", "carrier", CARRIERS, carrier),
+            field(t("phone"), "number", { type: "tel", value: number }),
+            choice(t("carrier"), "carrier", CARRIERS, carrier),
         ),
+        note(t("sample")),
     );
 }
 

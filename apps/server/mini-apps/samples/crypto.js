@@ -1,54 +1,59 @@
-import { choice, facts, field, form, note, row, show } from "./page.js";
+import {
+    choice,
+    facts,
+    field,
+    form,
+    note,
+    row,
+    show,
+    showFailure,
+} from "./page.js";
 import { money } from "./shop.js";
+import { language, t } from "./words.js";
 
 const PRICES = { Bitcoin: 60_000, Ether: 3000, Litecoin: 80, Solana: 150 };
+const DECIMAL_MARK = (0.5).toLocaleString(language)[1];
 
 function readQuantity(text) {
-    if (/^[1-9]\d{0,2},\d{3}$/.test(text))
-        throw new Error(
-            "That comma could mean thousands. Write it like 1000 or 1.5.",
-        );
+    // This language's own decimal mark means what it says. The other could mark thousands.
+    if (/^[1-9]\d{0,2}[.,]\d{3}$/.test(text) && !text.includes(DECIMAL_MARK))
+        throw new Error(t("ambiguous"));
     if (!/^(?=.*\d)\d{0,9}([.,]\d{0,8})?$/.test(text))
-        throw new Error("Enter a quantity, like 0.25.");
+        throw new Error(t("badQuantity"));
     return Number(text.replace(",", "."));
 }
 
-function view(holdings, status = "") {
+function view(holdings, ...outcome) {
     const held = Object.entries(holdings).filter(
         ([, quantity]) => quantity > 0,
     );
     const worth = ([coin, quantity]) => PRICES[coin] * quantity;
     const total = held.reduce((sum, each) => sum + worth(each), 0);
     const digits = (quantity) =>
-        quantity.toLocaleString("en", {
+        quantity.toLocaleString(language, {
             maximumFractionDigits: 8,
             useGrouping: false,
         });
-    const coinField = choice("Coin", "coin", Object.keys(PRICES));
-    const quantityField = field("Quantity held", "quantity", {
+    const coinField = choice(t("coin"), "coin", Object.keys(PRICES));
+    const quantityField = field(t("quantity"), "quantity", {
         inputMode: "decimal",
-        placeholder: "0 removes it",
+        placeholder: t("zeroRemoves"),
     });
 
     async function save({ coin, quantity }) {
         const changed = { ...holdings, [coin]: readQuantity(quantity) };
         await ems.save(JSON.stringify(changed));
-        view(changed, "Saved on this device.");
+        view(changed, note(t("saved")));
     }
 
     show(
-        "Your holdings",
-        note(
-            "Sample data. Prices are made up, and no coin is bought or held here.",
-        ),
-        facts([
-            ["Total value", money(total)],
-            ...(status ? [["Changes", status]] : []),
-        ]),
+        t("holdings"),
+        note(t("pricesNote")),
+        facts([[t("totalValue"), money(total)]]),
         ...held.map(([coin, quantity]) =>
             row(
                 coin,
-                `${digits(quantity)} at ${money(PRICES[coin])}`,
+                `${digits(quantity)} × ${money(PRICES[coin])}`,
                 money(worth([coin, quantity])),
                 () => {
                     coinField.control.value = coin;
@@ -57,11 +62,9 @@ function view(holdings, status = "") {
                 },
             ),
         ),
-        form("Save", save, coinField, quantityField),
+        form(t("save"), save, coinField, quantityField),
+        ...outcome,
     );
 }
 
-ems.load().then(
-    (saved) => view(JSON.parse(saved ?? "{}")),
-    ({ message }) => show("That didn't load", note(message)),
-);
+ems.load().then((saved) => view(JSON.parse(saved ?? "{}")), showFailure);

@@ -1,13 +1,24 @@
-import { button, choice, day, dayText, form, note, row, show } from "./page.js";
+import {
+    button,
+    choice,
+    day,
+    dayText,
+    facts,
+    form,
+    note,
+    row,
+    show,
+} from "./page.js";
 import { checkout, madeUp, money } from "./shop.js";
+import { t } from "./words.js";
 
 const CITIES = [
-    "Bangkok",
-    "Hanoi",
-    "Kuala Lumpur",
-    "Phnom Penh",
-    "Seoul",
-    "Tokyo",
+    "bangkok",
+    "hanoi",
+    "kualaLumpur",
+    "phnomPenh",
+    "seoul",
+    "tokyo",
 ];
 const DEPARTURES = [
     ["Heron Air", "06:40"],
@@ -17,43 +28,45 @@ const DEPARTURES = [
 
 function results(trip) {
     const { date, from, to } = trip;
-    if (from === to) throw new Error("Choose two different cities.");
-    const route = `${from} to ${to}`;
+    if (from === to) throw new Error(t("sameCity"));
+    const route = `${t(from)} → ${t(to)}`;
     show(
         route,
-        note(`Sample data. One way, on ${dayText(date)}.`),
+        facts([[t("date"), dayText(date)]]),
         ...DEPARTURES.map(([airline, time]) => {
-            const flight = `${airline} ${madeUp(airline + route, 100, 999)}`;
+            const flight = `${airline} ${madeUp(airline + from + to, 100, 999)}`;
             const price = madeUp(date + flight, 60, 240);
-            return row(time, `${flight}, direct`, money(price), () =>
+            return row(time, `${flight} · ${t("direct")}`, money(price), () =>
                 checkout({
-                    description: `${flight}, ${route}`,
+                    description: `${flight} · ${route}`,
                     details: [
-                        ["Flight", flight],
-                        ["Route", route],
-                        ["Leaves", `${dayText(date)}, ${time}`],
+                        [t("flight"), flight],
+                        [t("from"), t(from)],
+                        [t("to"), t(to)],
+                        [t("date"), `${dayText(date)} · ${time}`],
                     ],
                     onBack: () => results(trip),
                     price,
-                    whose: "Passenger",
+                    whose: t("passenger"),
                 }),
             );
         }),
-        button("Change search", () => search(trip)),
+        button(t("back"), () => search(trip)),
+        note(t("sample")),
     );
 }
 
-function search({ date, from, to = "Tokyo" } = {}) {
+function search({ date, from, to = "tokyo" } = {}) {
     show(
-        "Find a flight",
-        note("Sample data. These airlines and fares are made up."),
+        t("findFlight"),
         form(
-            "Search",
+            t("search"),
             results,
-            choice("From", "from", CITIES, from),
-            choice("To", "to", CITIES, to),
-            day("Date", "date", date),
+            choice(t("from"), "from", CITIES, from, t),
+            choice(t("to"), "to", CITIES, to, t),
+            day(t("date"), "date", date),
         ),
+        note(t("sample")),
     );
 }
 

@@ -1,71 +1,82 @@
-import { button, choice, day, dayText, form, note, row, show } from "./page.js";
+import {
+    button,
+    choice,
+    day,
+    dayText,
+    facts,
+    form,
+    note,
+    row,
+    show,
+} from "./page.js";
 import { checkout, money } from "./shop.js";
+import { t } from "./words.js";
 
-/** Name, what it is like, and the price of a night. */
+/** In each city, a hotel for each kind of room, with the price of a night. */
+const ROOMS = ["sharedRoom", "doubleRoom", "suite"];
 const HOTELS = {
-    Bangkok: [
-        ["Canal Bunkhouse", "Shared room by the pier", 9],
-        ["Lantern Court", "Double room with breakfast", 42],
-        ["Skygarden Suites", "Suite with a rooftop pool", 118],
+    bangkok: [
+        ["Canal Bunkhouse", 9],
+        ["Lantern Court", 42],
+        ["Skygarden Suites", 118],
     ],
-    Hanoi: [
-        ["Old Gate Hostel", "Shared room in the old quarter", 8],
-        ["Lotus Lake Inn", "Double room with a balcony", 36],
-        ["Silk Street Grand", "Suite with a spa", 95],
+    hanoi: [
+        ["Old Gate Hostel", 8],
+        ["Lotus Lake Inn", 36],
+        ["Silk Street Grand", 95],
     ],
-    "Phnom Penh": [
-        ["Riverside Bunks", "Shared room by the night market", 7],
-        ["Frangipani House", "Double room with a garden", 31],
-        ["Four Rivers Tower", "Suite with a river view", 104],
+    phnomPenh: [
+        ["Riverside Bunks", 7],
+        ["Frangipani House", 31],
+        ["Four Rivers Tower", 104],
     ],
-    Tokyo: [
-        ["Capsule Eleven", "Capsule by the station", 24],
-        ["Paper Crane Inn", "Tatami room with a bath", 88],
-        ["Harbour Light", "Corner room, 30th floor", 210],
+    tokyo: [
+        ["Bunk Eleven", 24],
+        ["Paper Crane Inn", 88],
+        ["Harbour Light", 210],
     ],
 };
 
 function results(stay) {
     const { city, date, nights } = stay;
-    const length = `${nights} ${nights === "1" ? "night" : "nights"}`;
+    const dates = [
+        [t("checkIn"), dayText(date)],
+        [t("nights"), nights],
+    ];
     show(
-        `Hotels in ${city}`,
-        note(`Sample data. ${length} from ${dayText(date)}.`),
-        ...HOTELS[city].map(([name, about, rate]) =>
-            row(name, about, money(rate * nights), () =>
+        t(city),
+        facts(dates),
+        ...HOTELS[city].map(([name, rate], index) =>
+            row(name, t(ROOMS[index]), money(rate * nights), () =>
                 checkout({
-                    description: `${name}, ${length}`,
+                    description: `${name} · ${dayText(date)}`,
                     details: [
-                        ["Hotel", `${name}, ${city}`],
-                        ["Check-in", dayText(date)],
-                        ["Stay", length],
+                        [t("hotel"), name],
+                        [t("city"), t(city)],
+                        ...dates,
                     ],
                     onBack: () => results(stay),
                     price: rate * nights,
-                    whose: "Guest",
+                    whose: t("guest"),
                 }),
             ),
         ),
-        button("Change search", () => search(stay)),
+        button(t("back"), () => search(stay)),
+        note(t("sample")),
     );
 }
 
 function search({ city, date, nights } = {}) {
     show(
-        "Find a hotel",
-        note("Sample data. These hotels and prices are made up."),
+        t("findHotel"),
         form(
-            "Search",
+            t("search"),
             results,
-            choice("City", "city", Object.keys(HOTELS), city),
-            day("Check-in", "date", date),
-            choice(
-                "Nights",
-                "nights",
-                ["1", "2", "3", "4", "5", "6", "7"],
-                nights,
-            ),
+            choice(t("city"), "city", Object.keys(HOTELS), city, t),
+            day(t("checkIn"), "date", date),
+            choice(t("nights"), "nights", [..."1234567"], nights),
         ),
+        note(t("sample")),
     );
 }
 

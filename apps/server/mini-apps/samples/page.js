@@ -1,5 +1,13 @@
 // What the five samples draw with. Text only ever goes in as text.
 
+import { language, t } from "./words.js";
+
+const FAILURES = {
+    insufficient_funds: "short",
+    offline: "noAnswer",
+    timeout: "noAnswer",
+};
+
 const main = document.querySelector("main");
 const alert = element("p", { role: "alert" });
 
@@ -9,11 +17,17 @@ export function button(label, onPress, className = "") {
     return self;
 }
 
-export function choice(label, name, options, value = options[0]) {
+export function choice(
+    label,
+    name,
+    options,
+    value = options[0],
+    nameOf = String,
+) {
     const select = element(
         "select",
         { name },
-        ...options.map((option) => new Option(option)),
+        ...options.map((option) => new Option(nameOf(option), option)),
     );
     select.value = value;
     return labelled(label, select);
@@ -33,7 +47,7 @@ export function day(label, name, value) {
 }
 
 export function dayText(date) {
-    return new Date(`${date}T12:00`).toLocaleDateString("en", {
+    return new Date(`${date}T12:00`).toLocaleDateString(language, {
         dateStyle: "medium",
     });
 }
@@ -97,8 +111,16 @@ export function row(title, detail, figure, onPress) {
 export function show(title, ...parts) {
     const heading = element("h1", { tabIndex: -1 }, title);
     alert.textContent = "";
+    document.title = title;
     main.replaceChildren(heading, alert, ...parts);
     heading.focus();
+}
+
+export function showFailure() {
+    show(
+        t("failed"),
+        button(t("retry"), () => location.reload(), "primary"),
+    );
 }
 
 async function attempt(control, work) {
@@ -119,9 +141,9 @@ function element(tag, properties, ...children) {
 }
 
 function explain({ code, message }) {
-    return ["offline", "timeout"].includes(code)
-        ? "The server didn't answer. Try again: one order is never charged twice."
-        : message;
+    // The bridge's errors have a code, and a message for developers. Ours are worded already.
+    if (code === undefined) return message;
+    return t(FAILURES[code] ?? "problem", { code });
 }
 
 function labelled(label, control) {

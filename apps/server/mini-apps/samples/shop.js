@@ -1,12 +1,10 @@
-import { button, facts, field, form, note, show } from "./page.js";
+import { button, facts, field, form, note, show, showFailure } from "./page.js";
+import { language, t } from "./words.js";
 
 const { code, decimals } = await fetch("/wallet/currency")
     .then((response) => response.json())
     .catch((error) => {
-        show(
-            "That didn't load",
-            button("Try again", () => location.reload(), "primary"),
-        );
+        showFailure();
         throw error;
     });
 
@@ -22,10 +20,10 @@ export function checkout({
     price,
     whose,
 }) {
-    const total = ["Total", money(price)];
+    const total = [t("total"), money(price)];
 
     async function pay({ person }) {
-        if (whose && !person) throw new Error("Enter a name.");
+        if (whose && !person) throw new Error(t("needName"));
         const { paymentId } = await ems.pay({
             amountMinor: Math.round(price * 10 ** decimals),
             currency: code,
@@ -33,26 +31,28 @@ export function checkout({
             orderId,
         });
         show(
-            "Receipt",
+            t("receipt"),
             facts([
                 ...(whose ? [[whose, person]] : []),
                 ...details,
                 total,
-                ["Reference", paymentId],
+                [t("reference"), paymentId],
             ]),
-            note(
-                "This is a sample: it took test money, and nothing real was booked or paid.",
-            ),
-            button("Done", ems.close, "primary"),
+            button(t("done"), ems.close, "primary"),
+            note(t("sample")),
         );
     }
 
     show(
-        "Check and pay",
+        t("checkAndPay"),
         facts([...details, total]),
-        form(`Pay ${money(price)}`, pay, ...(whose ? nameFields(whose) : [])),
-        button("Back", onBack),
-        note("Sample data. Nothing real is booked or paid."),
+        form(
+            t("pay", { amount: money(price) }),
+            pay,
+            ...(whose ? nameFields(whose) : []),
+        ),
+        button(t("back"), onBack),
+        note(t("sample")),
     );
 }
 
@@ -65,7 +65,10 @@ export function madeUp(text, low, high) {
 }
 
 export function money(price) {
-    return price.toLocaleString("en", { currency: code, style: "currency" });
+    return price.toLocaleString(language, {
+        currency: code,
+        style: "currency",
+    });
 }
 
 function nameFields(label) {
@@ -73,7 +76,7 @@ function nameFields(label) {
     const fill = async () => {
         person.control.value = (await ems.profile()).displayName;
     };
-    return [person, button("Use my profile name", fill)];
+    return [person, button(t("useProfile"), fill)];
 }
 
 function randomId() {

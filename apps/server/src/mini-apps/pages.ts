@@ -1,7 +1,12 @@
-import type { MiniApp } from "@ems/protocol";
 import type { FastifyInstance, FastifyReply } from "fastify";
 
-import { demand, MINI_APP_FRAME_PATH } from "@ems/protocol";
+import {
+    demand,
+    inLanguage,
+    localeSchema,
+    MINI_APP_FRAME_PATH,
+    parseInput,
+} from "@ems/protocol";
 import serveStatic from "@fastify/static";
 import { escape } from "es-toolkit";
 import { fileURLToPath } from "node:url";
@@ -26,9 +31,12 @@ export function mountPages(
     );
 
     // A frame can go only where its parent's policy allows. This parent allows one origin.
-    app.get<{ Params: { miniAppId: string } }>(
+    app.get<{
+        Params: { miniAppId: string };
+        Querystring: { language?: unknown };
+    }>(
         MINI_APP_FRAME_PATH,
-        async ({ headers, params: { miniAppId } }, reply) => {
+        async ({ headers, params: { miniAppId }, query }, reply) => {
             // On its own it would fill the window under our address, and could pose as the app.
             demand(
                 headers["sec-fetch-dest"] !== "document",
@@ -36,8 +44,13 @@ export function mountPages(
                 "forbidden",
             );
             const live = await requireLive(settings, database.read, miniAppId);
-            const source =
-                live.developer === null ? "'self'" : new URL(live.url).origin;
+            const isSample = live.developer === null;
+            const source = isSample ? "'self'" : new URL(live.url).origin;
+            const language = parseInput(
+                localeSchema.optional(),
+                query.language,
+            );
+            const url = isSample ? inLanguage(live.url, language) : live.url;
             allowFraming(
                 reply,
                 `default-src 'none'; frame-src ${source}; style-src 'unsafe-inline'`,
@@ -45,7 +58,7 @@ export function mountPages(
             return reply
                 .header("cache-control", "no-store")
                 .type("text/html; charset=utf-8")
-                .send(framePage(live));
+                .send(framePage(live.name, url));
         },
     );
 
@@ -66,7 +79,7 @@ function allowFraming(reply: FastifyReply, policy: string): void {
     reply.header("content-security-policy", policy);
 }
 
-function framePage({ name, url }: MiniApp): string {
+function framePage(name: string, url: string): string {
     return `<!doctype html>
 <title>${escape(name)}</title>
 <style>:root { color-scheme: dark } iframe { border: 0; height: 100%; inset: 0; position: fixed; width: 100% }</style>

@@ -1,6 +1,11 @@
 import type { MiniAppForm, Registration } from "@ems/protocol";
 
-import { demand, MINI_APP_LIMITS, ProtocolError } from "@ems/protocol";
+import {
+    demand,
+    MINI_APP_LIMITS,
+    ProtocolError,
+    sampleOf,
+} from "@ems/protocol";
 import { randomBytes } from "node:crypto";
 
 import type { Sql } from "../database/database.ts";
@@ -8,7 +13,6 @@ import type { MiniAppRow } from "./tables.ts";
 
 import { lockUser } from "../profiles/users.ts";
 import { permissionsOf } from "./catalog.ts";
-import { isSampleId } from "./samples.ts";
 
 export async function listRegistrations(
     sql: Sql,
@@ -84,7 +88,7 @@ export async function register(
         `A developer has at most ${MINI_APP_LIMITS.perDeveloper} mini-apps`,
         "too_many_mini_apps",
     );
-    if (isSampleId(id)) throw idTaken();
+    if (sampleOf(id)) throw idTaken();
     await sql
         .insertInto("miniAppIds")
         .values({ id })

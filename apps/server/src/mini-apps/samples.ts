@@ -1,4 +1,6 @@
-import type { MiniApp } from "@ems/protocol";
+import type { MiniApp, Sample } from "@ems/protocol";
+
+import { sampleId } from "@ems/protocol";
 
 import type { Settings } from "../settings.ts";
 
@@ -12,17 +14,12 @@ const SAMPLES = [
     sample("crypto", "Crypto holdings", "crypto", ["storage"]),
 ];
 
-/** Taken even while the samples are off, so that nobody inherits what one of them stored. */
-export function isSampleId(id: string): boolean {
-    return SAMPLES.some((each) => each.id === id);
-}
-
 export function liveSamples(settings: Settings): MiniApp[] {
     return (settings.EMS_SAMPLE_MINI_APPS ?? settings.demo) ? SAMPLES : [];
 }
 
 function sample(
-    page: string,
+    page: Sample,
     name: string,
     category: MiniApp["category"],
     permissions: MiniApp["permissions"],
@@ -30,7 +27,7 @@ function sample(
     return {
         category,
         developer: null,
-        id: `sample-${page}`.padEnd(22, "-"),
+        id: sampleId(page),
         name,
         permissions,
         url: `${SAMPLES_PATH}${page}.html`,

@@ -32,12 +32,10 @@ import {
 } from "../timeline/conversations.ts";
 import { appendMessage } from "../timeline/messages.ts";
 import { readPage } from "../timeline/pages.ts";
+import { ASSISTANT_ID } from "./id.ts";
 import { requestReply } from "./request.ts";
 import { loadShelf } from "./shelf.ts";
 import { localTime, recentTurns } from "./turns.ts";
-
-/** The id of its conversation, which no other can have, and of its author there. */
-export const ASSISTANT_ID = "assistant";
 
 /** Sees its own chat, the notes and the open tasks, and nothing else. */
 export interface Assistant {

@@ -4,6 +4,7 @@ import {
     CELLS_PER_DEGREE,
     demand,
     distanceKm,
+    inLanguage,
     MINI_APP_FRAME_PATH,
     miniAppRoutes,
 } from "@ems/protocol";
@@ -20,8 +21,8 @@ export interface MiniApps {
     gallery(): Promise<MiniApp[]>;
     /** Nearest first. The server hears only a cell of about 11 km, and no token. */
     nearbyOffers(here: Point): Promise<NearbyOffer[]>;
-    /** Refuses a mini-app that is not live. */
-    open(miniAppId: string): Promise<HostedApp>;
+    /** Refuses a mini-app that is not live. Only a sample is told the language. */
+    open(miniAppId: string, language?: string): Promise<HostedApp>;
 }
 
 export type NearbyOffer = Offer & { km: number; miniAppName: string };
@@ -42,7 +43,7 @@ export function createMiniApps(core: Core): MiniApps {
                 .filter(({ km, radiusKm }) => km <= radiusKm);
             return sortBy(reaching, ["km"]);
         },
-        async open(miniAppId) {
+        async open(miniAppId, language) {
             const app = await http.call(miniAppRoutes.open, { miniAppId });
             const isSample = app.developer === null;
             const server = new URL(http.url("/"));
@@ -54,14 +55,14 @@ export function createMiniApps(core: Core): MiniApps {
                 "A mini-app needs an HTTPS origin of its own",
                 "mini_app_not_live",
             );
+            const told = isSample ? language : undefined;
+            const frame = MINI_APP_FRAME_PATH.replace(":miniAppId", app.id);
             return {
                 ...app,
-                frameUrl: http.url(
-                    MINI_APP_FRAME_PATH.replace(":miniAppId", app.id),
-                ),
+                frameUrl: inLanguage(http.url(frame), told),
                 isSample,
                 origin,
-                url: href,
+                url: inLanguage(href, told),
             };
         },
     };

@@ -1,4 +1,4 @@
-import { SECOND_MS } from "@ems/protocol";
+import { sampleId, SECOND_MS } from "@ems/protocol";
 import { expect, onTestFinished, test, vi } from "vitest";
 
 import { ClientError } from "../../src/index.ts";
@@ -158,4 +158,19 @@ test("deleting the account warns of the balance and of mini-apps", async () => {
         { blocks: false, kind: "mini-app", name: "Tea" },
         { blocks: false, kind: "balance", name: "12.50 USD" },
     ]);
+});
+
+test("only a sample is told the language", async () => {
+    const { ann, id } = await host([]);
+    const addressesOf = async (miniAppId) => {
+        const { frameUrl, url } = await ann.messenger.miniApps.open(
+            miniAppId,
+            "km",
+        );
+        const frame = await (await fetch(frameUrl)).text();
+        return [url, frame].map((text) => text.includes("?language=km"));
+    };
+
+    expect(await addressesOf(sampleId("bills"))).toEqual([true, true]);
+    expect(await addressesOf(id)).toEqual([false, false]);
 });

@@ -20,7 +20,7 @@ import {
 import { useT } from "../../i18n";
 import { useStack } from "../../navigation/useStack";
 import { space } from "../../theme";
-import { makerOf } from "./makers";
+import { iconOf, makerOf, nameOf } from "./names";
 
 /** The live mini-apps, by category. */
 export function Gallery(): ReactElement {
@@ -98,12 +98,18 @@ function Category({
             {apps.map((app) => (
                 <ListRow
                     key={app.id}
-                    leading={<Avatar id={app.id} name={app.name} />}
+                    leading={
+                        <Avatar
+                            icon={iconOf(app.id)}
+                            id={app.id}
+                            name={app.name}
+                        />
+                    }
                     onPress={() => {
                         stack.navigate("MiniApp", { miniAppId: app.id });
                     }}
                     subtitle={makerOf(t, app)}
-                    title={app.name}
+                    title={nameOf(t, app.id, app.name)}
                 />
             ))}
         </Section>

@@ -16,12 +16,12 @@ import {
     Screen,
     useConfirm,
 } from "../../components";
-import { useT } from "../../i18n";
+import { useLanguage, useT } from "../../i18n";
 import { useLoad } from "../../lib/useLoad";
 import { useStack } from "../../navigation/useStack";
 import { MiniAppFrame } from "../../platform/MiniAppFrame";
 import { palette } from "../../theme";
-import { makerOf } from "./makers";
+import { iconOf, makerOf, nameOf } from "./names";
 import { PaySheet } from "./PaySheet";
 
 interface PayRequest {
@@ -33,11 +33,15 @@ export function MiniAppScreen({
     route,
 }: StaticScreenProps<{ miniAppId: string }>): ReactElement {
     const t = useT();
+    const language = useLanguage();
     const { miniApps } = useMessenger();
     const { miniAppId } = route.params;
     // Never from a cache: it may have been taken down.
     const query = useLoad(
-        useCallback(() => miniApps.open(miniAppId), [miniAppId, miniApps]),
+        useCallback(async () => {
+            const opened = await miniApps.open(miniAppId, language);
+            return { ...opened, name: nameOf(t, opened.id, opened.name) };
+        }, [language, miniAppId, miniApps, t]),
     );
     const app = query.data;
     // Left running under another screen, a page could take the keys typed there.
@@ -52,6 +56,7 @@ export function MiniAppScreen({
                     <Identity
                         compact
                         detail={makerOf(t, app)}
+                        icon={iconOf(app.id)}
                         id={app.id}
                         name={app.name}
                     />

@@ -23,7 +23,7 @@ import { ChoosePin } from "../wallet/ChoosePin";
 import { PinPrompt } from "../wallet/PinPrompt";
 import { useMoney, useWalletChange, useWalletSummary } from "../wallet/queries";
 import { TopUpForm } from "../wallet/TopUpForm";
-import { makerOf } from "./makers";
+import { makerOf } from "./names";
 import { type Payment, usePayment } from "./usePayment";
 
 interface Props {

@@ -14,6 +14,7 @@ import {
     useToast,
 } from "../../components";
 import { type Translate, useFormat, useT } from "../../i18n";
+import { iconOf, nameOf } from "../mini-apps/names";
 import { Amount } from "./Amount";
 import { PinPrompt } from "./PinPrompt";
 import { useMoney, useWalletChange } from "./queries";
@@ -39,7 +40,12 @@ export function TxnRow({ currency, txn }: Props): ReactElement {
     return (
         <>
             <ListRow
-                leading={<Icon name={ICONS[txn.kind]} tone="secondary" />}
+                leading={
+                    <Icon
+                        name={iconOf(txn.miniAppId) ?? ICONS[txn.kind]}
+                        tone="secondary"
+                    />
+                }
                 onPress={() => {
                     setOpen(true);
                 }}
@@ -137,6 +143,11 @@ function standing(t: Translate, txn: WalletTxn): string {
     return t(`wallet.standing.${txn.amountMinor > 0 ? "received" : "paid"}`);
 }
 
-function titleOf(t: Translate, { kind, miniAppName }: WalletTxn): string {
-    return t(`wallet.kinds.${kind}`, { name: miniAppName });
+function titleOf(
+    t: Translate,
+    { kind, miniAppId, miniAppName }: WalletTxn,
+): string {
+    return t(`wallet.kinds.${kind}`, {
+        name: nameOf(t, miniAppId, miniAppName),
+    });
 }
