@@ -18,11 +18,11 @@ export interface Channel extends Pick<
     Charter,
     "history" | "id" | "profile" | "settings" | "visibility"
 > {
-    /** Links that have been neither revoked nor reached their expiry. */
-    activeLinks: number;
     adminCount: number;
     /** Whether you may do this now: `can({ type: "post" })`. Only leaving, unless you are a member. */
     can: (action: Action) => boolean;
+    /** Whether a link is neither revoked nor expired. Even a used-up one may still carry the key. */
+    hasLinks: boolean;
     memberCount: number;
     /** Yours. A post is your own if this is its `authorId`. */
     memberKey: string;

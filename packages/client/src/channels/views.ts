@@ -80,11 +80,11 @@ function describe(
         charter.heir === memberKey ? "offered-to-you" : "offered-to-another";
     const helps = rights.length > 0 ? "admin" : "subscriber";
     return {
-        activeLinks: Object.values(charter.links).filter(
-            ({ expiresAt }) => (expiresAt ?? Infinity) > core.clock.now(),
-        ).length,
         adminCount: Object.keys(charter.admins).length,
         can,
+        hasLinks: Object.values(charter.links).some(
+            ({ expiresAt }) => (expiresAt ?? Infinity) > core.clock.now(),
+        ),
         history,
         id,
         memberCount,

@@ -1,6 +1,18 @@
-import type { Change, Charter, Profile } from "@ems/protocol";
+import type {
+    Change,
+    Charter,
+    ConversationProfile,
+    ConversationSettings,
+    Profile,
+} from "@ems/protocol";
 
-import { charterRoutes, documentHash, readEntry } from "@ems/protocol";
+import {
+    charterRoutes,
+    documentHash,
+    FIRST_SETTINGS,
+    readEntry,
+} from "@ems/protocol";
+import { isEqual, pickBy } from "es-toolkit";
 
 import type { Core } from "../core.ts";
 import type { LogEvent, LogLine, LogPage } from "./types.ts";
@@ -9,6 +21,12 @@ import { ClientError } from "../errors.ts";
 import { fetchEntries } from "./reading.ts";
 
 type ProfileOf = (memberKey: string) => null | Profile;
+
+/** What the entries so far have made of the things that a later one may change. */
+interface Terms {
+    profile?: ConversationProfile;
+    settings: ConversationSettings;
+}
 
 /** A page of the relay's deeds, with the charter's entries from the same span of time. */
 export async function readLog(
@@ -52,20 +70,41 @@ function charterLines(
     profileOf: ProfileOf,
 ): LogLine[] {
     let expected: null | string = charter.head;
-    return entries
+    const checked = entries
         .slice(0, charter.version)
         .reverse()
-        .flatMap((bytes) => {
+        .map((bytes) => {
             const id = documentHash(crypto, bytes);
             if (id !== expected) throw new ClientError("untrusted_reply");
-            const { at, change, previous, signer } = readEntry(bytes);
-            expected = previous;
-            const event = eventOf(change, profileOf);
-            return event ? [{ actor: profileOf(signer), at, event, id }] : [];
+            const entry = readEntry(bytes);
+            expected = entry.previous;
+            return { ...entry, id };
         });
+
+    const terms: Terms = { settings: FIRST_SETTINGS };
+    return checked
+        .reverse()
+        .flatMap(({ at, change, id, signer }) => {
+            const event = eventOf(change, terms, profileOf);
+            if ("profile" in change) terms.profile = change.profile;
+            if ("settings" in change) terms.settings = change.settings;
+            return event ? [{ actor: profileOf(signer), at, event, id }] : [];
+        })
+        .reverse();
 }
 
-function eventOf(change: Change, profileOf: ProfileOf): LogEvent | undefined {
+function differences<Values extends Record<string, unknown>>(
+    before: Record<string, unknown> | undefined,
+    after: Values,
+): Partial<Values> {
+    return pickBy(after, (value, key) => !isEqual(value, before?.[key]));
+}
+
+function eventOf(
+    change: Change,
+    before: Terms,
+    profileOf: ProfileOf,
+): LogEvent | undefined {
     switch (change.type) {
         case "accept":
         case "link":
@@ -77,12 +116,17 @@ function eventOf(change: Change, profileOf: ProfileOf): LogEvent | undefined {
             // The relay's deed says who it was.
             return undefined;
         case "found":
-        case "profile":
-            return { name: change.profile.name, type: change.type };
+            return { name: change.profile.name, type: "found" };
         case "offer":
             return change.heir === null
                 ? { type: "withdraw" }
                 : { heir: profileOf(change.heir), type: "offer" };
+        case "profile":
+            return {
+                changed: differences(before.profile, change.profile),
+                name: change.profile.name,
+                type: "profile",
+            };
         case "reseed":
             // The epoch that ends it tells the story.
             return undefined;
@@ -93,6 +137,9 @@ function eventOf(change: Change, profileOf: ProfileOf): LogEvent | undefined {
                 type: "role",
             };
         case "settings":
-            return change;
+            return {
+                changed: differences(before.settings, change.settings),
+                type: "settings",
+            };
     }
 }

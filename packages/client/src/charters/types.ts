@@ -1,4 +1,5 @@
 import type {
+    ConversationProfile,
     ConversationSettings,
     Deed,
     InviteStatus,
@@ -53,11 +54,13 @@ export interface KeyConsent {
 
 export type LogEvent =
     | Pick<Deed, "postId" | "subject" | "type">
+    | { changed: Partial<ConversationProfile>; name: string; type: "profile" }
+    | { changed: Partial<ConversationSettings>; type: "settings" }
+    /** Only what differs from before. */
     | { heir: null | Profile; type: "offer" }
-    | { name: string; type: "found" | "profile" }
+    | { name: string; type: "found" }
     /** No rights: dismissed as an admin. */
     | { rights: readonly Right[]; subject: null | Profile; type: "role" }
-    | { settings: ConversationSettings; type: "settings" }
     | { type: "accept" | "link" | "rekey" | "revoke" | "withdraw" };
 
 export interface LogLine {

@@ -277,6 +277,24 @@ describe("ownership", () => {
     });
 });
 
+it("logs only what each change of details or settings changed", async () => {
+    const { ann, id } = await channelWith([]);
+    const channels = channelsOf(ann);
+    await channels.setSettings(id, { showAuthors: true });
+    await channels.setSettings(id, { reactions: ["👍"] });
+    const { profile } = await whenView(ann, id, Boolean);
+    await channels.setProfile(id, { ...profile, description: "Rotas" });
+    await channels.setSettings(id, { reactions: ["👍"], showAuthors: false });
+
+    const { lines } = await channels.roles.log(id);
+    expect(lines.flatMap(({ event }) => event.changed ?? [])).toEqual([
+        { showAuthors: false },
+        { description: "Rotas" },
+        { reactions: ["👍"] },
+        { showAuthors: true },
+    ]);
+});
+
 describe("starting fresh", () => {
     async function startFresh(world, person) {
         await person.client.close();

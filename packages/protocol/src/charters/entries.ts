@@ -55,6 +55,11 @@ const conversationSettingsSchema = z.object({
 
 export type ConversationSettings = z.infer<typeof conversationSettingsSchema>;
 
+export const FIRST_SETTINGS: ConversationSettings = {
+    reactions: "all",
+    showAuthors: false,
+};
+
 const linkSchema = z.object({
     approval: z.boolean(),
     /** The epoch key, for an open link of a private channel. */

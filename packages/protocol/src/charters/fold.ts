@@ -11,7 +11,7 @@ import {
 } from "../channels/keyring.ts";
 import { expel, retireKeys } from "../groups/door.ts";
 import { documentHash, EMPTY_CHAIN } from "./documents.ts";
-import { openEntry, RIGHTS } from "./entries.ts";
+import { FIRST_SETTINGS, openEntry, RIGHTS } from "./entries.ts";
 import { CHARTER_LIMITS } from "./limits.ts";
 import { requirePermission } from "./permissions.ts";
 import { changeRole, offerOwnership } from "./roles.ts";
@@ -153,7 +153,7 @@ function found({ at, change, signer }: Entry, id: string): Charter {
         profile: checkedProfile(visibility, change.profile),
         publishedKey,
         salt,
-        settings: { reactions: "all", showAuthors: false },
+        settings: FIRST_SETTINGS,
         version: 1,
         visibility,
     };

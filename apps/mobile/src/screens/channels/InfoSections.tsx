@@ -4,13 +4,13 @@ import { type ReactElement } from "react";
 
 import { useMessenger } from "../../app/hooks";
 import { Section, SettingsRow, SwitchRow } from "../../components";
-import { type Translate, useFormat, useT } from "../../i18n";
+import { useFormat, useT } from "../../i18n";
 import { useAction } from "../../lib/useAction";
 import { useStack } from "../../navigation/useStack";
+import { AdminLogRow } from "../charters/InfoRows";
 import { InviteLinksRow } from "../charters/InviteLinksRow";
+import { reactionsSummary } from "./reactions-summary";
 import { type OpenChannel } from "./WithChannel";
-
-const EMOJI_SHOWN = 3;
 
 export function PeopleSection({
     channel,
@@ -93,27 +93,7 @@ export function PostsSection({ channel }: { channel: Channel }): ReactElement {
                     value={settings.showAuthors}
                 />
             )}
-            {can({ type: "readLog" }) && (
-                <SettingsRow
-                    icon="list-outline"
-                    label={t("charters.log.title")}
-                    onPress={() => {
-                        stack.navigate("AdminLog", { conversationId: id });
-                    }}
-                />
-            )}
+            <AdminLogRow charter={channel} />
         </Section>
     );
-}
-
-function reactionsSummary(
-    t: Translate,
-    reactions: Channel["settings"]["reactions"],
-): string {
-    if (reactions === "all") return t("channels.reactions.all.label");
-    if (reactions.length === 0) return t("common.off");
-    const shown = reactions.slice(0, EMOJI_SHOWN).join(" ");
-    return reactions.length > EMOJI_SHOWN
-        ? `${shown} +${reactions.length - EMOJI_SHOWN}`
-        : shown;
 }

@@ -70,11 +70,12 @@ function Line({
             <Avatar {...avatar} size={32} />
             <View style={styles.text}>
                 <Text>{text}</Text>
-                <Text variant="detail">
-                    {[format.dateTime(line.at), detail]
-                        .filter(Boolean)
-                        .join(" · ")}
-                </Text>
+                {detail ? (
+                    <Text tone="title" variant="small">
+                        {detail}
+                    </Text>
+                ) : null}
+                <Text variant="detail">{format.dateTime(line.at)}</Text>
             </View>
         </View>
     );

@@ -6,7 +6,6 @@ import {
     IconButton,
     Section,
     SettingsRow,
-    Sheet,
     useConfirm,
     useToast,
 } from "../../components";
@@ -14,11 +13,30 @@ import { useT } from "../../i18n";
 import { useAction } from "../../lib/useAction";
 import { useStack } from "../../navigation/useStack";
 import { ReportRow } from "./ReportRow";
-import { ShareLink } from "./ShareLink";
+import { ShareSheet } from "./ShareLink";
 import { useLeave } from "./useLeave";
 
 interface Props {
     charter: Charter;
+}
+
+export function AdminLogRow({
+    charter: { can, id },
+}: {
+    charter: Pick<Charter, "can" | "id">;
+}): null | ReactElement {
+    const t = useT();
+    const stack = useStack();
+    if (!can({ type: "readLog" })) return null;
+    return (
+        <SettingsRow
+            icon="list-outline"
+            label={t("charters.log.title")}
+            onPress={() => {
+                stack.navigate("AdminLog", { conversationId: id });
+            }}
+        />
+    );
 }
 
 export function EditButton({
@@ -110,14 +128,13 @@ export function ShareRow({
                 }}
             />
             {sharing && (
-                <Sheet
+                <ShareSheet
+                    kind={kind}
                     onClose={() => {
                         setSharing(false);
                     }}
-                    title={t(`${kind}s.share.label`)}
-                >
-                    <ShareLink note={t(`${kind}s.share.note`)} url={shareUrl} />
-                </Sheet>
+                    url={shareUrl}
+                />
             )}
         </>
     );

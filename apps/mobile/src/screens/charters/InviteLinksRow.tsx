@@ -5,7 +5,7 @@ import type { Charter } from "./useCharter";
 import { SettingsRow } from "../../components";
 import { useT } from "../../i18n";
 import { useStack } from "../../navigation/useStack";
-import { useLinks } from "./queries";
+import { useLinks, useLiveLists } from "./queries";
 
 /** It asks the relay, since the charter does not know which links are used up. */
 export function InviteLinksRow({
@@ -15,6 +15,7 @@ export function InviteLinksRow({
 }): ReactElement {
     const t = useT();
     const stack = useStack();
+    useLiveLists(charter.id, charter.members);
     const count = useLinks(charter).data?.filter(
         ({ status }) => status === "active",
     ).length;

@@ -105,7 +105,7 @@ function Removal({
     const t = useT();
     const toast = useToast();
     const [closeLinks, setCloseLinks] = useState(true);
-    const { activeLinks = 0, id, kind, members, visibility } = charter;
+    const { hasLinks, id, kind, members, visibility } = charter;
     const name = member.profile.displayName;
     const remove = useCharterAction(charter, async () => {
         await members.remove(id, member.profile.id, {
@@ -124,7 +124,7 @@ function Removal({
             <Text tone="secondary">
                 {t(`charters.${kind}.removal.${visibility}`, { name })}
             </Text>
-            {visibility === "private" && activeLinks > 0 && (
+            {visibility === "private" && hasLinks && (
                 <>
                     <SwitchRow
                         icon="link-outline"

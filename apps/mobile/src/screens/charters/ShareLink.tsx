@@ -2,7 +2,9 @@ import type { ReactElement } from "react";
 
 import { Platform, Share, StyleSheet } from "react-native";
 
-import { Button, QrCode, Text } from "../../components";
+import type { Charter } from "./useCharter";
+
+import { Button, QrCode, Sheet, Text } from "../../components";
 import { useT } from "../../i18n";
 import { useAction } from "../../lib/useAction";
 import { useCopy } from "../../lib/useCopy";
@@ -53,6 +55,24 @@ export function ShareLink({
                 />
             )}
         </>
+    );
+}
+
+/** The link of a public channel or group. */
+export function ShareSheet({
+    kind,
+    onClose,
+    url,
+}: {
+    kind: Charter["kind"];
+    onClose: () => void;
+    url: string;
+}): ReactElement {
+    const t = useT();
+    return (
+        <Sheet onClose={onClose} title={t(`${kind}s.share.label`)}>
+            <ShareLink note={t(`${kind}s.share.note`)} url={url} />
+        </Sheet>
     );
 }
 

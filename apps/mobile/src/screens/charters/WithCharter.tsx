@@ -1,12 +1,9 @@
 import type { Action } from "@ems/client";
-
-import { useQueryClient } from "@tanstack/react-query";
-import { throttle } from "es-toolkit";
-import { type ReactElement, useEffect } from "react";
+import type { ReactElement } from "react";
 
 import { EmptyState, Screen } from "../../components";
 import { useT } from "../../i18n";
-import { charterKey } from "./queries";
+import { useLiveLists } from "./queries";
 import { type Charter, useCharter } from "./useCharter";
 
 interface Props {
@@ -16,9 +13,6 @@ interface Props {
     needs: Action;
 }
 
-/** A busy conversation changes many times a second. */
-const REFRESH_MS = 1000;
-
 /** Gives an admin's screen its conversation, and keeps its lists current. */
 export function WithCharter({
     children,
@@ -26,26 +20,8 @@ export function WithCharter({
     needs,
 }: Props): ReactElement {
     const t = useT();
-    const queryClient = useQueryClient();
     const charter = useCharter(conversationId);
-    const members = charter?.members;
-
-    useEffect(() => {
-        const refresh = throttle(
-            () =>
-                void queryClient.invalidateQueries({
-                    queryKey: charterKey(conversationId),
-                }),
-            REFRESH_MS,
-        );
-        const stop = members?.onChange((changedId) => {
-            if (changedId === conversationId) refresh();
-        });
-        return () => {
-            stop?.();
-            refresh.cancel();
-        };
-    }, [conversationId, members, queryClient]);
+    useLiveLists(conversationId, charter?.members);
 
     if (charter?.can(needs)) return children(charter);
     return (

@@ -16,6 +16,8 @@ import {
     useQueryClient,
     type UseQueryResult,
 } from "@tanstack/react-query";
+import { throttle } from "es-toolkit";
+import { useEffect } from "react";
 
 import type { Charter } from "./useCharter";
 
@@ -23,6 +25,9 @@ import { useConfirm } from "../../components";
 import { errorCode, useT } from "../../i18n";
 import { type Action, useAction } from "../../lib/useAction";
 import { useSettled } from "../../lib/useSettled";
+
+/** A busy conversation changes many times a second. */
+const REFRESH_MS = 1000;
 
 export function charterKey(
     conversationId: string,
@@ -89,6 +94,30 @@ export function useLinks({
         queryFn: () => invites.list(id),
         queryKey: charterKey(id, "links"),
     });
+}
+
+/** Fetches the conversation's lists again whenever its people change. */
+export function useLiveLists(
+    conversationId: string,
+    members: Charter["members"] | undefined,
+): void {
+    const queryClient = useQueryClient();
+    useEffect(() => {
+        const refresh = throttle(
+            () =>
+                void queryClient.invalidateQueries({
+                    queryKey: charterKey(conversationId),
+                }),
+            REFRESH_MS,
+        );
+        const stop = members?.onChange((changedId) => {
+            if (changedId === conversationId) refresh();
+        });
+        return () => {
+            stop?.();
+            refresh.cancel();
+        };
+    }, [conversationId, members, queryClient]);
 }
 
 export function useMembers(

@@ -8,7 +8,7 @@ import { useGroup } from "../groups/useGroup";
 /** What the screens in this folder know of a conversation, whichever kind it is. */
 export interface Charter
     extends
-        Partial<Pick<Channel, "activeLinks" | "rekeying">>,
+        Partial<Pick<Channel, "hasLinks" | "rekeying">>,
         Partial<Pick<Group, "handout">>,
         Pick<
             Channel,

@@ -8,7 +8,7 @@ import { useFormat, useT } from "../../i18n";
 import { useStack } from "../../navigation/useStack";
 import { TranslationRow } from "../ai/TranslationRow";
 import { BurnDefaultRow } from "../burn/BurnChoice";
-import { EditButton, Exits, ShareRow } from "../charters/InfoRows";
+import { AdminLogRow, EditButton, Exits, ShareRow } from "../charters/InfoRows";
 import { InviteLinksRow } from "../charters/InviteLinksRow";
 import { Status } from "../charters/Status";
 import { MuteRow } from "../chats/Mute";
@@ -110,6 +110,7 @@ function People({ charter, group }: Omit<OpenGroup, "chat">): ReactElement {
                     />
                 </>
             )}
+            <AdminLogRow charter={charter} />
         </Section>
     );
 }

@@ -3,14 +3,14 @@ import { StyleSheet, View } from "react-native";
 
 import type { OpenChannel } from "../WithChannel";
 
-import { Button, EmptyState } from "../../../components";
+import { Button } from "../../../components";
 import { useT } from "../../../i18n";
-import { useStack } from "../../../navigation/useStack";
 import { useLeave } from "../../charters/useLeave";
 import { History, type HistoryHandle } from "../../chats/History";
 import { BottomBar } from "../../chats/timeline";
 import { useMessage } from "../../chats/useMessage";
 import { MuteBar } from "./MuteBar";
+import { NoPosts } from "./NoPosts";
 import { PinnedBar } from "./PinnedBar";
 import { allowedNow, Post } from "./Post";
 import { EditComposer, PostComposer } from "./PostComposer";
@@ -88,34 +88,6 @@ export function Feed({ channel, charter, chat, postId }: Props): ReactElement {
                 />
             )}
         </>
-    );
-}
-
-function NoPosts({ channel }: Pick<Props, "channel">): ReactElement {
-    const t = useT();
-    const stack = useStack();
-    const { can, history, id, visibility } = channel;
-    const invite = {
-        label: t("channels.empty.invite"),
-        onPress() {
-            stack.navigate("InviteLinks", { conversationId: id });
-        },
-    };
-    return (
-        <EmptyState
-            action={
-                visibility === "private" && can({ type: "manage" })
-                    ? invite
-                    : undefined
-            }
-            body={t(
-                can({ type: "post" })
-                    ? "channels.empty.poster"
-                    : `channels.empty.${history}`,
-            )}
-            icon="megaphone-outline"
-            title={t("channels.empty.title")}
-        />
     );
 }
 
