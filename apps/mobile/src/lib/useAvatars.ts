@@ -1,5 +1,4 @@
-import type { Conversation, Profile } from "@ems/client";
-
+import { ASSISTANT_ID, type Conversation, type Profile } from "@ems/client";
 import { useMemo } from "react";
 
 import type { AvatarProps } from "../components";
@@ -8,6 +7,7 @@ import { useMessenger } from "../app/hooks";
 import { useT } from "../i18n";
 
 export interface Avatars {
+    assistant: AvatarProps;
     ofChat: (chat: Conversation) => AvatarProps;
     ofPerson: (
         person: Pick<Profile, "avatarId" | "id"> & {
@@ -30,13 +30,23 @@ export function useAvatars(): Avatars {
             name: name || t("chats.unknownName"),
             uri: avatarId && profile.avatarUrl(avatarId),
         });
+        const assistant: AvatarProps = {
+            icon: "sparkles",
+            id: ASSISTANT_ID,
+            name: t("assistant.title"),
+        };
         return {
+            assistant,
             ofChat: ({ accountDeleted, avatarId, id, title }) =>
-                avatar(
-                    id,
-                    accountDeleted ? t("chats.deletedAccount.name") : title,
-                    avatarId,
-                ),
+                id === ASSISTANT_ID
+                    ? assistant
+                    : avatar(
+                          id,
+                          accountDeleted
+                              ? t("chats.deletedAccount.name")
+                              : title,
+                          avatarId,
+                      ),
             ofPerson: ({ avatarId, displayName, id }) =>
                 avatar(id, displayName, avatarId),
         };

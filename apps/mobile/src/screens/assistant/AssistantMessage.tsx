@@ -1,4 +1,10 @@
-import { ASSISTANT_ID, type Message, type Task, textOf } from "@ems/client";
+import {
+    ASSISTANT_ID,
+    type Message,
+    plainTextOf,
+    type Task,
+    textOf,
+} from "@ems/client";
 import { type ReactElement, useState } from "react";
 import { useStore } from "zustand";
 
@@ -11,6 +17,7 @@ import { useStack } from "../../navigation/useStack";
 import { RetryNotice } from "../ai/RetryNotice";
 import { Translated } from "../ai/Translated";
 import { useTranslateActions } from "../ai/useTranslate";
+import { PostText } from "../channels/feed/PostText";
 import { previewOf } from "../chats/preview";
 import { LinkedText, MessageMenu, MessageRow } from "../chats/timeline";
 import { dueText } from "./due";
@@ -23,7 +30,8 @@ export function AssistantMessage({
     startsRun: boolean;
 }): ReactElement {
     const t = useT();
-    const self = useAvatars().ofPerson(useOwnAccount());
+    const avatars = useAvatars();
+    const self = avatars.ofPerson(useOwnAccount());
     const [hasMenu, setHasMenu] = useState(false);
     const { authorId, content, sentAt, standIn } = message;
     const mine = authorId !== ASSISTANT_ID;
@@ -32,11 +40,7 @@ export function AssistantMessage({
         <>
             <MessageRow
                 at={sentAt}
-                author={
-                    mine
-                        ? self
-                        : { id: ASSISTANT_ID, name: t("assistant.title") }
-                }
+                author={mine ? self : avatars.assistant}
                 below={
                     <>
                         {content.kind === "task" && (
@@ -60,11 +64,14 @@ export function AssistantMessage({
                 }
                 startsRun={startsRun}
             >
-                {text !== "" && (
-                    <Text variant="message">
-                        <LinkedText text={text} />
-                    </Text>
-                )}
+                {text !== "" &&
+                    (mine ? (
+                        <Text variant="message">
+                            <LinkedText text={text} />
+                        </Text>
+                    ) : (
+                        <PostText text={text} />
+                    ))}
             </MessageRow>
             {hasMenu && (
                 <Menu
@@ -81,6 +88,7 @@ export function AssistantMessage({
 /** Follows a question that has no answer yet: the reply as it is written, or a way to ask again. */
 export function NextReply({ at }: { at: number }): ReactElement {
     const t = useT();
+    const avatars = useAvatars();
     const locale = useLanguage();
     const { assistant } = useMessenger();
     const { failure, text } = useStore(assistant.state);
@@ -91,7 +99,7 @@ export function NextReply({ at }: { at: number }): ReactElement {
     return (
         <MessageRow
             at={at}
-            author={{ id: ASSISTANT_ID, name: t("assistant.title") }}
+            author={avatars.assistant}
             below={
                 text === undefined && (
                     <RetryNotice onRetry={retry} reason={reason} />
@@ -99,11 +107,14 @@ export function NextReply({ at }: { at: number }): ReactElement {
             }
             startsRun
         >
-            {text !== undefined && (
-                <Text tone={text ? "body" : "secondary"} variant="message">
-                    {text.trim() || t("assistant.thinking")}
-                </Text>
-            )}
+            {text !== undefined &&
+                (text.trim() ? (
+                    <PostText text={text.trim()} />
+                ) : (
+                    <Text tone="secondary" variant="message">
+                        {t("assistant.thinking")}
+                    </Text>
+                ))}
         </MessageRow>
     );
 }
@@ -125,7 +136,7 @@ function Menu({
                     icon: "copy-outline",
                     label: t("common.copy"),
                     onPress() {
-                        copy(textOf(message.content));
+                        copy(plainTextOf(message));
                     },
                 },
             ]}
@@ -153,7 +164,7 @@ function TaskCard({
             }}
             subtitle={due && !done ? `${what} · ${dueText(format, due)}` : what}
             title={title}
-            titleIcon={done ? "checkbox" : "square-outline"}
+            titleIcon={done ? "checkbox" : "add-circle-outline"}
         />
     );
 }

@@ -19,6 +19,7 @@ import {
     Screen,
 } from "../../components";
 import { useLanguage, useT } from "../../i18n";
+import { useAvatars } from "../../lib/useAvatars";
 import { useStack } from "../../navigation/useStack";
 import { useConsent } from "../ai/useConsent";
 import { History, type HistoryHandle } from "../chats/History";
@@ -48,6 +49,7 @@ function AssistantChat({
 }): ReactElement {
     const t = useT();
     const stack = useStack();
+    const avatars = useAvatars();
     const locale = useLanguage();
     const { assistant } = useMessenger();
     const mayLeave = useConsent(assistant.consent, "assistant");
@@ -95,11 +97,10 @@ function AssistantChat({
             scroll={false}
             title={
                 <Identity
+                    {...avatars.assistant}
                     compact
                     detail={t("assistant.unencrypted")}
                     detailIcon="eye-outline"
-                    id={ASSISTANT_ID}
-                    name={t("assistant.title")}
                 />
             }
         >
