@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from "react";
 
 import { FlashList } from "@shopify/flash-list";
 import { uniqBy } from "es-toolkit";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 
 import { space } from "../theme";
 import { RowGap } from "./ListRow";
@@ -12,6 +12,8 @@ import { ErrorState, Loaded, LoadingState } from "./States";
 
 interface Props<Item> {
     empty: ReactElement;
+    /** Stands over the rows, and scrolls away with them. */
+    header?: ReactElement | undefined;
     idOf: (item: Item) => string;
     label?: string | undefined;
     /** Its `select` joins the pages into one list. */
@@ -31,6 +33,7 @@ export function ListControls({
 /** Rows from the server, which fetch their next page as the end comes near. */
 export function PagedList<Item>({
     empty,
+    header,
     idOf,
     label,
     query,
@@ -45,43 +48,56 @@ export function PagedList<Item>({
         <LoadingState />
     ) : null;
 
+    if (!query.data?.length)
+        return (
+            <ScrollView
+                contentContainerStyle={styles.bare}
+                keyboardShouldPersistTaps="handled"
+            >
+                {header && <View style={styles.list}>{header}</View>}
+                <Loaded query={query}>{() => empty}</Loaded>
+            </ScrollView>
+        );
     return (
         <Loaded query={query}>
-            {(items) =>
-                items.length === 0 ? (
-                    empty
-                ) : (
-                    <FlashList
-                        contentContainerStyle={styles.list}
-                        // A row can slip from one page to the next between two requests.
-                        data={uniqBy(items, idOf)}
-                        ItemSeparatorComponent={RowGap}
-                        keyboardShouldPersistTaps="handled"
-                        keyExtractor={idOf}
-                        ListFooterComponent={footer}
-                        ListHeaderComponent={
-                            label === undefined ? null : (
+            {(items) => (
+                <FlashList
+                    contentContainerStyle={styles.list}
+                    // A row can slip from one page to the next between two requests.
+                    data={uniqBy(items, idOf)}
+                    ItemSeparatorComponent={RowGap}
+                    keyboardShouldPersistTaps="handled"
+                    keyExtractor={idOf}
+                    ListFooterComponent={footer}
+                    ListHeaderComponent={
+                        <>
+                            {header && (
+                                <View style={styles.header}>{header}</View>
+                            )}
+                            {label !== undefined && (
                                 <View style={styles.label}>
                                     <SectionLabel label={label} />
                                 </View>
-                            )
-                        }
-                        maintainVisibleContentPosition={{ disabled: true }}
-                        onEndReached={loadMore}
-                        renderItem={({ item }) => renderItem(item)}
-                    />
-                )
-            }
+                            )}
+                        </>
+                    }
+                    maintainVisibleContentPosition={{ disabled: true }}
+                    onEndReached={loadMore}
+                    renderItem={({ item }) => renderItem(item)}
+                />
+            )}
         </Loaded>
     );
 }
 
 const styles = StyleSheet.create({
+    bare: { flexGrow: 1 },
     controls: {
         gap: space.md,
         paddingHorizontal: space.gutter,
         paddingTop: space.md,
     },
+    header: { paddingBottom: space.lg },
     label: { paddingBottom: space.sm },
     list: { padding: space.gutter },
 });

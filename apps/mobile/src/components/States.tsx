@@ -56,7 +56,9 @@ export function Loaded<Data>({
     query,
 }: LoadedProps<Data>): ReactNode {
     const t = useT();
-    if (query.data !== undefined) return children(query.data);
+    // What an earlier search found may stand in for a moment, but not for as long as we are offline.
+    const isStuck = query.isPlaceholderData && query.isPaused;
+    if (query.data !== undefined && !isStuck) return children(query.data);
     if (query.isError)
         return (
             <ErrorState

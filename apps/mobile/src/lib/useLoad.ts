@@ -6,6 +6,7 @@ export interface Loading<Data> {
     error: unknown;
     isError: boolean;
     isPaused?: boolean;
+    isPlaceholderData?: boolean;
     refetch: () => unknown;
 }
 

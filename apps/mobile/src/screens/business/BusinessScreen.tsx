@@ -4,6 +4,8 @@ import type { ReactElement } from "react";
 import { useMessenger } from "../../app/hooks";
 import {
     Banner,
+    Button,
+    Hero,
     Identity,
     Loaded,
     OfflineBanner,
@@ -28,12 +30,25 @@ import {
 export function BusinessScreen(): ReactElement {
     const t = useT();
     const stack = useStack();
+    const query = useBot();
     return (
         <Screen
             banner={<OfflineBanner text={t("business.offline")} />}
+            footer={
+                query.data &&
+                !query.data.bot && (
+                    <Button
+                        disabled={!query.data.available}
+                        label={t("business.bot.create")}
+                        onPress={() => {
+                            stack.navigate("BusinessBot");
+                        }}
+                    />
+                )
+            }
             title={t("business.title")}
         >
-            <Loaded query={useBot()}>
+            <Loaded query={query}>
                 {({ available, bot }) => (
                     <>
                         {!available && (
@@ -47,19 +62,12 @@ export function BusinessScreen(): ReactElement {
                         {bot ? (
                             <BotSection bot={bot} />
                         ) : (
-                            <Section
-                                label={t("business.bot.section")}
-                                note={t("business.bot.about")}
-                            >
-                                <SettingsRow
-                                    disabled={!available}
-                                    icon="add"
-                                    label={t("business.bot.create")}
-                                    onPress={() => {
-                                        stack.navigate("BusinessBot");
-                                    }}
-                                />
-                            </Section>
+                            <Hero
+                                body={t("business.bot.about")}
+                                icon="storefront-outline"
+                                modest
+                                title={t("business.bot.section")}
+                            />
                         )}
                         <Answers />
                     </>

@@ -19,20 +19,16 @@ import {
 } from "../../components";
 import { useFormat, useT } from "../../i18n";
 import { useAction } from "../../lib/useAction";
+import { useOnline } from "../../lib/useOnline";
+import { Benefits } from "./Benefits";
 import { PREMIUM_KEY, usePremium } from "./usePremium";
-
-const BENEFITS = [
-    ["groups", "people-outline"],
-    ["assistant", "sparkles-outline"],
-    ["knowledge", "library-outline"],
-    ["themes", "color-palette-outline"],
-] as const;
 
 export function PremiumScreen(): ReactElement {
     const t = useT();
     const toast = useToast();
     const queries = useQueryClient();
     const { billing } = useMessenger();
+    const isOnline = useOnline();
     const status = usePremium();
     const plans = useQuery({
         queryFn: () => billing.getPlans(),
@@ -64,6 +60,7 @@ export function PremiumScreen(): ReactElement {
                 isOnSale && (
                     <Button
                         busy={purchase.pending}
+                        disabled={!isOnline}
                         label={t(
                             status.data?.subscription?.isActive
                                 ? "premium.extend"
@@ -86,18 +83,7 @@ export function PremiumScreen(): ReactElement {
                             />
                         )}
                         {subscription && <OwnPlan {...subscription} />}
-                        <Section
-                            label={t("premium.includes")}
-                            note={t("premium.lapsing")}
-                        >
-                            {BENEFITS.map(([name, icon]) => (
-                                <SettingsRow
-                                    icon={icon}
-                                    key={name}
-                                    label={t(`premium.benefits.${name}`)}
-                                />
-                            ))}
-                        </Section>
+                        <Benefits />
                         <Section
                             label={t("premium.choose")}
                             note={t(

@@ -38,6 +38,7 @@ export function TopUpForm({ currency, onDone }: Props): ReactElement {
         <>
             <Field
                 autoComplete="off"
+                autoFocus
                 control={form.control}
                 help={t("wallet.topUp.range", {
                     max: money(TOP_UP_RANGE.max * unit),

@@ -11,11 +11,11 @@ import {
     Button,
     EmptyState,
     IconButton,
-    ListControls,
     Loaded,
     OfflineBanner,
     PagedList,
     Screen,
+    Section,
     Sheet,
     Text,
 } from "../../components";
@@ -68,8 +68,15 @@ export function WalletScreen(): ReactElement {
             <Loaded query={query}>
                 {(summary) => (
                     <>
-                        <Balance onChoosePin={choosePin} summary={summary} />
-                        <History summary={summary} />
+                        <History
+                            header={
+                                <Balance
+                                    onChoosePin={choosePin}
+                                    summary={summary}
+                                />
+                            }
+                            summary={summary}
+                        />
                         {isToppingUp && (
                             <Sheet
                                 onClose={stopToppingUp}
@@ -101,7 +108,7 @@ function Balance({
     const money = useMoney(currency);
     const mayChoose = !hasPin || pinReset?.isDue;
     return (
-        <ListControls>
+        <Section>
             <Amount label={t("wallet.balance")} text={money(balanceMinor)}>
                 {(topUp === "local" || balanceMinor > 0) && (
                     <Text centered tone="accent" variant="small">
@@ -142,11 +149,17 @@ function Balance({
                     />
                 )
             )}
-        </ListControls>
+        </Section>
     );
 }
 
-function History({ summary }: { summary: WalletSummary }): ReactElement {
+function History({
+    header,
+    summary,
+}: {
+    header: ReactElement;
+    summary: WalletSummary;
+}): ReactElement {
     const t = useT();
     const { wallet } = useMessenger();
     const history = useInfiniteQuery({
@@ -167,6 +180,7 @@ function History({ summary }: { summary: WalletSummary }): ReactElement {
                     title={t("wallet.history.empty.title")}
                 />
             }
+            header={header}
             idOf={({ amountMinor, id }) => `${id} ${amountMinor}`}
             label={t("wallet.history.label")}
             query={history}
