@@ -3,7 +3,12 @@ import type { Route } from "@ems/protocol";
 import { errorBodySchema, hasBody, PATH_PARAMETER } from "@ems/protocol";
 import { z } from "zod";
 
+import type { DescribedRoute } from "./raw-descriptions.ts";
+
 import manifest from "../../package.json" with { type: "json" };
+import { RAW_ROUTES } from "./raw-descriptions.ts";
+
+const JSON_MIME = "application/json";
 
 const NEEDS = {
     anyone: "Needs no token.",
@@ -14,7 +19,7 @@ const NEEDS = {
 
 export function describeApi(routes: Route[]): object {
     const paths: Record<string, object> = {};
-    for (const route of routes) {
+    for (const route of [...routes, ...RAW_ROUTES]) {
         const path = route.path.replace(PATH_PARAMETER, "{$1}");
         paths[path] = {
             ...paths[path],
@@ -38,10 +43,10 @@ export function describeApi(routes: Route[]): object {
 }
 
 function asJson(schema: object): object {
-    return { "application/json": { schema } };
+    return { [JSON_MIME]: { schema } };
 }
 
-function describeRoute(route: Route): object {
+function describeRoute(route: DescribedRoute): object {
     const input = onTheWire(route.input);
     const inPath = [...route.path.matchAll(PATH_PARAMETER)].map(
         ([, name]) => name,
@@ -56,6 +61,8 @@ function describeRoute(route: Route): object {
         ),
         required: input.required?.filter((name) => !isParameter(name)),
     };
+    const { gives = JSON_MIME, takes } = route;
+    const content = takes ? { [takes]: {} } : asJson(body);
     return {
         description: NEEDS[route.access],
         parameters: fields
@@ -66,10 +73,10 @@ function describeRoute(route: Route): object {
                 required: input.required?.includes(name) ?? false,
                 schema,
             })),
-        requestBody: hasBody(route) ? { content: asJson(body) } : undefined,
+        requestBody: hasBody(route) ? { content } : undefined,
         responses: {
             200: {
-                content: asJson(onTheWire(route.output)),
+                content: { [gives]: { schema: onTheWire(route.output) } },
                 description: "Done",
             },
             default: { $ref: "#/components/responses/refusal" },
