@@ -9,9 +9,7 @@ import { expect, onTestFinished, test } from "vitest";
 
 import { visit } from "./support.ts";
 
-const START = fileURLToPath(
-    new URL("../../../scripts/start.js", import.meta.url),
-);
+const EMS = fileURLToPath(new URL("../../../scripts/ems.js", import.meta.url));
 
 async function expectAnswer(url, handle) {
     const customer = await signUp(url, handle);
@@ -22,7 +20,7 @@ async function expectAnswer(url, handle) {
 }
 
 async function startDemo(folder) {
-    const demo = spawn(process.execPath, [START], {
+    const demo = spawn(process.execPath, [EMS, "serve", "--demo"], {
         env: { EMS_DATA_DIR: join(folder, "data"), PORT: "0" },
     });
     // The bot service shares the demo's output, so this waits for it too.

@@ -5,21 +5,27 @@ import { existsSync, globSync, readFileSync, writeFileSync } from "node:fs";
 import path from "node:path";
 
 import { APP_ROOT, runExpo } from "./expo.mjs";
+import { flattenAssets } from "./flatten-assets.mjs";
+import { writeLicenses } from "./write-licenses.mjs";
 
 const INPUTS = [
     "*.{js,json,ts}",
-    "{assets,public,src}/**/*.*",
+    "{assets,public,scripts,src}/**/*.*",
     "../../packages/{client,crypto,protocol}/{package.json,src/**/*.*}",
     "../../pnpm-lock.yaml",
+    "../../scripts/licenses.js",
 ];
-const STAMP = path.join(APP_ROOT, "dist/.inputs");
+const DIST = path.join(APP_ROOT, "dist");
+const STAMP = path.join(DIST, ".inputs");
 
 const args = process.argv.slice(2);
 const fingerprint = fingerprintInputs();
 
 if (!existsSync(STAMP) || readFileSync(STAMP, "utf8") !== fingerprint) {
     process.stdout.write("Building the web app…\n");
-    runExpo(["export", "--platform", "web", ...args]);
+    runExpo(["export", "--platform", "web", "--source-maps", ...args]);
+    writeLicenses(DIST);
+    flattenAssets(DIST);
     writeFileSync(STAMP, fingerprint);
 }
 

@@ -27,7 +27,8 @@ export const serve: Command = {
         const server = await startServer(settings);
         const close = once(server.close);
         for (const signal of ["SIGINT", "SIGTERM"]) {
-            process.once(signal, () => void close());
+            // A signal to the process group comes twice, as the ems command passes it on.
+            process.on(signal, () => void close());
         }
         process.stdout.write(`Encrypted Messaging Super is at ${server.url}\n`);
         if (settings.demo) {

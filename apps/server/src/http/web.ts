@@ -63,8 +63,6 @@ export async function serveWebApp(
         strictTransportSecurity: { includeSubDomains: false },
     });
     await app.register(serveStatic, {
-        // Fonts and SQLite are exported under the folder that they came from, `.pnpm`.
-        dotfiles: "allow",
         root,
         setHeaders(reply, path) {
             reply.header(
