@@ -1,5 +1,9 @@
 const { version } = require("./package.json");
-const { BLOCKED_ON_ANDROID, REASONS } = require("./plugins/permissions");
+const {
+    BLOCKED_ON_ANDROID,
+    REASONS,
+    TRANSLATED_REASONS,
+} = require("./plugins/permissions");
 
 const APP_ID = process.env.EMS_APP_ID ?? "com.example.ems";
 const PAGE_COLOR = "#09090b";
@@ -16,6 +20,7 @@ module.exports = {
         blockedPermissions: BLOCKED_ON_ANDROID,
         package: APP_ID,
         permissions: [
+            "BLUETOOTH_CONNECT",
             "FOREGROUND_SERVICE",
             "FOREGROUND_SERVICE_MICROPHONE",
             "POST_NOTIFICATIONS",
@@ -31,6 +36,7 @@ module.exports = {
         },
         supportsTablet: true,
     },
+    locales: TRANSLATED_REASONS,
     name: "EMS Messenger",
     plugins: [
         [
@@ -73,9 +79,11 @@ module.exports = {
             },
         ],
         "./plugins/with-call-service",
+        "./plugins/with-camera-storage",
         "./plugins/with-hidden-recents",
         "./plugins/with-no-backup",
         "./plugins/with-notifee-repository",
+        "./plugins/with-notification-icon",
     ],
     scheme: "ems",
     slug: "ems-messenger",

@@ -1,25 +1,38 @@
-/** What the system tells people when the app asks. */
-const REASONS = {
-    camera: "The camera takes photos and videos for your chats, scans QR codes and shows you in video calls.",
-    contacts:
-        "Phone numbers and e-mail addresses are sent to your server to find people you know. Names stay on this phone.",
-    faceId: "Face ID unlocks your chats when the app lock is on.",
-    localNetwork: "Your messenger server may be on your own network.",
-    location:
-        "Your rough location finds offers near you. It is not linked to your account.",
-    microphone:
-        "The microphone records voice notes and carries your voice in calls.",
-    photos: "Only the photos and videos that you pick are shared.",
-};
+const reasons = require("./reasons.json");
+
+/** What iOS tells people when the app asks. */
+const REASONS = reasons.en;
+
+/** The same in each of the app's languages, as Expo's `locales` takes them. */
+const TRANSLATED_REASONS = Object.fromEntries(
+    Object.entries(reasons).map(([language, words]) => [
+        language,
+        {
+            ios: {
+                NSCameraUsageDescription: words.camera,
+                NSContactsUsageDescription: words.contacts,
+                NSFaceIDUsageDescription: words.faceId,
+                NSLocalNetworkUsageDescription: words.localNetwork,
+                NSLocationWhenInUseUsageDescription: words.location,
+                NSMicrophoneUsageDescription: words.microphone,
+                NSPhotoLibraryUsageDescription: words.photos,
+            },
+        },
+    ]),
+);
 
 /** Libraries and Expo's template ask for these, and the app has no use for them. */
 const BLOCKED_ON_ANDROID = [
     "ACCESS_FINE_LOCATION",
+    "ACCESS_NOTIFICATION_POLICY",
+    "ACCESS_WIFI_STATE",
+    "BROADCAST_CLOSE_SYSTEM_DIALOGS",
     "READ_EXTERNAL_STORAGE",
     "READ_MEDIA_IMAGES",
+    "RECEIVE_BOOT_COMPLETED",
+    "SCHEDULE_EXACT_ALARM",
     "SYSTEM_ALERT_WINDOW",
     "WRITE_CONTACTS",
-    "WRITE_EXTERNAL_STORAGE",
 ].map((name) => `android.permission.${name}`);
 
-module.exports = { BLOCKED_ON_ANDROID, REASONS };
+module.exports = { BLOCKED_ON_ANDROID, REASONS, TRANSLATED_REASONS };

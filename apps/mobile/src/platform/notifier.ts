@@ -15,6 +15,9 @@ import { onErrand } from "./presence";
 
 const ASKED = "notifications-asked.v1";
 
+/** A drawable, which a config plugin writes. */
+export const STATUS_ICON = "ic_notification";
+
 export const notifier: Notifier = {
     async ask() {
         await onErrand(() => notifee.requestPermission());
@@ -66,6 +69,7 @@ export const notifier: Notifier = {
                 channelId,
                 onlyAlertOnce: quiet,
                 pressAction: { id: "default" },
+                smallIcon: STATUS_ICON,
                 visibility: AndroidVisibility.PRIVATE,
             },
             ...(body !== undefined && { body: asPlainText(body) }),

@@ -16,7 +16,7 @@ export async function readVideoFrame(
     const player = createVideoPlayer(null);
     try {
         await player.replaceAsync(uri);
-        const [picture] = await player.generateThumbnailsAsync(0);
+        const [picture] = await player.generateThumbnailsAsync([0]);
         if (!picture) throw new Error("The video has no frame");
         return { durationMs: statedMs ?? player.duration * SECOND_MS, picture };
     } finally {

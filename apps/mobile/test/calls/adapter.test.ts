@@ -1,5 +1,5 @@
 import notifee from "@notifee/react-native";
-import { Platform } from "react-native";
+import { PermissionsAndroid, Platform } from "react-native";
 
 import { callAlerts } from "../../src/platform/calls/alerts";
 import { rtc } from "../../src/platform/calls/rtc";
@@ -108,6 +108,25 @@ test.each([
     await expect(rtc.capture()).rejects.toMatchObject({ code });
     expect(inCallManager.start).not.toHaveBeenCalled();
 });
+
+test.each([
+    [30, []],
+    [31, [["android.permission.BLUETOOTH_CONNECT"]]],
+])(
+    "on Android's API %i a call asks for %j, and goes on if refused",
+    async (version, asked) => {
+        jest.replaceProperty(Platform, "OS", "android");
+        jest.spyOn(Platform, "Version", "get").mockReturnValue(version);
+        const request = jest
+            .spyOn(PermissionsAndroid, "request")
+            .mockResolvedValue("denied");
+
+        await rtc.capture();
+
+        expect(request.mock.calls).toEqual(asked);
+        expect(inCallManager.start).toHaveBeenCalled();
+    },
+);
 
 test("on Android a name stays text, and a call runs as a microphone service", async () => {
     jest.replaceProperty(Platform, "OS", "android");

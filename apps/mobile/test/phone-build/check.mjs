@@ -5,6 +5,7 @@ import {
     cpSync,
     globSync,
     mkdtempSync,
+    readdirSync,
     readFileSync,
     rmSync,
     statSync,
@@ -15,6 +16,7 @@ import { tmpdir } from "node:os";
 import path from "node:path";
 import { after, before, describe, test } from "node:test";
 
+import app from "../../package.json" with { type: "json" };
 import { REASONS } from "../../plugins/permissions.js";
 import { APP_ROOT, runExpo } from "../../scripts/expo.mjs";
 
@@ -22,7 +24,9 @@ const ANDROID_PERMISSIONS = {
     ACCESS_COARSE_LOCATION: "nearby offers",
     ACCESS_NETWORK_STATE: "moving a call between networks",
     BLUETOOTH: "headsets in calls before Android 12",
+    BLUETOOTH_CONNECT: "headsets in calls from Android 12",
     CAMERA: "photos, QR codes and video calls",
+    DETECT_SCREEN_CAPTURE: "telling a sender about a screenshot",
     FOREGROUND_SERVICE: "calls in the background",
     FOREGROUND_SERVICE_MICROPHONE: "calls in the background",
     INTERNET: "the server",
@@ -34,7 +38,10 @@ const ANDROID_PERMISSIONS = {
     USE_FINGERPRINT: "the app lock before Android 9",
     VIBRATE: "haptics",
     WAKE_LOCK: "turning the screen off at the ear",
+    WRITE_EXTERNAL_STORAGE: "the camera before Android 10",
 };
+
+const LIBRARY_MANIFEST = "android/src/main/AndroidManifest.xml";
 
 const scratch = mkdtempSync(path.join(tmpdir(), "ems-phone-build-"));
 after(() => rmSync(scratch, { recursive: true }));
@@ -65,14 +72,46 @@ describe("the generated projects", () => {
         runExpo(["prebuild", "--no-install"], scratch);
     });
 
+    // Gradle merges these. Notifee's manifest is inside an archive, and is not read here.
     test("Android asks only for permissions that have a use", () => {
-        const asked = read("android/app/src/main/AndroidManifest.xml")
-            .matchAll(
-                /<uses-permission android:name="android\.permission\.(\w+)"(?![^>]*"remove")/g,
+        const own = read("android/app/src/main/AndroidManifest.xml");
+        const libraries = Object.keys(app.dependencies)
+            .flatMap((name) =>
+                globSync(
+                    path.join(APP_ROOT, "node_modules", name, LIBRARY_MANIFEST),
+                ),
             )
-            .map(([, name]) => name);
+            .map((file) => readFileSync(file, "utf8"));
+        const tags = [own, ...libraries].join().match(/<uses-permission[^>]*/g);
+        const nameOf = (tag) => /permission\.(\w+)/.exec(tag)[1];
+        const removed = tags.filter((tag) => tag.includes('"remove"'));
+        const asked = new Set(tags.map(nameOf)).difference(
+            new Set(removed.map(nameOf)),
+        );
 
+        assert.ok(libraries.length > 0);
         assert.deepEqual([...asked].sort(), Object.keys(ANDROID_PERMISSIONS));
+        assert.match(own, /maxSdkVersion="28"[^>]*WRITE_EXTERNAL_STORAGE/);
+    });
+
+    test("iOS gives each reason in each of the app's languages", () => {
+        const asked = read("ios/*/Info.plist").match(/NS\w+UsageDescription/g);
+
+        for (const file of readdirSync(`${APP_ROOT}/src/i18n/locales`)) {
+            const language = path.basename(file, ".json");
+            const given = read(`ios/**/${language}.lproj/InfoPlist.strings`);
+            assert.deepEqual(
+                given.match(/NS\w+UsageDescription/g).sort(),
+                asked.sort(),
+            );
+        }
+    });
+
+    test("Android has the icon that notifications name", () => {
+        assert.match(
+            read("android/app/src/main/res/drawable/ic_notification.xml"),
+            /<vector[^>]*>\s*<path [^>]*pathData/,
+        );
     });
 
     test("iOS gives our own reason for each permission", () => {

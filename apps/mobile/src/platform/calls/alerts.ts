@@ -11,7 +11,7 @@ import InCallManager from "react-native-incall-manager";
 
 import type { CallAlerts } from "./system";
 
-import { asPlainText } from "../notifier";
+import { asPlainText, STATUS_ICON } from "../notifier";
 
 const RING = "call-ring";
 const ONGOING = "call-ongoing";
@@ -42,6 +42,7 @@ export const callAlerts: CallAlerts = {
                 ],
                 ongoing: true,
                 pressAction: { id: "default" },
+                smallIcon: STATUS_ICON,
             },
             id: ONGOING,
             title: words.title,
@@ -61,6 +62,7 @@ export const callAlerts: CallAlerts = {
                 channelId,
                 onlyAlertOnce: true,
                 pressAction: { id: "default" },
+                smallIcon: STATUS_ICON,
                 // Timers are frozen in the background, so the system takes it down.
                 timeoutAfter: CALL_LIMITS.ringMs,
                 visibility: AndroidVisibility.PRIVATE,

@@ -1,4 +1,5 @@
 import { noop } from "es-toolkit";
+import { PermissionsAndroid, Platform } from "react-native";
 import InCallManager from "react-native-incall-manager";
 import * as Native from "react-native-webrtc";
 
@@ -16,14 +17,18 @@ const standard = Native as unknown as {
     RTCPeerConnection: typeof RTCPeerConnection;
 };
 
+const ANDROID_12 = 31;
+
 const asNative = (stream: unknown): Native.MediaStream =>
     stream as Native.MediaStream;
 
 export const webRtc: RtcSystem = {
     createConnection: (configuration) =>
         new standard.RTCPeerConnection(configuration),
-    getUserMedia: (constraints) =>
-        standard.mediaDevices.getUserMedia(constraints),
+    async getUserMedia(constraints) {
+        if (constraints.audio) await askForHeadsets();
+        return standard.mediaDevices.getUserMedia(constraints);
+    },
     openAudio() {
         InCallManager.start({ media: "audio" });
         return {
@@ -60,3 +65,11 @@ export const webRtc: RtcSystem = {
         };
     },
 };
+
+/** Without it, a call's sound never goes to a Bluetooth headset. A refusal costs no more than that. */
+async function askForHeadsets(): Promise<void> {
+    if (Platform.OS !== "android" || Platform.Version < ANDROID_12) return;
+    await PermissionsAndroid.request(
+        "android.permission.BLUETOOTH_CONNECT",
+    ).catch(noop);
+}
