@@ -2,7 +2,7 @@ import type { FastifyInstance } from "fastify";
 import type { AddressInfo } from "node:net";
 
 import type { Feature } from "./feature.ts";
-import type { ServerOptions } from "./services.ts";
+import type { ServerOptions, Services } from "./services.ts";
 import type { Settings } from "./settings.ts";
 
 import { createTranslation } from "./ai/index.ts";
@@ -54,6 +54,20 @@ export async function startServer(
     options: ServerOptions = {},
 ): Promise<Server> {
     const services = await openServices(settings, options);
+    return serve(services).catch(async (error: unknown) => {
+        await services.close();
+        throw error;
+    });
+}
+
+/** Browsers offer biometrics to `localhost`, but never to an IP address. */
+function hostInUrl(host: string): string {
+    if (REACHED_AS_LOCALHOST.includes(host)) return "localhost";
+    return host.includes(":") ? `[${host}]` : host;
+}
+
+async function serve(services: Services): Promise<Server> {
+    const { settings } = services;
     const tokens = await createTokens(services);
     const features: Feature[] = [
         createAuth(services, tokens),
@@ -83,7 +97,7 @@ export async function startServer(
             : createMetricsApp(services, app, relay.countSockets);
     const sweeper = startSweeper(services, features);
 
-    async function close(): Promise<void> {
+    async function stop(): Promise<void> {
         await Promise.all([
             relay.close(),
             app.close(),
@@ -91,7 +105,6 @@ export async function startServer(
             sweeper.stop(),
         ]);
         for (const feature of features) await feature.stop?.();
-        await services.close();
     }
 
     async function listen(
@@ -103,7 +116,7 @@ export async function startServer(
         await listener
             .listen({ host, port: wanted })
             .catch(async (error: unknown) => {
-                await close();
+                await stop();
                 const isTaken =
                     (error as NodeJS.ErrnoException).code === "EADDRINUSE";
                 throw isTaken
@@ -123,17 +136,11 @@ export async function startServer(
         metrics &&
         (await listen(metrics, settings.EMS_METRICS_HOST, "EMS_METRICS_PORT"));
     return {
-        close,
+        close: () => stop().then(services.close),
         heartbeat: relay.heartbeat,
         metricsUrl: watched && `${watched.url}/metrics`,
         port,
         sweep: sweeper.sweep,
         url,
     };
-}
-
-/** Browsers offer biometrics to `localhost`, but never to an IP address. */
-function hostInUrl(host: string): string {
-    if (REACHED_AS_LOCALHOST.includes(host)) return "localhost";
-    return host.includes(":") ? `[${host}]` : host;
 }

@@ -77,11 +77,11 @@ export function createCalls(services: Services, tokens: TokenService): Feature {
             ),
         ],
         socket: {
+            catchUp: announceRinging,
             close(connection) {
                 subscriptions.get(connection)?.();
                 subscriptions.delete(connection);
             },
-            greet: announceRinging,
             handlers: {
                 "call.decline": changing(decline),
                 "call.join": changing(async (room, event, deviceId) => {

@@ -130,6 +130,7 @@ export function createChannels(services: Services): Feature {
         endpoints: [...keyEndpoints(services), ...seatEndpoints(services)],
         socket: {
             async catchUp(connection) {
+                presence.recheckTallies(connection);
                 if (presence.isFollowing(connection))
                     await presence.refresh(connection);
             },

@@ -16,6 +16,7 @@ export interface Presence {
     isFollowing: (connection: Connection) => boolean;
     leave: (connection: Connection) => void;
     needsAcks: (connection: Connection, channelId: string) => boolean;
+    recheckTallies: (connection: Connection) => void;
     /** Reads the account's places in one channel or all, and moves a following socket to match. */
     refresh: (connection: Connection, channelId?: string) => Promise<Place[]>;
     /** A socket watches one channel's totals at most. */
@@ -149,6 +150,9 @@ export function createPresence(
                 room.needsAcks &&
                 room.audience.has(connection)
             );
+        },
+        recheckTallies(connection) {
+            rooms.get(watched.get(connection) ?? "")?.recheckTallies();
         },
         refresh,
         watch,

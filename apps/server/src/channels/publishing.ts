@@ -58,6 +58,7 @@ async function revisePost(
             deleted: 0,
             id: postId,
             openUntil,
+            talliedAt: 0,
             views: 0,
             ...change,
         })

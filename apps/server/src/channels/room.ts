@@ -1,7 +1,7 @@
 import type { ServerEvent } from "@ems/protocol";
 
-import { CHANNEL_LIMITS, may } from "@ems/protocol";
-import { chunk } from "es-toolkit";
+import { CHANNEL_LIMITS, may, SECOND_MS } from "@ems/protocol";
+import { chunk, noop } from "es-toolkit";
 
 import type { Conversation } from "../charters/tables.ts";
 import type { Services } from "../services.ts";
@@ -17,9 +17,12 @@ import { prepared } from "../database/prepared.ts";
 import { encodeOnce } from "../socket/writer.ts";
 import { createBroadcast, inTurns } from "./broadcast.ts";
 import { readStretch } from "./feeds.ts";
-import { readTallies } from "./tallies.ts";
+import { postsTalliedSince, readTallies } from "./tallies.ts";
 
 const TALLIES_PER_EVENT = 50;
+const RECHECK_PAUSE_MS = 5 * SECOND_MS;
+/** For nodes' clocks that differ, and for a commit that comes later than the time that it holds. */
+const RECHECK_OVERLAP_MS = 30 * SECOND_MS;
 
 /** One channel's sockets on this node. What they are sent is read and encoded once for all. */
 export interface Room extends Pick<Broadcast, "admit" | "audience"> {
@@ -28,6 +31,8 @@ export interface Room extends Pick<Broadcast, "admit" | "audience"> {
     needsAcks: boolean;
     /** Sends whatever the database has beyond what was sent, if this row shows that there is any. */
     noticeRow: (conversation: Conversation) => void;
+    /** Sends the totals that have changed lately, in case another node's hint was lost. */
+    recheckTallies: () => void;
     /** Those who are sent totals. Someone who previews is here and not in the audience. */
     watchers: Set<Connection>;
 }
@@ -53,7 +58,7 @@ export function openRoom(
     multicast: Multicast,
     opened: Conversation,
 ): Room {
-    const { bus, database, log, now } = services;
+    const { bus, database, log, now, settings } = services;
     const { id: channelId } = opened;
     const { admit, audience, send } = createBroadcast(
         channelId,
@@ -62,6 +67,7 @@ export function openRoom(
     );
     const watchers = new Set<Connection>();
     const sent = {
+        memberCount: opened.memberCount,
         revision: opened.revision,
         seq: opened.lastSeq,
         version: opened.version,
@@ -143,6 +149,7 @@ export function openRoom(
     const sendTallies = job(async ({ memberCount }) => {
         const postIds = [...changedPosts];
         changedPosts.clear();
+        sent.memberCount = memberCount;
         const all = await readTallies(database.read, channelId, postIds, now());
         const groups = all.length > 0 ? chunk(all, TALLIES_PER_EVENT) : [[]];
         const totals = encodeOnce(
@@ -157,6 +164,18 @@ export function openRoom(
             multicast.send(some, totals);
         });
     }, CHANNEL_LIMITS.tallyIntervalMs);
+
+    let recheckedAt = now();
+    const recheckTallies = job(async ({ memberCount }) => {
+        const startedAt = now();
+        const posts = await postsTalliedSince(database.read, {
+            conversationId: channelId,
+            talliedAt: recheckedAt - RECHECK_OVERLAP_MS,
+        });
+        recheckedAt = startedAt;
+        for (const { id } of posts) changedPosts.add(id);
+        if (posts.length > 0 || memberCount !== sent.memberCount) sendTallies();
+    }, RECHECK_PAUSE_MS);
 
     const tellManagers = job(async (conversation) => {
         const charter = await charterOf(database.read, conversation);
@@ -203,6 +222,7 @@ export function openRoom(
             if (ending || lastSeq > sent.seq || version > sent.version)
                 sendFeed();
         },
+        recheckTallies: settings.EMS_NATS_URL ? recheckTallies : noop,
         watchers,
     };
 }

@@ -25,6 +25,8 @@ export interface ChannelTables {
         openUntil: number;
         revision: number;
         /** The time of its last record. */
+        /** When its totals last changed. */
+        talliedAt: number;
         touchedAt: number;
         views: number;
     };
@@ -134,6 +136,7 @@ async function createTallies({ schema }: Sql): Promise<void> {
         .addColumn("deleted", "integer", required)
         .addColumn("views", "integer", required)
         .addColumn("openUntil", "bigint", required)
+        .addColumn("talliedAt", "bigint", required)
         .addColumn("touchedAt", "bigint", required)
         .execute();
     await schema

@@ -33,14 +33,32 @@ const addViews = prepared(
             conversationId,
             count,
             id,
-        }: Pick<Post, "conversationId" | "id"> & { count: number },
+            talliedAt,
+        }: Pick<Post, "conversationId" | "id" | "talliedAt"> & {
+            count: number;
+        },
     ) =>
         sql
             .updateTable("posts")
-            .set((row) => ({ views: row("views", "+", count) }))
+            .set((row) => ({ talliedAt, views: row("views", "+", count) }))
             .where("id", "=", id)
             .where("conversationId", "=", conversationId)
             .returningAll(),
+);
+
+export const postsTalliedSince = prepared(
+    (
+        sql,
+        {
+            conversationId,
+            talliedAt,
+        }: Pick<Post, "conversationId" | "talliedAt">,
+    ) =>
+        sql
+            .selectFrom("posts")
+            .select("id")
+            .where("conversationId", "=", conversationId)
+            .where("talliedAt", ">", talliedAt),
 );
 
 const insertView = prepared((sql, { postId, userId }: View) =>
@@ -119,7 +137,12 @@ export async function countViews(
             if (!post || post.openUntil <= now()) continue;
             const [isFirst] = await insertView(sql, { postId: id, userId });
             if (!isFirst) continue;
-            await addViews(sql, { conversationId, count: 1, id });
+            await addViews(sql, {
+                conversationId,
+                count: 1,
+                id,
+                talliedAt: now(),
+            });
             counted.push(id);
         }
     });
@@ -161,6 +184,7 @@ export async function react(
             conversationId: channelId,
             count: 0,
             id: postId,
+            talliedAt: now(),
         });
         demand(!post?.deleted, "The post is deleted", "post_deleted");
         demand(

@@ -1,3 +1,4 @@
+import { mapValues } from "es-toolkit";
 import { sql } from "kysely";
 
 import type { BlobStore } from "../media/blob-store.ts";
@@ -34,7 +35,10 @@ export function copyRows(
             await to.deleteFrom(table).execute();
         for (const table of tables) {
             for await (const rows of pagesOf(table))
-                await to.insertInto(table).values(rows).execute();
+                await to
+                    .insertInto(table)
+                    .values(rows.map(withoutNul))
+                    .execute();
         }
     });
 }
@@ -46,4 +50,11 @@ export async function listTables(sqlite: Sql): Promise<(keyof Tables)[]> {
         where type = 'table' and name not like 'kysely%' and name not like 'sqlite%'
         order by rowid`.execute(sqlite);
     return rows.map(({ name }) => name);
+}
+
+/** SQLite takes U+0000 in text and PostgreSQL does not. One report's note must not stop a move. */
+function withoutNul(row: object): object {
+    return mapValues(row, (value: unknown) =>
+        typeof value === "string" ? value.replaceAll("\0", "\uFFFD") : value,
+    );
 }

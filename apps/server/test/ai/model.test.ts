@@ -163,5 +163,5 @@ test("past 50 answered messages a day the assistant needs premium", async () => 
     expect(await chat()).toBe("done");
     server.advance(DAY_MS);
     await server.sweep();
-    expect(server.query("select * from assistantUse")).toEqual([]);
+    expect(await server.query("select * from assistantUse")).toEqual([]);
 });

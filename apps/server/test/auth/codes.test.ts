@@ -163,7 +163,7 @@ test("a code expires after ten minutes, and is then swept", async () => {
         ),
     ).toBe("code_expired");
     await server.sweep();
-    expect(server.query("select * from signInCodes")).toEqual([]);
+    expect(await server.query("select * from signInCodes")).toEqual([]);
 });
 
 test("a code takes five guesses, even when they come at once", async () => {

@@ -106,5 +106,5 @@ test("with EMS_SECRET, the database holds nothing to make tokens from", async ()
         settings: { EMS_SECRET: "s".repeat(32) },
     });
     expect(await use(server, await signIn(server.url))).toBe("ok");
-    expect(server.query("select * from secrets")).toEqual([]);
+    expect(await server.query("select * from secrets")).toEqual([]);
 });

@@ -99,5 +99,5 @@ test("a call lasts while its devices stay, and nothing of it is kept afterwards"
     server.advance(2 * CALL_LIMITS.seatMs);
     await server.sweep();
     for (const table of ["calls", "callSeats", "callReplies"])
-        expect(server.query(`select * from ${table}`)).toEqual([]);
+        expect(await server.query(`select * from ${table}`)).toEqual([]);
 });

@@ -60,7 +60,7 @@ describe("live delivery", () => {
         }
         expect(liveBodies(outsider)).toEqual([]);
         expect(
-            server.query(
+            await server.query(
                 "select seq from records where conversationId = ?",
                 channel.id,
             ),
@@ -105,11 +105,11 @@ describe("live delivery", () => {
         const [removed, kept] = await Promise.all(
             subscribers.map((member) => member.socket()),
         );
-        server.query(
+        await server.query(
             "update conversations set revision = 9 where id = ?",
             channel.id,
         );
-        server.query(
+        await server.query(
             "update members set standing = 'removed', revision = 9 where userId = ?",
             subscribers[0].userId,
         );

@@ -22,7 +22,9 @@ const ack = (channel, member, seq) =>
 
 async function storedSeqs(server) {
     await server.sweep();
-    return server.query("select seq from records").map(({ seq }) => seq);
+    return (await server.query("select seq from records")).map(
+        ({ seq }) => seq,
+    );
 }
 
 test("with new-posts, a record goes once every member's device has it, and its totals stay", async () => {
@@ -67,7 +69,7 @@ test("acks that are still in memory are stored when the server stops", async () 
     await publish(channel, owner);
     await ack(channel, owner, 1);
     await server.stop();
-    expect(server.query("select * from records")).toEqual([]);
+    expect(await server.query("select * from records")).toEqual([]);
 });
 
 test("with last-30-days, a post outlasts every ack, and after 30 days nothing of it is left", async () => {
@@ -104,7 +106,7 @@ test("with last-30-days, a post outlasts every ack, and after 30 days nothing of
         "views",
         "deeds",
     ]) {
-        expect(server.query(`select * from ${table}`), table).toEqual([]);
+        expect(await server.query(`select * from ${table}`), table).toEqual([]);
     }
     await publish(channel, owner, {
         about: { ...post, revision: 1 },
@@ -123,9 +125,9 @@ test("someone who has gone is forgotten after 30 days, unless banned or still se
     server.advance(LIMITS.relayRetentionMs);
     const standings = async () => {
         await server.sweep();
-        return server
-            .query("select standing from members order by standing")
-            .map(({ standing }) => standing);
+        return (
+            await server.query("select standing from members order by standing")
+        ).map(({ standing }) => standing);
     };
     expect(await standings()).toEqual(["banned", "left", "member"]);
 

@@ -89,7 +89,7 @@ test("only the most used tokens are sent", async () => {
     const { channel, owner } = await publicChannel(server.url, 0);
     const post = await publish(channel, owner);
     for (const byte of range(1, 71))
-        server.query(
+        await server.query(
             "insert into reactionCounts values (?, ?, ?)",
             post.postId,
             tokenOf(byte),
@@ -141,7 +141,10 @@ test("totals survive an edit and a leave, and go with a deletion", async () => {
     );
     await server.sweep();
     expect(
-        server.query("select * from reactions where postId = ?", post.postId),
+        await server.query(
+            "select * from reactions where postId = ?",
+            post.postId,
+        ),
     ).toEqual([]);
 });
 

@@ -73,7 +73,7 @@ describe("Discover", () => {
 
 test("the operator reads reports, and takes a channel down while the server runs", async () => {
     const server = await ownServer();
-    const ems = (...args) => runCli(args, { EMS_DATA_DIR: server.dataDir });
+    const ems = (...args) => runCli(args, server.storage);
     const {
         channel,
         owner,
@@ -101,8 +101,8 @@ test("the operator reads reports, and takes a channel down while the server runs
         await member.call(profileRoutes.checkHandle, { handle: "scam" }),
     ).toEqual({ available: false });
     expect([
-        server.query("select * from records"),
-        server.query("select * from reports"),
+        await server.query("select * from records"),
+        await server.query("select * from reports"),
     ]).toEqual([[], []]);
     for (let beat = 0; beat < 4; beat += 1) {
         await settle(socket);
@@ -116,7 +116,7 @@ test("the operator reads reports, and takes a channel down while the server runs
 
 test("reports can be cleared, and a private channel is beyond both reports and takedowns", async () => {
     const server = await ownServer();
-    const ems = (...args) => runCli(args, { EMS_DATA_DIR: server.dataDir });
+    const ems = (...args) => runCli(args, server.storage);
     const ann = await signUp(server.url);
     const [open, closed] = [
         await foundChannel(ann, { handle: "fine" }),
@@ -136,5 +136,5 @@ test("reports can be cleared, and a private channel is beyond both reports and t
         output: expect.stringContaining("no public channel"),
     });
     await ems("reports", "--clear", "@fine");
-    expect(server.query("select * from reports")).toEqual([]);
+    expect(await server.query("select * from reports")).toEqual([]);
 });

@@ -403,5 +403,5 @@ test("deleting a channel tells its members, frees its handle, and leaves nothing
     expect((await own.storedBytes()).toString("latin1")).not.toMatch(
         /A marked|soon_gone/i,
     );
-    expect(own.query("select * from members")).toEqual([]);
+    expect(await own.query("select * from members")).toEqual([]);
 });

@@ -18,8 +18,9 @@ async function chat() {
         bob,
         send: (texts) => from.request(envelopesOf(ann, bob, texts)),
         server,
-        waiting: () =>
-            server.query("select count(*) as count from mailbox")[0].count,
+        waiting: async () =>
+            (await server.query("select count(*) as count from mailbox"))[0]
+                .count,
     };
 }
 
@@ -32,7 +33,7 @@ test("ciphertext is gone from every file once each device has acked it", async (
     );
     for (const [index, socket] of sockets.entries()) {
         await expect.poll(() => textsOf(socket)).toHaveLength(1);
-        expect(waiting()).toBe(2 - index);
+        expect(await waiting()).toBe(2 - index);
         await ack(socket);
     }
     await server.sweep();
@@ -50,7 +51,7 @@ test("a device resumes after the seq that it names, also across a restart", asyn
 
     const second = await connect(bob, first.of("message.send")[0].seq);
     await expect.poll(() => textsOf(second)).toEqual(["two", "three"]);
-    expect(waiting()).toBe(2);
+    expect(await waiting()).toBe(2);
 });
 
 test("a device whose seq is ahead of the server's, as after a restore, misses nothing new", async () => {
@@ -84,12 +85,13 @@ test.each([
         const socket = await connect(bob);
         const batch = range(size === 1 ? 100 : 20).map(() => "x".repeat(size));
         await Promise.all(range(batches).map(() => send(batch)));
+        await expect.poll(() => textsOf(socket).length).toBe(window);
         await settle(socket);
         expect(textsOf(socket)).toHaveLength(window);
 
         const total = batches * batch.length;
         await ack(socket, Number.MAX_SAFE_INTEGER);
-        expect(waiting()).toBe(total - window);
+        expect(await waiting()).toBe(total - window);
         await expect.poll(() => textsOf(socket).length).toBe(total);
     },
 );
@@ -109,7 +111,7 @@ test("an envelope is withheld after 30 days, and then purged", async () => {
     await expect.poll(() => textsOf(socket)).toEqual(["newer"]);
 
     await server.sweep();
-    expect(waiting()).toBe(1);
+    expect(await waiting()).toBe(1);
     expect((await server.storedBytes()).includes("an-old-ciphertext")).toBe(
         false,
     );
@@ -119,7 +121,7 @@ test("an envelope that no wake-up announced arrives within four heartbeats", asy
     const { bob, send, server } = await chat();
     const socket = await connect(bob);
     await send(["twice"]);
-    server.query(
+    await server.query(
         `insert into mailbox select deviceId, seq + 1, id, type, hint, "from", fromDevice, "to", sentAt, ciphertext from mailbox`,
     );
     for (let beat = 0; beat < 4; beat += 1) {

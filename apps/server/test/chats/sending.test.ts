@@ -7,8 +7,9 @@ import { addDevice, connect, outcomeOf, signUp } from "../support/index.ts";
 
 const server = sharedServer();
 const twoPeople = () => Promise.all([signUp(server.url), signUp(server.url)]);
-const waitingFor = ({ deviceId }) =>
-    server.query("select seq from mailbox where deviceId = ?", deviceId).length;
+const waitingFor = async ({ deviceId }) =>
+    (await server.query("select seq from mailbox where deviceId = ?", deviceId))
+        .length;
 
 describe("a send", () => {
     test("reaches the recipient's devices and the sender's other ones", async () => {
@@ -73,7 +74,7 @@ describe("a send", () => {
             expect(await outcomeOf((await connect(ann)).request(send))).toBe(
                 "devices_changed",
             );
-            expect(waitingFor(bob)).toBe(0);
+            expect(await waitingFor(bob)).toBe(0);
         },
     );
 
@@ -96,7 +97,7 @@ describe("a send", () => {
         ).toEqual(["ok", "bad_request", "ok"]);
         const to = await connect(bob);
         await expect.poll(() => textsOf(to)).toEqual(["before", "after"]);
-        expect(waitingFor(eve)).toBe(0);
+        expect(await waitingFor(eve)).toBe(0);
     });
 
     test("to nobody is not_found", async () => {

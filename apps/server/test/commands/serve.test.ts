@@ -1,15 +1,20 @@
 import { range } from "es-toolkit";
-import { expect, onTestFinished, test } from "vitest";
+import { expect, test } from "vitest";
 
 import { readSettings } from "../../src/index.ts";
-import { envelopesOf, runCli, sharedServer, textsOf } from "../fixtures.ts";
-import { connect, signUp, spawnTestServer } from "../support/index.ts";
+import {
+    envelopesOf,
+    ownProcess,
+    runCli,
+    sharedServer,
+    textsOf,
+} from "../fixtures.ts";
+import { connect, signUp } from "../support/index.ts";
 
 const other = sharedServer();
 
 test("whatever was answered before a SIGKILL is delivered after it, in order", async () => {
-    const server = await spawnTestServer();
-    onTestFinished(server.close);
+    const server = await ownProcess();
     const [ann, bob] = [await signUp(server.url), await signUp(server.url)];
     const from = await connect(ann);
     const texts = range(900).map(String);
@@ -37,6 +42,11 @@ test.each([
         ["serve", "--demo"],
         () => ({ EMS_DATA_DIR: other.dataDir, PORT: String(other.port) }),
         "is in use. Set PORT",
+    ],
+    [
+        ["serve"],
+        () => ({ EMS_NATS_URL: "nats://127.0.0.1:1" }),
+        "Set EMS_DATABASE_URL, EMS_S3_URL, EMS_TURN_SECRET too.",
     ],
     [["serve", "--dmeo"], () => ({}), "Unknown option '--dmeo'"],
     [["srve"], () => ({}), "ems serve [--demo]"],

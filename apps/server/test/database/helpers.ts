@@ -1,9 +1,14 @@
+import { pino } from "pino";
 import { onTestFinished } from "vitest";
 
+import { openPostgres } from "../../src/database/postgres.ts";
 import { prepared } from "../../src/database/prepared.ts";
 import { migrate } from "../../src/database/schema.ts";
 import { openSqlite } from "../../src/database/sqlite.ts";
+import { createDatabase } from "../cluster/own-database.ts";
 import { makeDataFolder, removeDataFolder } from "../support/data-folder.ts";
+
+export const silent = pino({ enabled: false });
 
 const insert = prepared((db, { name, value }) =>
     db.insertInto("secrets").values({ name, value }),
@@ -16,9 +21,13 @@ export const names = async (db) =>
 
 export async function open(now) {
     const folder = await makeDataFolder();
-    const database = openSqlite(folder, now);
+    const postgres = await createDatabase();
+    const database = postgres
+        ? await openPostgres(postgres.url, silent)
+        : openSqlite(folder, now);
     onTestFinished(async () => {
         await database.close();
+        await postgres?.drop();
         await removeDataFolder(folder);
     });
     await database.write(migrate);

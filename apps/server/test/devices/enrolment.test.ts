@@ -253,7 +253,7 @@ describe("removing a device", () => {
         );
         expect(await deviceIds(phone)).toEqual([phone.deviceId]);
         expect(
-            server.query(
+            await server.query(
                 "select * from mailbox where deviceId = ?",
                 laptop.deviceId,
             ),

@@ -136,12 +136,14 @@ test.each([
 test("a fault of the server's own is logged, and not described to the client", async () => {
     const own = await ownServer();
     const { call } = await signIn(own.url);
-    own.query("drop table handles");
+    await own.query("drop table handles");
     await expect(call(profileRoutes.me)).rejects.toMatchObject({
         code: "internal",
         message: "The server failed. Try again",
     });
-    expect(own.logs()).toContain("no such table: handles");
+    expect(own.logs()).toMatch(
+        /no such table: handles|handles\S* does not exist/,
+    );
 });
 
 test("requests without a token are limited by network, outside a local demo", async () => {

@@ -149,7 +149,7 @@ test("a blob goes when the devices that its message went to have let it go", asy
     expect(await stored()).toBe(1);
     await laptop.call(mediaRoutes.release, { id });
     expect(await stored()).toBe(0);
-    expect(server.query("SELECT * FROM blobs")).toEqual([]);
+    expect(await server.query("SELECT * FROM blobs")).toEqual([]);
 });
 
 test("an unfinished blob lasts two days, and a whole one thirty", async () => {
@@ -172,7 +172,7 @@ test("an unfinished blob lasts two days, and a whole one thirty", async () => {
 test("a deleted account's blobs go with it", async () => {
     const { ann, server, stored, uploadSmall } = await setUp();
     await uploadSmall();
-    server.query("DELETE FROM users WHERE id = ?", ann.userId);
+    await server.query("DELETE FROM users WHERE id = ?", ann.userId);
     await server.sweep();
     expect(await stored()).toBe(0);
 });

@@ -29,15 +29,14 @@ const addOffer = (user, miniAppId) =>
 
 test("the operator's verdict holds only for what was listed", async () => {
     const server = await ownServer(NO_SAMPLES);
-    const ems = (...args) =>
-        runCli(["mini-apps", ...args], { EMS_DATA_DIR: server.dataDir });
+    const ems = (...args) => runCli(["mini-apps", ...args], server.storage);
     const dev = await signUp(server.url);
     const miniAppId = await register(dev);
     const [seen] = (await ems()).output.split(" ");
 
     await register(dev, { miniAppId, url: "https://swapped.example/" });
     expect((await ems("approve", seen)).code).toBe(1);
-    const [{ reviewId }] = server.query("select reviewId from miniApps");
+    const [{ reviewId }] = await server.query("select reviewId from miniApps");
     await ems("reject", reviewId, "The page", "is blank");
     expect(await registrationOf(dev)).toMatchObject({
         reason: "The page is blank",
@@ -69,7 +68,7 @@ test("one that is not live is not listed, opened, framed, paid or offered", asyn
     expect((await registrationOf(ann)).status).toBe("draft");
 
     for (const status of ["draft", "in_review", "rejected", "live"]) {
-        server.query("update miniApps set status = ?", status);
+        await server.query("update miniApps set status = ?", status);
         const { offers } = await caller(server.url)(
             miniAppRoutes.nearbyOffers,
             { latitudeCell: 0, longitudeCell: 0 },

@@ -125,12 +125,12 @@ test("blocks are listed, repeatable, and announced to the other devices", async 
 
 test("the list of blocks has a limit", async () => {
     const [ann, bob] = [await signUp(server.url), await signUp(server.url)];
-    server.query(
+    await server.query(
         `with recursive n(i) as (select 1 union all select i + 1 from n where i < ?)
          insert into users (id, locale, readReceipts, createdAt) select 'filler' || i, 'en', 1, 0 from n`,
         LIMITS.blockedAccounts,
     );
-    server.query(
+    await server.query(
         "insert into blocks select ?, id, 0 from users where id like 'filler%'",
         ann.userId,
     );

@@ -174,7 +174,7 @@ describe("heartbeats", () => {
     test("notice a login that ended without a signal", async () => {
         const own = await ownServer();
         const socket = await connect(await signUp(own.url));
-        own.query("delete from logins");
+        await own.query("delete from logins");
         for (let beat = 0; beat < 4; beat += 1) {
             await settle(socket);
             await own.heartbeat();
@@ -188,16 +188,16 @@ test("a client that acks without reading is cut off, and its mail waits on disk"
     const [ann, bob] = [await signUp(own.url), await signUp(own.url)];
     const [from, slow] = [await connect(ann), await connect(bob)];
     const batch = range(30).map(() => "x".repeat(LIMITS.ciphertextBytes));
-    const waiting = () =>
-        own.query("select count(*) as count from mailbox")[0].count;
+    const waiting = async () =>
+        (await own.query("select count(*) as count from mailbox"))[0].count;
     slow.raw.pause();
-    for (let round = 0; round < 100 && waiting() < 150; round += 1) {
+    for (let round = 0; round < 100 && (await waiting()) < 150; round += 1) {
         await from.request(envelopesOf(ann, bob, batch));
         slow.send({ seq: Number.MAX_SAFE_INTEGER, type: "mailbox.ack" });
     }
     slow.raw.resume();
     expect(await slow.closed).toBe(SOCKET_CLOSE.tooSlow);
-    expect(waiting()).toBeGreaterThanOrEqual(150);
+    expect(await waiting()).toBeGreaterThanOrEqual(150);
 });
 
 test("a flood of events is refused with a time to wait", async () => {

@@ -1,11 +1,9 @@
-import Sqlite from "better-sqlite3";
-import { join } from "node:path";
-
 import type { Environment, Server } from "../../src/index.ts";
 
 import { readSettings, startServer } from "../../src/index.ts";
 import {
     makeDataFolder,
+    queryDataFolder,
     readDataFolder,
     removeDataFolder,
 } from "./data-folder.ts";
@@ -84,17 +82,7 @@ export async function startTestServer({
         metricsUrl,
         port,
         printed: () => printedLines.join("\n"),
-        query: <Row>(text: string, ...parameters: unknown[]): Row[] => {
-            const database = new Sqlite(join(dataDir, "ems.sqlite"));
-            try {
-                const statement = database.prepare<unknown[], Row>(text);
-                if (statement.reader) return statement.all(...parameters);
-                statement.run(...parameters);
-                return [];
-            } finally {
-                database.close();
-            }
-        },
+        query: (text, ...values) => queryDataFolder(dataDir, text, values),
         async restart() {
             await stop();
             running = await start(port);

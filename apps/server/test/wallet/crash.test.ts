@@ -1,11 +1,10 @@
 import { walletRoutes } from "@ems/protocol";
-import Sqlite from "better-sqlite3";
 import { countBy, noop } from "es-toolkit";
-import { join } from "node:path";
-import { expect, onTestFinished, test } from "vitest";
+import { expect, test } from "vitest";
 
 import { liveSamples } from "../../src/mini-apps/samples.ts";
-import { outcomeOf, spawnTestServer } from "../support/index.ts";
+import { ownProcess } from "../fixtures.ts";
+import { outcomeOf } from "../support/index.ts";
 import { balanceOf, customer, newId, openPayment, PIN } from "./support.ts";
 
 const PAYMENTS = 200;
@@ -14,8 +13,7 @@ const BALANCE = 100_000;
 const AFFORDABLE = Math.floor(BALANCE / PRICE);
 
 test("200 concurrent and repeated payments, with the server killed among them, add up", async () => {
-    const server = await spawnTestServer();
-    onTestFinished(server.close);
+    const server = await ownProcess();
     const [{ id: miniAppId }] = liveSamples({ demo: true });
     const ann = await customer(server.url, BALANCE);
     const orders = Array.from({ length: PAYMENTS }, () => ({
@@ -42,15 +40,14 @@ test("200 concurrent and repeated payments, with the server killed among them, a
     await killing;
     await server.restart();
 
-    const database = new Sqlite(join(server.dataDir, "ems.sqlite"));
-    onTestFinished(() => database.close());
-    const column = (text) => database.prepare(text).pluck().all();
+    const column = async (text) =>
+        (await server.query(text)).flatMap(Object.values);
     const paid = () =>
         column(
             "select id from transfers where kind = 'payment' and status = 'succeeded'",
         );
-    expect(paid()).toEqual(expect.arrayContaining([...acknowledged]));
-    expect(await balanceOf(ann)).toBe(BALANCE - paid().length * PRICE);
+    expect(await paid()).toEqual(expect.arrayContaining([...acknowledged]));
+    expect(await balanceOf(ann)).toBe(BALANCE - (await paid()).length * PRICE);
 
     const outcomes = await Promise.all(
         orders.map((order) => outcomeOf(confirm(order))),
@@ -59,11 +56,13 @@ test("200 concurrent and repeated payments, with the server killed among them, a
         insufficient_funds: PAYMENTS - AFFORDABLE,
         ok: AFFORDABLE,
     });
-    expect(paid()).toHaveLength(AFFORDABLE);
+    expect(await paid()).toHaveLength(AFFORDABLE);
     expect(await balanceOf(ann)).toBe(BALANCE % PRICE);
-    expect(column("select sum(amountMinor) from ledgerEntries")).toEqual([0]);
+    expect(await column("select sum(amountMinor) from ledgerEntries")).toEqual([
+        0,
+    ]);
     expect(
-        column(
+        await column(
             "select sum(amountMinor) from ledgerEntries join wallets on wallets.id = accountId",
         ),
     ).toEqual([BALANCE % PRICE]);

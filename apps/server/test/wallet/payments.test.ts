@@ -60,9 +60,7 @@ describe("top-up", () => {
         await server.stop();
 
         await expect(
-            startServer(
-                readSettings({ EMS_DATA_DIR: server.dataDir, PORT: "0" }),
-            ),
+            startServer(readSettings({ ...server.storage, PORT: "0" })),
         ).rejects.toThrow("The wallets hold JPY");
     });
 
@@ -141,7 +139,7 @@ describe("a payment", () => {
                 id,
             );
 
-        age(15 * MINUTE_MS - 1);
+        await age(15 * MINUTE_MS - 1);
         expect((await historyOf(ann)).at(-1).status).toBe("pending");
         server.advance(1);
         expect((await historyOf(ann)).at(-1).failure).toBe("expired");
@@ -163,7 +161,7 @@ describe("a payment", () => {
         expect(
             await outcomeOf(pay(ann, miniAppId, 100, { currency: "EUR" })),
         ).toBe("bad_request");
-        server.query("update miniApps set status = 'rejected'");
+        await server.query("update miniApps set status = 'rejected'");
         expect(await outcomeOf(confirm(ann, second.id))).toBe(
             "mini_app_not_live",
         );
@@ -173,9 +171,9 @@ describe("a payment", () => {
     test("cannot overdraw even behind the server's back", async () => {
         const { server } = await market(500);
 
-        expect(() =>
+        await expect(
             server.query("update wallets set balanceMinor = -1"),
-        ).toThrow("neverOverdrawn");
+        ).rejects.toThrow("neverOverdrawn");
     });
 });
 
@@ -227,8 +225,10 @@ test("a deleted account leaves its ledger rows, and nothing that names it", asyn
         ),
     });
 
-    const rows = ["wallets", "transfers", "ledgerEntries"].map((table) =>
-        server.query(`select * from ${table}`),
+    const rows = await Promise.all(
+        ["wallets", "transfers", "ledgerEntries"].map((table) =>
+            server.query(`select * from ${table}`),
+        ),
     );
     expect(rows[2]).toHaveLength(4);
     expect(JSON.stringify(rows)).not.toContain(ann.userId);

@@ -45,7 +45,10 @@ export function openPayment(user, miniAppId, amountMinor, more = {}) {
 export async function openShop(server, form = {}) {
     const developer = await customer(server.url);
     const miniAppId = await register(developer, form);
-    server.query("update miniApps set status = 'live' where id = ?", miniAppId);
+    await server.query(
+        "update miniApps set status = 'live' where id = ?",
+        miniAppId,
+    );
     return { developer, miniAppId };
 }
 

@@ -7,9 +7,12 @@ import { afterAll, beforeAll, expect, test } from "vitest";
 
 import { readSettings } from "../../src/index.ts";
 import { openBlobStore } from "../../src/media/open-store.ts";
-import { ownServer, runCli } from "../fixtures.ts";
-import { signUp, testCrypto } from "../support/index.ts";
+import { envelopesOf, ownServer, runCli, textsOf } from "../fixtures.ts";
+import { connect, signUp, testCrypto } from "../support/index.ts";
 import { startSeaweed } from "../support/seaweed.ts";
+import { twoNodes, via } from "./two-nodes.ts";
+
+const ON_SQLITE = { EMS_DATABASE_URL: "" };
 
 let s3;
 beforeAll(async () => {
@@ -34,7 +37,7 @@ async function sendFile(url) {
         messageId: randomId(testCrypto),
         sizeBytes: file.length,
     });
-    return { bob, file, id };
+    return { ann, bob, file, id };
 }
 
 test("chunks come back as they were put, and a blob is removed whole and alone", async () => {
@@ -54,34 +57,43 @@ test("chunks come back as they were put, and a blob is removed whole and alone",
     await store.remove("blob2");
 });
 
-test("a file waits in the bucket and not in the folder, until it expires", async () => {
-    const server = await ownServer({ settings: s3.settings });
+test("a file put through one node is read through the other, and both clean it up at once", async () => {
+    const { east, nodes, west } = await twoNodes(s3.settings);
     const before = await s3.countObjects();
-    const { bob, file, id } = await sendFile(server.url);
-    expect(await download(server.url, bob, id)).toEqual(file);
+    const { bob, file, id } = await sendFile(east.url);
+    expect(await download(west.url, bob, id)).toEqual(file);
     expect(await s3.countObjects()).toBe(before + 1);
-    expect(existsSync(join(server.dataDir, "media"))).toBe(false);
+    expect(existsSync(join(east.dataDir, "media"))).toBe(false);
 
-    server.advance(31 * DAY_MS);
-    await server.sweep();
+    east.advance(31 * DAY_MS);
+    await Promise.all(nodes.map(({ sweep }) => sweep()));
     expect(await s3.countObjects()).toBe(before);
+    expect(east.logs() + west.logs()).not.toContain("failed");
 });
 
-test("a restore moves files into the bucket, and a backup takes them out", async () => {
-    const old = await ownServer();
-    const { bob, file, id } = await sendFile(old.url);
+test("an embedded server's data moves to the nodes and back, and nobody signs in again", async () => {
+    const old = await ownServer({ settings: ON_SQLITE });
+    const { ann, bob, file, id } = await sendFile(old.url);
+    await (await connect(ann)).request(envelopesOf(ann, bob, ["Waiting"]));
+    await old.query("insert into secrets values ('note', ?)", "a\0b");
     await old.stop();
 
-    const moved = await ownServer({ settings: s3.settings });
-    const settings = { ...moved.storage, ...s3.settings };
-    await moved.stop();
+    const { east, nodes, west } = await twoNodes(s3.settings);
+    const settings = { ...east.storage, ...s3.settings };
+    await Promise.all(nodes.map(({ stop }) => stop()));
     expect((await runCli(["restore", old.dataDir], settings)).code).toBe(0);
-    await moved.restart();
-    expect(await download(moved.url, bob, id)).toEqual(file);
+    await Promise.all(nodes.map(({ restart }) => restart()));
+    const inbox = await connect(via(west, bob));
+    const socket = await connect(via(east, ann));
+    await socket.request(envelopesOf(ann, bob, ["New"]));
+    await expect.poll(() => textsOf(inbox)).toEqual(["Waiting", "New"]);
+    expect(await download(west.url, bob, id)).toEqual(file);
 
     const backup = join(old.dataDir, "backup");
     expect((await runCli(["backup", backup], settings)).code).toBe(0);
-    const back = await ownServer({ settings: { EMS_DATA_DIR: backup } });
+    const back = await ownServer({
+        settings: { ...ON_SQLITE, EMS_DATA_DIR: backup },
+    });
     expect(await download(back.url, bob, id)).toEqual(file);
 });
 
