@@ -11,6 +11,7 @@ import { approach, requireMember, requireVisible } from "../charters/access.ts";
 import { conversationTopic } from "../charters/editing.ts";
 import { prepared } from "../database/prepared.ts";
 import { accountTopic } from "../socket/signals.ts";
+import { together } from "../together.ts";
 
 type Post = ChannelTables["posts"];
 type Reaction = ChannelTables["reactions"];
@@ -199,8 +200,10 @@ export async function react(
             await deleteEmptyCounts(sql, { postId });
         }
         if (token) {
-            await insertReaction(sql, { postId, token, userId });
-            await addToCount(sql, { count: 1, postId, token });
+            await together([
+                insertReaction(sql, { postId, token, userId }),
+                addToCount(sql, { count: 1, postId, token }),
+            ]);
         }
         return { ...(await tallyOf(sql, post)), mine: token };
     });

@@ -6,6 +6,7 @@ import type { ChatTables } from "./tables.ts";
 
 import { prepared } from "../database/prepared.ts";
 import { devicesChanged } from "../devices/lists.ts";
+import { together } from "../together.ts";
 
 export const PAGE_SIZE = 100;
 
@@ -117,11 +118,12 @@ export async function append(
     const count = envelopes.length;
     const [device] = await reserveSeqs(sql, { count, deviceId, seq: now - 1 });
     if (!device) throw devicesChanged();
-    let seq = device.lastSeq - count;
-    for (const envelope of envelopes) {
-        seq += 1;
-        await insertCopy(sql, { ...envelope, deviceId, seq });
-    }
+    const first = device.lastSeq - count + 1;
+    await together(
+        envelopes.map((envelope, index) =>
+            insertCopy(sql, { ...envelope, deviceId, seq: first + index }),
+        ),
+    );
 }
 
 /** Says that a device's mailbox has grown. */
@@ -134,6 +136,8 @@ export async function resumeMailbox(
     sql: Sql,
     position: Position,
 ): Promise<void> {
-    await reserveSeqs(sql, { ...position, count: 0 });
-    await dropThrough(sql, position);
+    await together([
+        reserveSeqs(sql, { ...position, count: 0 }),
+        dropThrough(sql, position),
+    ]);
 }

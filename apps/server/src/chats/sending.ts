@@ -14,6 +14,7 @@ import { RATES } from "../limits/rates.ts";
 import { hasBlocked } from "../profiles/blocks.ts";
 import { noSuchPerson } from "../profiles/users.ts";
 import { accountTopic } from "../socket/signals.ts";
+import { together } from "../together.ts";
 import { append, mailboxTopic } from "./mailbox.ts";
 
 /** What one send puts in one device's mailbox. */
@@ -45,11 +46,16 @@ export async function sendEnvelopes(
         Math.ceil(ciphertext.length / KIB),
     );
     const parcels = await database.write(async (sql) => {
-        await limiter.take(RATES.mailKiB, sender.userId, sizeKiB);
         const sentAt = now();
-        const sorted = await sortCopies(sql, sender, send, sentAt);
-        for (const { deviceId, envelopes } of sorted)
-            await append(sql, deviceId, envelopes, sentAt);
+        const [, sorted] = await together([
+            limiter.take(RATES.mailKiB, sender.userId, sizeKiB),
+            sortCopies(sql, sender, send, sentAt),
+        ]);
+        await together(
+            sorted.map(({ deviceId, envelopes }) =>
+                append(sql, deviceId, envelopes, sentAt),
+            ),
+        );
         return sorted;
     });
     for (const { deviceId, envelopes, userId } of parcels) {
@@ -72,7 +78,10 @@ async function sortCopies(
     { envelopes, listVersions, to, type }: SendEnvelopes,
     sentAt: number,
 ): Promise<Parcel[]> {
-    const devices = await selectDevices(sql, { from, to });
+    const [devices, isBlocked] = await together([
+        selectDevices(sql, { from, to }),
+        hasBlocked(sql, to, from),
+    ]);
     const own = devices.find(({ deviceId }) => deviceId === fromDevice);
     const theirs = devices.find(({ userId }) => userId === to);
     if (!own) throw signedOut();
@@ -110,7 +119,6 @@ async function sortCopies(
         }
     }
     // A blocked sender is told nothing, and their own devices still get their copies.
-    const isBlocked = await hasBlocked(sql, to, from);
     return parcels.filter(
         (parcel) =>
             parcel.envelopes.length > 0 && !(isBlocked && parcel.userId === to),

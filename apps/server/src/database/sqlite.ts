@@ -1,6 +1,8 @@
+import type { DialectAdapter } from "kysely";
+
 import { DAY_MS, SECOND_MS } from "@ems/protocol";
 import Sqlite from "better-sqlite3";
-import { Kysely, SqliteDialect } from "kysely";
+import { Kysely, SqliteAdapter, SqliteDialect } from "kysely";
 import { LRUCache } from "lru-cache";
 import { once } from "node:events";
 import { mkdirSync } from "node:fs";
@@ -14,6 +16,19 @@ import { createGroupCommit } from "./group-commit.ts";
 
 const BUSY_MS = 5 * SECOND_MS;
 const CACHED_STATEMENTS = 500;
+
+class Dialect extends SqliteDialect {
+    override createAdapter(): DialectAdapter {
+        return new UnqueuedAdapter();
+    }
+}
+
+/** Statements are synchronous, so they need no queue. Kysely's takes the square of its length. */
+class UnqueuedAdapter extends SqliteAdapter {
+    override get supportsMultipleConnections(): boolean {
+        return true;
+    }
+}
 
 /** Reads have a connection of their own, so they never see a transaction that is still open. */
 export function openSqlite(folder: string, now = Date.now): Database {
@@ -117,7 +132,7 @@ function withKysely(connection: Sqlite.Database): Sql {
         memoMethod: (text) => connection.prepare(text),
     });
     return new Kysely({
-        dialect: new SqliteDialect({
+        dialect: new Dialect({
             database: {
                 close: () => connection.close(),
                 prepare: (text) => statements.memo(text),

@@ -10,6 +10,7 @@ import { editConversation } from "../charters/editing.ts";
 import { memberOrThrow } from "../charters/roster.ts";
 import { append, mailboxTopic } from "../chats/mailbox.ts";
 import { RATES } from "../limits/rates.ts";
+import { together } from "../together.ts";
 import { asGroupMember, requireGroupMember } from "./access.ts";
 import { tellOtherMembers } from "./announcing.ts";
 
@@ -52,16 +53,18 @@ export async function sendKeys(
             )
             .orderBy("id")
             .execute();
-        for (const device of devices) {
-            const ciphertext = byDevice.get(device.id);
-            if (ciphertext)
-                await append(
-                    sql,
-                    device.id,
-                    [{ ...envelope, ciphertext, to: device.userId }],
-                    sentAt,
-                );
-        }
+        await together(
+            devices.map(async ({ id, userId: to }) => {
+                const ciphertext = byDevice.get(id);
+                if (ciphertext)
+                    await append(
+                        sql,
+                        id,
+                        [{ ...envelope, ciphertext, to }],
+                        sentAt,
+                    );
+            }),
+        );
     });
     for (const deviceId of byDevice.keys())
         bus.publish(mailboxTopic(deviceId), null);

@@ -17,6 +17,7 @@ import type { AccountSignal } from "./signals.ts";
 
 import { findLogin, requireDevice } from "../auth/logins.ts";
 import { toRefusal } from "../refusal.ts";
+import { together } from "../together.ts";
 import { refOf, refusalOf } from "./dispatch.ts";
 import { readEvents } from "./reader.ts";
 import { accountTopic } from "./signals.ts";
@@ -141,7 +142,7 @@ export function startSession(
             kind: "connected",
             socketId,
         });
-        await allOrFirstError(
+        await together(
             features.flatMap((feature) => feature.open?.(opened, hello) ?? []),
         );
 
@@ -171,7 +172,7 @@ export function startSession(
         unsubscribe?.();
         const opened = connection;
         if (opened)
-            await allOrFirstError(
+            await together(
                 features.map(async (feature) => feature.close?.(opened)),
             );
     }
@@ -206,12 +207,6 @@ export function startSession(
             }
         },
     };
-}
-
-/** Unlike `Promise.all`, it waits for the others when one fails. */
-async function allOrFirstError(tasks: Promise<void>[]): Promise<void> {
-    await Promise.allSettled(tasks);
-    await Promise.all(tasks);
 }
 
 function closeCodeFor({ code }: ProtocolError): number {
