@@ -18,7 +18,7 @@ const shared = {
 const embedded = {
     ...shared,
     exclude: [...configDefaults.exclude, `${SERVER}/cluster/**`],
-    include: ["{packages/*,apps/bot,apps/server}/test/**/*.test.ts"],
+    include: ["{packages/*,apps/bot,apps/server,bench}/test/**/*.test.ts"],
     name: "embedded",
 };
 
