@@ -25,8 +25,8 @@ async function startDemo(folder) {
     });
     // The bot service shares the demo's output, so this waits for it too.
     const closed = once(demo, "close");
-    const stop = () => (demo.kill(), closed);
-    onTestFinished(stop);
+    const stop = (signal) => (demo.kill(signal), closed);
+    onTestFinished(() => stop());
     const [greeting] = await once(demo.stdout, "data");
     return { stop, url: / is at (\S+)/.exec(greeting)[1] };
 }
@@ -51,7 +51,8 @@ test("the demo runs the bot service, which follows the server to another port", 
         .toBeUndefined();
     await ann.close();
     await expectAnswer(first.url, "bob");
-    await first.stop();
+    // Even this stops the server and the service.
+    await first.stop("SIGKILL");
 
     await expectAnswer((await startDemo(folder)).url, "cat");
     expect(await readdir(join(folder, "data-bots"))).toEqual([bot.id]);
