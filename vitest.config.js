@@ -28,8 +28,8 @@ const postgres = {
     exclude: [
         ...configDefaults.exclude,
         `${SERVER}/**/*sqlite.test.ts`,
-        // These start no server.
-        `${SERVER}/**/{broadcast,extraction,multicast,writer}.test.ts`,
+        // These have nothing to do with the database.
+        `${SERVER}/**/{broadcast,extraction,multicast,turn,writer}.test.ts`,
         ...(hasProgram("nats-server", "the tests of several nodes")
             ? []
             : [`${SERVER}/cluster/{nodes,s3}.test.ts`]),
