@@ -5,7 +5,12 @@ export { localTime } from "./assistant/turns.ts";
 export type { AccountState } from "./auth/account.ts";
 export { serverAddressSchema } from "./auth/server-address.ts";
 export type { CodeDelivery } from "./auth/sign-in.ts";
-export { BURN_CHOICES_SEC, concealed, isUnopened } from "./burn/timers.ts";
+export {
+    BURN_CHOICES_SEC,
+    concealed,
+    earliestBurn,
+    isUnopened,
+} from "./burn/timers.ts";
 export type { Answer, BotOrders, Question } from "./business/desk.ts";
 export type { Case } from "./business/inbox.ts";
 export { listBots } from "./business/service.ts";

@@ -1,4 +1,4 @@
-import type { Address, Allocation } from "turn-server";
+import type { Address, Allocation, Socket } from "turn-server";
 
 import { SECOND_MS } from "@ems/protocol";
 import { createSocket } from "node:dgram";
@@ -7,7 +7,8 @@ import { once } from "node:events";
 import type { Services } from "../services.ts";
 
 const UDP = 17;
-const MAX_CLIENTS = 20_000;
+/** `strangers` is how many of the clients may be without an allocation. */
+const CAPACITY = { clients: 20_000, strangers: 5000 };
 /** A full call takes five for each network that the device is on, and as many again to reconnect. */
 const ALLOCATIONS_PER_DEVICE = 100;
 
@@ -26,6 +27,7 @@ interface AllocationRequest {
 export async function startEmbeddedTurn(
     { log, now, settings }: Services,
     passwordOf: (username: string) => string,
+    capacity = CAPACITY,
 ): Promise<EmbeddedTurn> {
     const { EMS_TURN_HOST: ip, EMS_TURN_PORT: port } = settings;
     const { createServer } = await import("turn-server");
@@ -37,13 +39,14 @@ export async function startEmbeddedTurn(
     const options = {
         allowLoopback: ip.startsWith("127."),
         auth: { mechanism: "long-term", realm: "ems" } as const,
-        maxConnections: MAX_CLIENTS,
+        maxConnections: capacity.clients,
         relay: { ip },
         secureStun: true,
         socket,
     };
     const server = createServer(options);
     const holders = new Map<number, Allocation>();
+    const strangers = new Set<Socket>();
 
     /** The library allows whatever a hook has not refused by the time that it returns. */
     function allow(hook: string, rule: (info: never) => boolean): void {
@@ -78,7 +81,15 @@ export async function startEmbeddedTurn(
             answer(passwordOf(username));
         },
     );
-    server.on("allocate", (_, allocation) => {
+    // Any packet makes a client. Those that have proved nothing make room for each other, oldest first.
+    server.on("connection", (client: Socket) => {
+        strangers.add(client);
+        client.on("close", () => strangers.delete(client));
+        const [oldest] = strangers;
+        if (strangers.size > capacity.strangers) oldest?.close();
+    });
+    server.on("allocate", (client, allocation) => {
+        strangers.delete(client);
         holders.set(allocation.relayAddress.port, allocation);
     });
     server.on("allocate:expired", (_, allocation) => {

@@ -5,6 +5,7 @@ import { uniq } from "es-toolkit";
 
 import type { Topic } from "../bus/bus.ts";
 import type { Sql } from "../database/database.ts";
+import type { Services } from "../services.ts";
 import type { Room } from "./rooms.ts";
 
 import { findCall, isHiddenFrom, seatsOf } from "./rooms.ts";
@@ -13,6 +14,25 @@ import { findCall, isHiddenFrom, seatsOf } from "./rooms.ts";
 export interface CallNews {
     deviceId?: string;
     event: ServerEvent;
+}
+
+/** Whoever loses their place in a group loses their seat, and the others must drop them at once. */
+export async function announceLostSeats(
+    { bus, database }: Pick<Services, "bus" | "database">,
+    conversationId: string,
+    affected: ReadonlySet<string>,
+): Promise<void> {
+    const seats = await database.read
+        .selectFrom("calls")
+        .innerJoin("callSeats", "callSeats.callId", "calls.id")
+        .select("callSeats.userId")
+        .where("room", "=", conversationId)
+        .execute();
+    if (!seats.some(({ userId }) => affected.has(userId))) return;
+    for (const { userId } of seats)
+        bus.publish(callTopic(userId), {
+            event: { conversationId, type: "call.changed" },
+        });
 }
 
 export function callTopic(userId: string): Topic<CallNews> {

@@ -101,7 +101,8 @@ async function rekey(
             remove.ban,
         );
     if (seatEntry) {
-        const { seat } = await appendSeatEntry(edit, crypto, seatEntry);
+        // A removal names its person even if the relay says that they have gone.
+        const { seat } = await appendSeatEntry(edit, crypto, seatEntry, 1);
         demand(seat.length === 0, "A re-key's seat entry only vacates");
     }
     if (remove) {

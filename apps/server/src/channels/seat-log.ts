@@ -9,11 +9,16 @@ import { requireOwnSignature } from "../charters/access.ts";
 import { BATCH_ROWS, pageBudget, readWithin } from "../charters/paging.ts";
 import { findMember, updateMember } from "../charters/roster.ts";
 
-/** Adds the caller's entry and vacates the seats that it names. Giving seats is up to the caller. */
+/**
+ * Adds the caller's entry and vacates the seats that it names. Giving seats is up to the caller.
+ * Every manager must read the whole log, so only real changes may lengthen it: `spareNames` is how
+ * many accounts with no seat it may name.
+ */
 export async function appendSeatEntry(
     edit: Edit,
     crypto: Primitives,
     bytes: Uint8Array,
+    spareNames = 0,
 ): Promise<{ firstLeaf: number; seat: SeatEntry["seat"] }> {
     const before = await seatHeadOf(edit);
     const { entry, head } = openSeatEntry(crypto, edit.charter, before, bytes);
@@ -22,6 +27,7 @@ export async function appendSeatEntry(
         .insertInto("seatEntries")
         .values({ ...head, bytes, conversationId: edit.conversation.id })
         .execute();
+    let vacated = 0;
     for (const userId of entry.vacate) {
         const member = await findMember(edit, userId);
         demand(
@@ -29,8 +35,16 @@ export async function appendSeatEntry(
             "A member's seat cannot be vacated",
             "seats_changed",
         );
-        if (member) await updateMember(edit, userId, { leaf: null });
+        if (!member || member.leaf === null) continue;
+        await updateMember(edit, userId, { leaf: null });
+        vacated += 1;
     }
+    demand(
+        entry.vacate.length <= vacated + spareNames &&
+            entry.seat.length + entry.vacate.length > 0,
+        "The entry is empty, or vacates seats that nobody has",
+        "seats_changed",
+    );
     return { firstLeaf: before.leaves, seat: entry.seat };
 }
 

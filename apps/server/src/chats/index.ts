@@ -11,7 +11,7 @@ import { sweepRows } from "../database/sweep-rows.ts";
 import { hasBlocked } from "../profiles/blocks.ts";
 import { accountTopic } from "../socket/signals.ts";
 import { startDelivery } from "./delivery.ts";
-import { resumeMailbox, waitingSenders } from "./mailbox.ts";
+import { mailboxEnd, resumeMailbox, waitingSenders } from "./mailbox.ts";
 import { sendEnvelopes } from "./sending.ts";
 
 export function createChats(services: Services): Feature {
@@ -60,9 +60,14 @@ export function createChats(services: Services): Feature {
                     },
                     pipelined: true,
                 },
+                "mailbox.end": {
+                    handle: (_, { deviceId }) =>
+                        mailboxEnd(database.read, deviceId, now()),
+                },
                 "message.ack": envelopes,
                 "message.delete": envelopes,
                 "message.send": envelopes,
+                "session.repair": envelopes,
                 typing: {
                     async handle({ to }, { userId: from }) {
                         if (

@@ -1,5 +1,7 @@
 import type { Envelope } from "@ems/protocol";
 
+import { LIMITS } from "@ems/protocol";
+
 import type { Topic } from "../bus/bus.ts";
 import type { Sql } from "../database/database.ts";
 import type { ChatTables } from "./tables.ts";
@@ -14,6 +16,17 @@ interface Position {
     deviceId: string;
     seq: number;
 }
+
+const selectEnd = prepared(
+    (sql, { deviceId, sentAfter }: { deviceId: string; sentAfter: number }) =>
+        sql
+            .selectFrom("mailbox")
+            .select("seq")
+            .where("deviceId", "=", deviceId)
+            .where("sentAt", ">", sentAfter)
+            .orderBy("seq", "desc")
+            .limit(1),
+);
 
 /** The update also locks the device's row, so its seqs are committed in the order given out. */
 const reserveSeqs = prepared(
@@ -124,6 +137,17 @@ export async function append(
             insertCopy(sql, { ...envelope, deviceId, seq: first + index }),
         ),
     );
+}
+
+/** The seq of the last envelope that is waiting for the device, or 0. */
+export async function mailboxEnd(
+    sql: Sql,
+    deviceId: string,
+    now: number,
+): Promise<number> {
+    const sentAfter = now - LIMITS.relayRetentionMs;
+    const [last] = await selectEnd(sql, { deviceId, sentAfter });
+    return last?.seq ?? 0;
 }
 
 /** Says that a device's mailbox has grown. */

@@ -5,6 +5,7 @@ import { GROUP_LIMITS } from "@ems/protocol";
 import type { Conversation } from "../charters/tables.ts";
 import type { Services } from "../services.ts";
 
+import { announceLostSeats } from "../calls/news.ts";
 import { prepared } from "../database/prepared.ts";
 import { accountTopic } from "../socket/signals.ts";
 
@@ -35,6 +36,8 @@ export async function announceGroupChange(
     affected: ReadonlySet<string>,
 ): Promise<void> {
     const { id: groupId, lastSeq, memberCount, version } = after;
+    if (memberCount < before.memberCount)
+        await announceLostSeats({ bus, database }, groupId, affected);
     const isForAll =
         version > before.version ||
         lastSeq > before.lastSeq ||

@@ -13,6 +13,7 @@ import { endOf } from "../charters/ending.ts";
 import { readEntries } from "../charters/entries.ts";
 import { BATCH_ROWS, pageBudget, readWithin } from "../charters/paging.ts";
 import { findMember } from "../charters/roster.ts";
+import { mailboxEnd } from "../chats/mailbox.ts";
 import { prepared } from "../database/prepared.ts";
 
 const MESSAGES_PER_PAGE = 200;
@@ -51,17 +52,6 @@ const selectMessages = prepared(
             )
             .orderBy("seq")
             .limit(BATCH_ROWS),
-);
-
-const selectMailboxEnd = prepared(
-    (sql, { deviceId, sentAfter }: Pick<Span, "deviceId" | "sentAfter">) =>
-        sql
-            .selectFrom("mailbox")
-            .select("seq")
-            .where("deviceId", "=", deviceId)
-            .where("sentAt", ">", sentAfter)
-            .orderBy("seq", "desc")
-            .limit(1),
 );
 
 /** The account's groups, with how far this device has acked in each. */
@@ -154,13 +144,13 @@ export async function readPage(
         ? []
         : takeWhile(waiting.rows, (row) => row.version <= version);
     const next = waiting.rows[rows.length];
-    const [mailbox] = await selectMailboxEnd(sql, { deviceId, sentAfter });
+    const mailboxSeq = await mailboxEnd(sql, deviceId, now());
     return {
         accountKey,
         adminCards: entries.length > 0 ? await adminCardsOf(access) : [],
         entries,
         hasCard: card.length > 0,
-        mailboxSeq: mailbox?.seq ?? 0,
+        mailboxSeq,
         memberCount,
         messages: rows.map(({ position: seq, version, ...message }) => ({
             ...message,

@@ -1,11 +1,12 @@
 import { callRoutes, MINUTE_MS } from "@ems/protocol";
-import { snakeCase } from "es-toolkit";
+import { noop, snakeCase } from "es-toolkit";
 import { createHmac } from "node:crypto";
 import { createSocket } from "node:dgram";
 import { once } from "node:events";
 import { connect, wire } from "turn-server";
 import { expect, onTestFinished, test } from "vitest";
 
+import { startEmbeddedTurn } from "../../src/calls/embedded-turn.ts";
 import { readSettings } from "../../src/index.ts";
 import { ownServer } from "../fixtures.ts";
 import { signIn, signUp } from "../support/index.ts";
@@ -126,4 +127,32 @@ test.each([
     [{ EMS_TURN_HOST: "0.0.0.0" }, "EMS_TURN_HOST: Name one address"],
 ])("%o is refused by name", (environment, fault) => {
     expect(() => readSettings(environment)).toThrow(fault);
+});
+
+test("packets with no credential take no place from a call, begun or to come", async () => {
+    const settings = { EMS_TURN_HOST: "127.0.0.1", EMS_TURN_PORT: 0 };
+    const turn = await startEmbeddedTurn(
+        { log: { debug: noop }, now: Date.now, settings },
+        () => "password",
+        { clients: 8, strangers: 4 },
+    );
+    onTestFinished(turn.stop);
+    const access = {
+        credential: "password",
+        urls: [turn.url],
+        username: "9999999999:ann",
+    };
+    const ann = await allocate(access);
+    for (let count = 0; count < 12; count += 1) {
+        await expect(
+            allocate({ ...access, credential: "wrong" }),
+        ).rejects.toMatchObject({ code: 401 });
+    }
+
+    const bob = await allocate(access);
+    await ann.ask("createPermission", [bob.address]);
+    await bob.ask("createPermission", [ann.address]);
+    ann.send(bob.address, "hello");
+
+    await expect.poll(() => bob.received).toEqual(["hello"]);
 });

@@ -1,5 +1,11 @@
 import { WRAP_BYTES } from "@ems/crypto";
-import { channelRoutes, charterRoutes, MIB, RIGHTS } from "@ems/protocol";
+import {
+    channelRoutes,
+    charterRoutes,
+    MIB,
+    randomId,
+    RIGHTS,
+} from "@ems/protocol";
 import { expect, test } from "vitest";
 
 import { settle, sharedServer } from "../fixtures.ts";
@@ -14,6 +20,7 @@ import {
     randomSeal,
     setRole,
     signUp,
+    testCrypto,
 } from "../support/index.ts";
 import { fetchFeed, liveBodies, stranger, totals } from "./helpers.ts";
 import { privateChannel, rekey, renewGrants, seat } from "./private.ts";
@@ -145,6 +152,29 @@ test("chores name who needs a seat and who has gone, and each card is seated onc
             }),
         ),
     ).toBe("forbidden");
+});
+
+test("the seat log grows only with real changes", async () => {
+    const {
+        channel,
+        owner,
+        subscribers: [leaver],
+    } = await privateChannel(server.url, 1);
+    await leaver.call(charterRoutes.leave, { conversationId: channel.id });
+    const nobody = () => ({ userId: randomId(testCrypto) });
+    for (const vacate of [[], [nobody()], [leaver, leaver]])
+        expect(await outcomeOf(seat(channel, owner, [], vacate))).toBe(
+            "seats_changed",
+        );
+    await seat(channel, owner, [], [leaver]);
+    expect(await outcomeOf(seat(channel, owner, [], [leaver]))).toBe(
+        "seats_changed",
+    );
+    expect(
+        await outcomeOf(
+            rekey(channel, owner, { vacate: [nobody(), nobody()] }),
+        ),
+    ).toBe("seats_changed");
 });
 
 test("whoever joined too late for a re-key becomes a request, and gets no posts until approved", async () => {

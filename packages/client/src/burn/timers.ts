@@ -1,3 +1,4 @@
+import { SECOND_MS } from "@ems/protocol";
 import { z } from "zod";
 
 import type { Message } from "../timeline/messages.ts";
@@ -16,6 +17,23 @@ export function concealed(message: Message): Message {
               content: { kind: "concealed" },
               translation: undefined,
           };
+}
+
+/**
+ * For your own burn message, while you have not heard that it was opened: when it would have burned
+ * if it was opened at once. From then on, only a device that has caught up may show it.
+ */
+export function earliestBurn({
+    burnAfterSec,
+    burnAt,
+    sentAt,
+    state,
+}: Message): number | undefined {
+    return burnAfterSec === undefined ||
+        burnAt !== undefined ||
+        state === "received"
+        ? undefined
+        : sentAt + burnAfterSec * SECOND_MS;
 }
 
 /** Someone else's burn message, whose timer starts when it is revealed. */

@@ -6,6 +6,8 @@ import {
 } from "@ems/protocol";
 import { z } from "zod";
 
+import type { PayloadKind } from "../sessions/payloads.ts";
+
 import { burnAfterSchema } from "../burn/timers.ts";
 import { definePayload, OWN_DEVICES_ONLY } from "../sessions/payloads.ts";
 import { sentContentSchema } from "../timeline/content.ts";
@@ -35,15 +37,21 @@ export const chatMessage = definePayload(
     { audience: "both", hint: "notify", type: "message.send" },
 );
 
-export const reaction = definePayload(
-    "reaction",
-    z.object({
-        at: timeSchema,
-        emoji: emojiSchema.nullable(),
-        messageId: idSchema,
+const reactionSchema = z.object({
+    at: timeSchema,
+    emoji: emojiSchema.nullable(),
+    messageId: idSchema,
+});
+
+export const reaction: PayloadKind<z.infer<typeof reactionSchema>> = {
+    ...definePayload("reaction", reactionSchema, {
+        audience: "both",
+        hint: "silent",
+        isKept: true,
+        type: "message.send",
     }),
-    { audience: "both", hint: "silent", type: "message.send" },
-);
+    withoutContent: (body) => ({ ...body, emoji: null }),
+};
 
 export const deletion = definePayload(
     "delete",
@@ -70,6 +78,7 @@ export const receipt = definePayload(
         audience: "recipient",
         canWait: true,
         hint: "silent",
+        isKept: true,
         type: "message.ack",
     },
 );
@@ -88,6 +97,7 @@ export const burnStarted = definePayload(
 export const screenshot = definePayload("screenshot", noteSchema, {
     audience: "recipient",
     hint: "silent",
+    isKept: true,
     type: "message.ack",
 });
 
@@ -99,5 +109,5 @@ export const resendRequest = definePayload(
             .array(z.object({ chatId: idSchema, id: idSchema }))
             .max(IDS_PER_PAYLOAD / 2),
     }),
-    { audience: "recipient", hint: "silent", type: "message.ack" },
+    { audience: "recipient", hint: "silent", type: "session.repair" },
 );

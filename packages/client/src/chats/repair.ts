@@ -4,9 +4,10 @@ import { LIMITS, MINUTE_MS } from "@ems/protocol";
 import { chunk } from "es-toolkit";
 
 import type { Core } from "../core.ts";
+import type { Kept } from "../sessions/kept.ts";
 import type { Origin, Pairwise } from "../sessions/pairwise.ts";
 import type { PayloadKind } from "../sessions/payloads.ts";
-import type { Transaction } from "../storage/storage.ts";
+import type { Reader, Transaction } from "../storage/storage.ts";
 import type { Message } from "../timeline/messages.ts";
 
 import { findKept } from "../sessions/kept.ts";
@@ -19,7 +20,10 @@ import {
     deletedHere,
     deletion,
     IDS_PER_PAYLOAD,
+    reaction,
+    receipt,
     resendRequest,
+    screenshot,
 } from "./payloads.ts";
 
 // Two devices that can never read each other would otherwise trade new sessions for ever.
@@ -30,6 +34,9 @@ const KEPT_KINDS: PayloadKind<unknown>[] = [
     burnStarted,
     deletedHere,
     deletion,
+    reaction,
+    receipt,
+    screenshot,
 ];
 
 interface Breakage {
@@ -59,6 +66,19 @@ export function bodyToResend(
     return content && isOwed
         ? { burnAfterSec, content, proof, replyTo, wantsReceipt }
         : undefined;
+}
+
+/** A reaction is read from its message as it is now, so that none outlives a deletion. */
+export async function keptBodyOf(
+    { identity }: Core,
+    reader: Reader,
+    { body, name, to }: Kept,
+): Promise<unknown> {
+    if (name !== reaction.name) return body;
+    const { messageId } = reaction.schema.parse(body);
+    const message = await findMessage(reader, to, messageId);
+    const choice = message?.reactions?.[identity.get().userId];
+    return choice && { ...choice, messageId };
 }
 
 /** When envelopes do not open, starts a new session and has their sender send them again. */
@@ -114,8 +134,9 @@ export function repairBrokenSessions(core: Core, pairwise: Pairwise): void {
     ): Promise<void> {
         const [kept] = await findKept(tx, chatId, [id]);
         const kind = KEPT_KINDS.find(({ name }) => name === kept?.name);
-        if (kind)
-            return pairwise.queue(tx, kind, chatId, kept?.body, {
+        const keptBody = kept && (await keptBodyOf(core, tx, kept));
+        if (kind && keptBody)
+            return pairwise.queue(tx, kind, chatId, keptBody, {
                 id,
                 onlyDevice: envelope.fromDevice,
             });

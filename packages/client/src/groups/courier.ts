@@ -12,6 +12,7 @@ import type { Replicas } from "./replicas.ts";
 import { isConflict } from "../charters/host.ts";
 import { ClientError } from "../errors.ts";
 import { readJobs } from "../outbox/jobs.ts";
+import { noteKeptSent } from "../sessions/kept.ts";
 import { messageContext } from "./payloads.ts";
 import { ownChains } from "./records.ts";
 import { requireMember } from "./replicas.ts";
@@ -27,7 +28,7 @@ export interface GroupParcel {
 
 /** Encrypts at the moment of sending, once, for the members as the relay has them then. */
 export function createGroupCourier(
-    { connection, crypto, identity, storage }: Core,
+    { clock, connection, crypto, identity, storage }: Core,
     replicas: Replicas,
     handOut: HandOut,
     refresh: (groupId: string) => Promise<void>,
@@ -67,6 +68,7 @@ export function createGroupCourier(
                     plaintext,
                 );
                 own.chain = chain;
+                if (hint === "silent") await noteKeptSent(tx, id, clock.now());
                 messages.push({ ciphertext: message, hint, id });
                 bytes += message.length;
             }

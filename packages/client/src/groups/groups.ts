@@ -15,6 +15,7 @@ import { isTransient } from "../errors.ts";
 import { createAdmissions } from "./admissions.ts";
 import { createAuthors } from "./authors.ts";
 import { createGroupCourier } from "./courier.ts";
+import { revokeExpiredLinks } from "./expiry.ts";
 import { createCatchUp, followRelay } from "./feed.ts";
 import { createHandOut } from "./handout.ts";
 import { createHost } from "./host.ts";
@@ -68,6 +69,7 @@ export async function loadGroups(
 
     followRelay(core, replicas, refresh);
     repairLostKeys(core, pairwise, replicas, inlet);
+    revokeExpiredLinks(core, replicas, host);
     replicas.onChange(({ after, id }) => {
         if (!after) rosters.forget(id);
     });

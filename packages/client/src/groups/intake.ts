@@ -19,6 +19,7 @@ import { admissionFor } from "./admissions.ts";
 import { noteKeyChange } from "./key-changes.ts";
 import { keyWanted, messageContext, senderKey } from "./payloads.ts";
 import { chainsIn, missedIn } from "./records.ts";
+import { watchStrayKeys } from "./stray-keys.ts";
 
 /** One for each removal that a device slept through, from one sender. */
 const MOST_CHAINS = 1000;
@@ -46,7 +47,10 @@ export function createIntake(
 ): TakeMessages {
     const { crypto, lifetime, storage } = core;
 
+    const noteKey = watchStrayKeys(core, replicas);
+
     pairwise.on(senderKey, async (tx, { chain, groupId }, { envelope }) => {
+        await noteKey(tx, groupId, envelope.id);
         const id = `${envelope.from}/${envelope.fromDevice}`;
         const chains = (await chainsIn(groupId).get(tx, id)) ?? [];
         if (chains.some((known) => known.id === chain.id)) return;

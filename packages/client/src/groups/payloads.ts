@@ -12,6 +12,7 @@ import {
     chatMessage,
     deletion,
     IDS_PER_PAYLOAD,
+    reaction,
 } from "../chats/payloads.ts";
 import { definePayload } from "../sessions/payloads.ts";
 
@@ -53,7 +54,7 @@ export const resentEvent = definePayload(
     z.object({
         body: z.unknown(),
         groupId: digestSchema,
-        name: z.enum([burnDefault.name, deletion.name]),
+        name: z.enum([burnDefault.name, deletion.name, reaction.name]),
     }),
     TO_ONE_MEMBER,
 );

@@ -6,8 +6,8 @@ import type { Pairwise } from "../sessions/pairwise.ts";
 import type { Replicas } from "./replicas.ts";
 import type { Inlet } from "./transport.ts";
 
-import { chatMessage } from "../chats/payloads.ts";
-import { bodyToResend } from "../chats/repair.ts";
+import { chatMessage, reaction } from "../chats/payloads.ts";
+import { bodyToResend, keptBodyOf } from "../chats/repair.ts";
 import { senderDevice } from "../devices/directory.ts";
 import { findKept } from "../sessions/kept.ts";
 import { findMessage, findMessages } from "../timeline/messages.ts";
@@ -64,7 +64,10 @@ export function repairLostKeys(
                         { copyOf: message, id: message.id, onlyDevice },
                     );
             }
-            for (const { body, id, name } of await findKept(tx, groupId, ids))
+            for (const kept of await findKept(tx, groupId, ids)) {
+                const { at, id, name } = kept;
+                const body = await keptBodyOf(core, tx, kept);
+                if (!body || (name === reaction.name && at < since)) continue;
                 await pairwise.queue(
                     tx,
                     resentEvent,
@@ -72,6 +75,7 @@ export function repairLostKeys(
                     { body, groupId, name },
                     { id, onlyDevice },
                 );
+            }
         },
     );
 

@@ -65,10 +65,10 @@ export function createGroupTransport(
                 // A message that is sent again comes over a session.
                 pairwise.afterBatch(listener);
             },
-            async broadcast(tx, { hint, isKept, name }, to, body, messageId) {
+            async broadcast(tx, kind, to, body, messageId) {
+                const { hint, name } = kind;
                 const id = messageId ?? randomId(crypto);
-                if (isKept)
-                    await keep(tx, { at: clock.now(), body, id, name, to });
+                await keep(tx, kind, { at: clock.now(), body, id, to });
                 await enqueue(tx, {
                     conversationId: to,
                     messageId,

@@ -1,10 +1,10 @@
+import { context } from "@ems/crypto";
 import { LIMITS } from "@ems/protocol";
 
 import type { Reader, Transaction } from "../storage/storage.ts";
+import type { PayloadKind } from "./payloads.ts";
 
-import { defineRecords } from "../storage/records.ts";
-
-/** A sent payload that the timeline could not rebuild, in case a device fails to open it. */
+/** A sent payload that the timeline alone could not rebuild, in case a device fails to open it. */
 export interface Kept {
     at: number;
     body: unknown;
@@ -15,25 +15,66 @@ export interface Kept {
     to: string;
 }
 
-const kept = defineRecords<Kept>("kept-payload");
+type Sealed = Omit<Kept, "at" | "id">;
 
 export async function findKept(
     reader: Reader,
     to: string,
     ids: readonly string[],
 ): Promise<Kept[]> {
-    const found = await kept.getMany(reader, ids);
-    return [...found.values()].filter((payload) => payload.to === to);
+    if (ids.length === 0) return [];
+    const rows = await reader.sql
+        .selectFrom("kept")
+        .selectAll()
+        .where("id", "in", ids)
+        .orderBy("sent_at")
+        .execute();
+    return rows
+        .map(({ id, sealed, sent_at: at }) => ({
+            ...(reader.open(context("kept", id), sealed) as Sealed),
+            at,
+            id,
+        }))
+        .filter((payload) => payload.to === to);
 }
 
-export function keep(tx: Transaction, payload: Kept): Promise<void> {
-    return kept.put(tx, payload.id, payload);
+/** Does nothing for a kind that is not kept. */
+export async function keep<Body>(
+    tx: Transaction,
+    kind: PayloadKind<Body>,
+    { at, body, id, to }: Omit<Kept, "body" | "name"> & { body: Body },
+): Promise<void> {
+    if (!kind.isKept) return;
+    const sealed = tx.seal(context("kept", id), {
+        body: kind.withoutContent?.(body) ?? body,
+        name: kind.name,
+        to,
+    } satisfies Sealed);
+    await tx.sql
+        .replaceInto("kept")
+        .values({ id, sealed, sent_at: at })
+        .execute();
+}
+
+/** It may have waited in the outbox, and is for whoever was there when it left. */
+export async function noteKeptSent(
+    tx: Transaction,
+    id: string,
+    at: number,
+): Promise<void> {
+    await tx.sql
+        .updateTable("kept")
+        .set({ sent_at: at })
+        .where("id", "=", id)
+        .execute();
 }
 
 export async function removeOldKept(
     tx: Transaction,
     now: number,
 ): Promise<void> {
-    for (const { at, id } of await kept.all(tx))
-        if (now - at > LIMITS.relayRetentionMs) await kept.delete(tx, id);
+    await tx.sql
+        .deleteFrom("kept")
+        .where("sent_at", "<", now - LIMITS.relayRetentionMs)
+        .execute();
 }

@@ -3,10 +3,12 @@ import type { Envelope } from "@ems/protocol";
 import type { Core } from "../core.ts";
 import type { Directory, KnownPerson } from "../devices/directory.ts";
 import type { Transaction } from "../storage/storage.ts";
+import type { Subscribe } from "../support/emitter.ts";
 
 import { senderDevice } from "../devices/directory.ts";
 import { defineRecords } from "../storage/records.ts";
 import { backoffMs } from "../support/backoff.ts";
+import { createEmitter } from "../support/emitter.ts";
 import { openEnvelope } from "./opening.ts";
 import { findSenders } from "./senders.ts";
 import { cacheSessions } from "./session-cache.ts";
@@ -24,13 +26,13 @@ const cursors = defineRecords<number>("mailbox-cursor");
 
 /**
  * Takes envelopes in order. Sessions, messages and the cursor commit together, and only then is the
- * relay told to delete. Resolves with a way to read the cursor.
+ * relay told to delete.
  */
 export async function openMailbox(
     core: Core,
     directory: Directory,
     handle: (tx: Transaction, opened: OpenedEnvelope[]) => Promise<void>,
-): Promise<() => number> {
+): Promise<{ cursor: () => number; onStored: Subscribe<void> }> {
     const { connection, identity, lifetime, storage } = core;
     const startDevice = identity.find()?.deviceId ?? "";
     const saved = await storage.read((reader) =>
@@ -38,6 +40,7 @@ export async function openMailbox(
     );
     let stored = { deviceId: startDevice, seq: saved ?? 0 };
     const waiting: Envelope[] = [];
+    const batchStored = createEmitter();
     let failures = 0;
 
     // A device that enrols again has a new mailbox.
@@ -65,6 +68,7 @@ export async function openMailbox(
             await cursors.put(tx, deviceId, seq);
         });
         stored = { deviceId, seq };
+        batchStored.emit();
     }
 
     const drain = lifetime.coalesce(async () => {
@@ -97,5 +101,5 @@ export async function openMailbox(
             if (waiting.length === 1) queueMicrotask(drain);
         }),
     );
-    return cursor;
+    return { cursor, onStored: batchStored.on };
 }

@@ -6,6 +6,7 @@ import { checkInput } from "@ems/protocol";
 import type { Core } from "../core.ts";
 import type { Directory, KnownPerson } from "../devices/directory.ts";
 import type { Transaction } from "../storage/storage.ts";
+import type { Subscribe } from "../support/emitter.ts";
 import type { MessageKey } from "../timeline/messages.ts";
 import type { Parcel } from "./courier.ts";
 import type { OpenedEnvelope } from "./mailbox.ts";
@@ -33,6 +34,8 @@ export interface Pairwise {
     mailboxCursor: () => number;
     /** A payload can arrive twice, so handling it again must change nothing. */
     on<Body>(kind: PayloadKind<Body>, handler: Handler<Body>): void;
+    /** Runs once a batch is committed and the cursor has moved. */
+    onStored: Subscribe<void>;
     onUnreadable(handler: Handler<Unreadable>): void;
     queue<Body>(
         tx: Transaction,
@@ -102,11 +105,11 @@ export async function openPairwise(
         body,
         options = {},
     ) => {
-        const { audience, canWait, hint, isKept, name, type } = kind;
+        const { audience, canWait, hint, name, type } = kind;
         const { copyOf, id = randomId(crypto), tracked, ...routing } = options;
         const plaintext = pack([name, body]);
-        if (isKept && !routing.onlyDevice)
-            await keep(tx, { at: clock.now(), body, id, name, to });
+        if (!routing.onlyDevice)
+            await keep(tx, kind, { at: clock.now(), body, id, to });
         await enqueue(tx, {
             canWait,
 
@@ -122,12 +125,14 @@ export async function openPairwise(
         storage.write((tx) => removeOldKept(tx, clock.now())),
     );
 
+    const mailbox = await openMailbox(core, directory, async (tx, batch) => {
+        for (const opened of batch) await dispatch(tx, opened);
+        for (const listener of batchListeners) await listener(tx);
+    });
+
     return {
         afterBatch: (listener) => batchListeners.push(listener),
-        mailboxCursor: await openMailbox(core, directory, async (tx, batch) => {
-            for (const opened of batch) await dispatch(tx, opened);
-            for (const listener of batchListeners) await listener(tx);
-        }),
+        mailboxCursor: mailbox.cursor,
         on(kind, handler) {
             handlers.set(kind.name, async (tx, unchecked, origin) => {
                 if (kind.audience === "own-devices" && !origin.isOwn) return;
@@ -137,6 +142,7 @@ export async function openPairwise(
                     : unreadable(tx, "unsupported", origin));
             });
         },
+        onStored: mailbox.onStored,
         onUnreadable: (handler) => unreadableHandlers.push(handler),
         queue,
         queueForOwnDevices: (tx, kind, body) =>

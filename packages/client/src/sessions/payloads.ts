@@ -23,6 +23,8 @@ export interface PayloadKind<Body> extends Handling {
     /** Travels inside the ciphertext. */
     name: string;
     schema: z.ZodType<Body>;
+    /** What is kept of it, where the rest must go when its message does. */
+    withoutContent?(body: Body): Body;
 }
 
 export const OWN_DEVICES_ONLY: Handling = {

@@ -31,6 +31,7 @@ export interface Schema {
         sealed: Uint8Array;
         type: string;
     };
+    kept: { id: string; sealed: Uint8Array; sent_at: number };
     messages: {
         author_id: string;
         /** Its attachment in `blobs`. Clearing this, or deleting the row, deletes the file. */

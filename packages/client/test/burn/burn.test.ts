@@ -1,6 +1,6 @@
 import { describe, expect, test } from "vitest";
 
-import { HOUR_MS, MINUTE_MS } from "../../src/index.ts";
+import { earliestBurn, HOUR_MS, MINUTE_MS } from "../../src/index.ts";
 import { deliver, expectTexts } from "../support/chatting.ts";
 import { messagesOf, textsOf, until } from "../support/index.ts";
 import { traceSecret } from "../support/traces.ts";
@@ -123,6 +123,25 @@ describe("a burn message", () => {
         ann.clockOffsetMs = HOUR_MS + MINUTE_MS;
         ann.setOnline(true);
         await expectTexts(ann, bob.id, ["[burned]"]);
+    });
+
+    test("has burned before its sender's device counts as caught up", async () => {
+        const { ann, bob } = await (await createWorld()).pair();
+        const id = await deliver(ann, bob, SECRET, AN_HOUR);
+        const { isCaughtUp } = ann.messenger.chats;
+        await until(isCaughtUp, Boolean);
+        ann.setOnline(false);
+        await until(isCaughtUp, (isSo) => !isSo);
+        const sent = await ann.messenger.timeline.find(bob.id, id);
+        expect(earliestBurn(sent)).toBe(sent.sentAt + HOUR_MS);
+        await bob.messenger.chats.reveal(ann.id, [id]);
+        await bob.messenger.sendsSettled();
+
+        ann.clockOffsetMs = HOUR_MS + MINUTE_MS;
+        ann.setOnline(true);
+        await until(isCaughtUp, Boolean);
+
+        expect(await textsOf(ann, bob.id)).toEqual(["[burned]"]);
     });
 
     test("lasts no longer for the sender when the reader's clock is ahead", async () => {

@@ -98,16 +98,23 @@ test("someone who is removed from the group is out of its call", async () => {
     } = await groupCall(3);
     await answer(bob);
     await hears(ann, 1);
+    // Every device is told, so none has to wait for its heartbeat.
+    const told = new Set();
+    for (const person of [ann, bob]) {
+        person.onIncoming = (event) => {
+            if (event.type === "call.changed") told.add(person);
+            return [event];
+        };
+    }
     await ann.messenger.groups.members.remove(id, bob.id);
+    await expect.poll(() => told.size).toBe(2);
+    await sees(ann, { participants: [] });
+    await sees(bob, { ending: "dropped" });
     await answer(cat);
 
     await sees(ann, {
         participants: [{ profile: { id: cat.id }, status: "connected" }],
     });
-    // A new socket asks at once, where the old one would at its next heartbeat.
-    bob.setOnline(false);
-    bob.setOnline(true);
-    await sees(bob, { ending: "dropped" });
 });
 
 test("a group call that nobody joins is missed", async () => {

@@ -1,7 +1,7 @@
 import type { ClientEvent, GroupMessage } from "@ems/protocol";
 
 import { randomKey } from "@ems/crypto";
-import { decodeFrame, formatInvite } from "@ems/protocol";
+import { decodeFrame, formatInvite, HOUR_MS } from "@ems/protocol";
 import { seedMembers, testCrypto } from "@ems/server/testing";
 import { expect, test } from "vitest";
 
@@ -157,6 +157,30 @@ test("a member whom the relay invents gets no key and is not listed", async () =
         expect(keysSentTo(bob)).not.toContain(intruder?.deviceId);
         expect(listed).not.toContain(intruder?.userId);
     }
+});
+
+test("nor can the relay let someone in by an expired link, once a manager has been online", async () => {
+    const { ann, bob, id, world } = await startGroup();
+    const { url } = await ann.messenger.groups.invites.create(id, {
+        approval: false,
+        expiresAt: Date.now() + HOUR_MS,
+        maxUses: null,
+        name: "For an hour",
+    });
+    const [genuine] = seedMembers(world.server.dataDir, url, 1);
+    ann.setOnline(false);
+    ann.clockOffsetMs = HOUR_MS;
+    ann.setOnline(true);
+    await expect
+        .poll(() => world.server.query('select "revokedAt" from links'))
+        .toEqual([{ revokedAt: expect.any(Number) }]);
+    await bob.messenger.groups.refresh(id);
+    const [late] = seedMembers(world.server.dataDir, url, 1);
+
+    await say(bob, id, "members only", [ann]);
+
+    expect(keysSentTo(bob)).toContain(genuine?.deviceId);
+    expect(keysSentTo(bob)).not.toContain(late?.deviceId);
 });
 
 test("the relay cannot put one member's message under another's name", async () => {

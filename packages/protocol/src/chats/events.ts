@@ -10,6 +10,7 @@ const envelopeTypeSchema = z.enum([
     "message.delete",
     "burn.started",
     "call.signal",
+    "session.repair",
 ]);
 
 export type EnvelopeType = z.infer<typeof envelopeTypeSchema>;
@@ -63,11 +64,15 @@ const envelopeSchema = z.object({
 
 export type Envelope = z.infer<typeof envelopeSchema>;
 
+/** The result of `mailbox.end`: the seq of the last envelope that is waiting, or 0. */
+export const mailboxEndSchema = z.int();
+
 export const chatClientEvents = [
     /** Stored whole or not at all, and answered only after a durable commit. */
     sendEnvelopesSchema,
     /** This device has stored everything up to `seq`, so the relay deletes it. */
     z.object({ seq: z.int(), type: z.literal("mailbox.ack") }),
+    z.object({ type: z.literal("mailbox.end") }),
     z.object({ to: idSchema, type: z.literal("typing") }),
 ] as const;
 

@@ -15,6 +15,7 @@ import { useAction } from "../../lib/useAction";
 import { Translated } from "../ai/Translated";
 import { BurnMark } from "../burn/BurnMark";
 import { Unopened } from "../burn/Unopened";
+import { useMayHaveBurned } from "../burn/useMayHaveBurned";
 import { useSecondsLeft } from "../burn/useSecondsLeft";
 import { isMedia, MessageMedia } from "../media";
 import { ChatNotice } from "./ChatNotice";
@@ -64,7 +65,8 @@ export const ChatMessage = memo(function ChatMessage({
 
     const secondsLeft = useSecondsLeft(message.burnAt);
     const mine = message.authorId === thread.ownId;
-    const isClosed = isUnopened(message);
+    const mayHaveBurned = useMayHaveBurned(message);
+    const isClosed = mayHaveBurned || isUnopened(message);
 
     // At its deadline, without waiting for storage to say so.
     const shown: Message =
@@ -119,8 +121,16 @@ export const ChatMessage = memo(function ChatMessage({
             author={thread.authorOf(message)}
             below={
                 <>
-                    {isClosed && <Unopened message={message} />}
-                    <Translated message={message} />
+                    {mayHaveBurned ? (
+                        <Text tone="secondary" variant="message">
+                            {t("chats.burn.unsynced")}
+                        </Text>
+                    ) : (
+                        <>
+                            {isClosed && <Unopened message={message} />}
+                            <Translated message={message} />
+                        </>
+                    )}
                     <BurnMark message={message} secondsLeft={secondsLeft} />
                     <ReactionPills
                         onToggle={

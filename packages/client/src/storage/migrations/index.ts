@@ -2,6 +2,7 @@ import { foundation } from "./001-foundation.ts";
 import { media } from "./002-media.ts";
 import { erasure } from "./erasure.ts";
 import { search } from "./search.ts";
+import { resending } from "./resending.ts";
 
 /** The database's version is how many of these it has run. A released one never changes. */
 export const migrations: readonly (readonly string[])[] = [
@@ -9,4 +10,5 @@ export const migrations: readonly (readonly string[])[] = [
     erasure,
     media,
     search,
+    resending,
 ];
