@@ -128,7 +128,7 @@ export function createClient(
         await platform.files.clearPlaintext().catch(report);
         if (!database) {
             database = await openInstall(services);
-            keepCompacted(database, lifetime);
+            keepCompacted(database, lifetime, platform.presence);
         }
         await services.burner.sweep();
         const dataKey = await keeper.load();

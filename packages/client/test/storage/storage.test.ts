@@ -3,12 +3,15 @@ import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { expect, onTestFinished, test } from "vitest";
+import { createStore } from "zustand/vanilla";
 
 import { nodePrimitives } from "../../src/node/crypto.ts";
 import { nodeSqliteFile } from "../../src/node/sqlite.ts";
+import { keepCompacted } from "../../src/storage/compaction.ts";
 import { openDatabase } from "../../src/storage/database.ts";
 import { defineRecords } from "../../src/storage/records.ts";
 import { createStorage } from "../../src/storage/storage.ts";
+import { createLifetime } from "../../src/support/lifetime.ts";
 
 const notes = defineRecords("note");
 
@@ -103,4 +106,21 @@ test("writes that share a commit keep their order, and one that fails takes no o
         "fulfilled",
     ]);
     expect(await storage.read(notes.all)).toEqual(["abcdef"]);
+});
+
+test("leaving the app rewrites a scrubbed file, with no timer", async () => {
+    const { database } = await open();
+    const presence = createStore(() => ({
+        errands: 0,
+        visibility: "foreground",
+    }));
+    const lifetime = createLifetime(expect.unreachable);
+    onTestFinished(lifetime.end);
+    keepCompacted(database, { ...lifetime, after: () => undefined }, presence);
+    await database.scrub();
+    expect(await database.pagesToCompact()).toBeGreaterThan(0);
+
+    presence.setState({ visibility: "background" });
+
+    await expect.poll(() => database.pagesToCompact()).toBe(0);
 });

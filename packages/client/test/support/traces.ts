@@ -43,7 +43,11 @@ export async function readWithKey({ folder }: TestDevice): Promise<Buffer> {
                 .selectFrom("search_pages")
                 .selectAll()
                 .execute();
+            const kept = await sql.selectFrom("kept").selectAll().execute();
             return [
+                kept.map(({ id, sealed }) =>
+                    reader.open(context("kept", id), sealed),
+                ),
                 pages.map(({ page, sealed }) =>
                     reader.open(context("search-page", page), sealed),
                 ),
