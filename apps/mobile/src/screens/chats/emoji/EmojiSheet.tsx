@@ -1,11 +1,12 @@
 import { FlashList } from "@shopify/flash-list";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useCallback, useState } from "react";
 import { Platform, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Loaded, SearchField, Sheet, Text } from "../../../components";
-import { useT } from "../../../i18n";
+import { useLanguage, useT } from "../../../i18n";
 import { useLoad } from "../../../lib/useLoad";
 import { space } from "../../../theme";
+import { loadCatalog, searchEmoji } from "./catalog";
 import { EmojiButton } from "./EmojiButton";
 
 interface Props {
@@ -15,9 +16,6 @@ interface Props {
 
 const CELL = 48;
 const MOST_COLUMNS = 9;
-
-// On first use, since it is most of a megabyte.
-const loadCatalog = () => import("./catalog");
 
 export function EmojiSheet({ onClose, onPick }: Props): ReactElement {
     const t = useT();
@@ -35,7 +33,10 @@ export function EmojiSheet({ onClose, onPick }: Props): ReactElement {
 function EmojiGrid({ onPick }: Pick<Props, "onPick">): ReactElement {
     const t = useT();
     const [query, setQuery] = useState("");
-    const catalog = useLoad(loadCatalog);
+    const language = useLanguage();
+    const catalog = useLoad(
+        useCallback(() => loadCatalog(language), [language]),
+    );
     const columns = Math.min(
         MOST_COLUMNS,
         Math.floor((useWindowDimensions().width - space.xxl) / CELL),
@@ -52,10 +53,10 @@ function EmojiGrid({ onPick }: Pick<Props, "onPick">): ReactElement {
                 />
             </View>
             <Loaded query={catalog}>
-                {({ searchEmoji }) => (
+                {(all) => (
                     <FlashList
                         contentContainerStyle={styles.grid}
-                        data={searchEmoji(query)}
+                        data={searchEmoji(all, query)}
                         key={query}
                         keyboardShouldPersistTaps="handled"
                         keyExtractor={({ emoji }) => emoji}
