@@ -22,6 +22,11 @@
             #root {
                 display: flex;
             }
+            /* Inside the control, where no list or sheet clips it. */
+            :where(:focus-visible) {
+                outline: 2px solid #f5f5f5;
+                outline-offset: -2px;
+            }
         </style>
     </head>
     <body>

@@ -4,9 +4,10 @@ import {
     type Theme,
     useNavigationContainerRef,
 } from "@react-navigation/native";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useState, useSyncExternalStore } from "react";
 
 import { OverlayHost } from "../components";
+import { useBackButton } from "../lib/useBackButton";
 import { useBiometricsOffer } from "../screens/lock/useBiometrics";
 import { usePlace } from "../screens/lock/usePlace";
 import { palette } from "../theme";
@@ -38,6 +39,17 @@ function Screens(): null | ReactElement {
     const navigation = useNavigationContainerRef<StackRoutes>();
     const [isReady, setReady] = useState(false);
     useDestinations(isReady ? navigation : undefined);
+    const canGoBack = useSyncExternalStore(
+        (onChange) => navigation.addListener("state", onChange),
+        () => isReady && navigation.isReady() && navigation.canGoBack(),
+    );
+    useBackButton(
+        canGoBack
+            ? () => {
+                  navigation.goBack();
+              }
+            : undefined,
+    );
     useBiometricsOffer();
     if (!place) return null;
 

@@ -1,7 +1,13 @@
 import type { NativeStackNavigationOptions } from "@react-navigation/native-stack";
-import type { ReactElement, ReactNode } from "react";
 
 import { useIsFocused } from "@react-navigation/native";
+import {
+    type ReactElement,
+    type ReactNode,
+    useEffect,
+    useId,
+    useRef,
+} from "react";
 import { Platform, StyleSheet, View } from "react-native";
 
 /*
@@ -23,10 +29,37 @@ export function layerScreen({
     return IS_WEB ? <ScreenLayer>{children}</ScreenLayer> : children;
 }
 
+/** Takes the keyboard's focus when it comes to the top, back at the control that had it last. */
 function ScreenLayer({ children }: { children: ReactNode }): ReactElement {
+    const id = useId();
     const isCovered = !useIsFocused();
+    const lastFocused = useRef<Element>(null);
+
+    useEffect(() => {
+        if (isCovered) return undefined;
+        // After a sheet that led here has closed and let go of the focus.
+        const frame = requestAnimationFrame(() => {
+            const layer = document.getElementById(id);
+            for (const next of [lastFocused.current, layer]) {
+                if (layer?.contains(document.activeElement)) return;
+                if (next instanceof HTMLElement)
+                    next.focus({ preventScroll: true });
+            }
+        });
+        return () => {
+            cancelAnimationFrame(frame);
+        };
+    }, [id, isCovered]);
+
     return (
-        <View style={[styles.layer, isCovered && styles.covered]}>
+        <View
+            id={id}
+            onFocus={() => {
+                lastFocused.current = document.activeElement;
+            }}
+            style={[styles.layer, isCovered && styles.covered]}
+            tabIndex={-1}
+        >
             {children}
         </View>
     );
@@ -34,5 +67,5 @@ function ScreenLayer({ children }: { children: ReactNode }): ReactElement {
 
 const styles = StyleSheet.create({
     covered: { opacity: 0, visibility: "hidden" },
-    layer: { flex: 1 },
+    layer: { flex: 1, outlineStyle: "solid", outlineWidth: 0 },
 });

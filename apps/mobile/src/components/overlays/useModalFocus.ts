@@ -1,28 +1,24 @@
 import { useEffect, useEffectEvent, useState } from "react";
-import { BackHandler, Platform } from "react-native";
+import { Platform } from "react-native";
+
+import { useBackButton } from "../../lib/useBackButton";
 
 /** For each dialog, what had the focus before it, and before any dialog that led to it. */
 const openersOf = new WeakMap<Element, HTMLElement[]>();
 
-/** Moves focus into the dialog with this id and back afterwards, and closes it on Escape or Android's back button. */
+/** Moves focus into the dialog with this id and back afterwards, and closes it on Escape or the back button. */
 export function useModalFocus(id: string, onClose: () => void): void {
     const close = useEffectEvent(onClose);
     const [openers] = useState(() =>
         Platform.OS === "web" ? findOpeners() : [],
     );
 
+    useBackButton(onClose);
     useEffect(() => {
-        if (Platform.OS === "web")
-            return holdFocus(id, openers, () => {
-                close();
-            });
-        const back = BackHandler.addEventListener("hardwareBackPress", () => {
+        if (Platform.OS !== "web") return undefined;
+        return holdFocus(id, openers, () => {
             close();
-            return true;
         });
-        return () => {
-            back.remove();
-        };
     }, [id, openers]);
 }
 

@@ -1,12 +1,7 @@
-import {
-    type ComponentProps,
-    type ReactElement,
-    type ReactNode,
-    useEffect,
-} from "react";
-import { BackHandler, Platform } from "react-native";
+import type { ComponentProps, ReactElement, ReactNode } from "react";
 
 import { Hero, Screen } from "../../components";
+import { useBackButton } from "../../lib/useBackButton";
 
 interface Props extends ComponentProps<typeof Hero> {
     children?: ReactNode;
@@ -14,27 +9,14 @@ interface Props extends ComponentProps<typeof Hero> {
     onBack?: (() => void) | undefined;
 }
 
-/** One page of onboarding. Android's back button does what the one in the header does. */
+/** One page of onboarding. The system's back button does what the one in the header does. */
 export function Step({
     children,
     footer,
     onBack,
     ...hero
 }: Props): ReactElement {
-    useEffect(() => {
-        if (Platform.OS !== "android" || !onBack) return undefined;
-        const listener = BackHandler.addEventListener(
-            "hardwareBackPress",
-            () => {
-                onBack();
-                return true;
-            },
-        );
-        return () => {
-            listener.remove();
-        };
-    }, [onBack]);
-
+    useBackButton(onBack);
     return (
         <Screen backdrop footer={footer} onBack={onBack}>
             <Hero {...hero} />

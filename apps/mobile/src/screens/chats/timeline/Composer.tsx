@@ -12,6 +12,7 @@ import {
     StyleSheet,
     type TextInput,
     type TextInputKeyPressEvent,
+    useWindowDimensions,
     View,
 } from "react-native";
 
@@ -51,6 +52,9 @@ interface Props {
 /** What Safari reports for the Enter that ends a composition, with `isComposing` already false. */
 const IME_KEY_CODE = 229;
 
+/** On a narrow screen, a text this long gets the width of one of the buttons beside it. */
+const CRAMPED = { characters: 24, width: 360 };
+
 export function Composer({
     above,
     accessories,
@@ -75,6 +79,9 @@ export function Composer({
     const [pickingEmoji, setPickingEmoji] = useState(false);
     const isEmpty = text.trim() === "" && !hasAttachment;
     const excess = text.trim().length - maxLength;
+    const isCramped =
+        useWindowDimensions().width < CRAMPED.width &&
+        text.length > CRAMPED.characters;
     const canSend = !isEmpty && excess <= 0;
 
     // After a sheet that asked for the focus has closed and let go of it.
@@ -128,6 +135,9 @@ export function Composer({
         focus();
     }
 
+    // With a touch screen, a keyboard would come up over the messages.
+    const autoFocus =
+        Platform.OS === "web" && matchMedia("(pointer: fine)").matches;
     const name = label ?? t("timeline.message");
     return (
         <View style={styles.composer}>
@@ -147,6 +157,7 @@ export function Composer({
                 <View style={[styles.field, !leading && styles.inset]}>
                     <Input
                         aria-label={name}
+                        autoFocus={autoFocus}
                         invalid={excess > 0}
                         multiline
                         onChangeText={change}
@@ -157,7 +168,12 @@ export function Composer({
                         ref={input}
                         style={styles.input}
                         trailing={
-                            <View style={styles.accessories}>
+                            <View
+                                style={[
+                                    styles.accessories,
+                                    isCramped && styles.stacked,
+                                ]}
+                            >
                                 {accessories}
                                 <IconButton
                                     icon="happy-outline"
@@ -224,4 +240,5 @@ const styles = StyleSheet.create({
         paddingHorizontal: 5,
         paddingVertical: 7,
     },
+    stacked: { flexDirection: "column" },
 });
