@@ -38,6 +38,8 @@ export const tones = {
     accent: palette.accentText,
     body: palette.body,
     danger: palette.danger,
+    /** Only on a light fill. */
+    inverse: palette.page,
     link: palette.link,
     onAccent: palette.onAccent,
     secondary: palette.secondary,

@@ -18,21 +18,24 @@ import {
     Touchable,
 } from "../../components";
 import { useT } from "../../i18n";
+import { useTakeFocus } from "../../lib/useTakeFocus";
 import { palette, size, space } from "../../theme";
 import { useCallStatus } from "./useCallStatus";
 
 interface Props {
     children: ReactNode;
+    /** While the call has the whole screen. */
+    isHidden?: boolean | undefined;
     /** Absent on the lock screen, where there is no call screen to return to. */
     onOpen?: (() => void) | undefined;
 }
 
 /** Puts a strip above its children while a call rings or runs. It never shows a name. */
-export function CallBar({ children, onOpen }: Props): ReactElement {
+export function CallBar({ children, isHidden, onOpen }: Props): ReactElement {
     const insets = useSafeAreaInsets();
     const { call, ring } = useStore(useClient().calls.state);
     const isLive = call && call.phase !== "ended";
-    const hasBar = isLive || ring !== undefined;
+    const hasBar = !isHidden && (isLive || ring !== undefined);
     return (
         <View style={styles.fill}>
             {hasBar && (
@@ -61,17 +64,17 @@ function Ongoing({
 }: Pick<Props, "onOpen"> & { call: CallView }): ReactElement {
     const t = useT();
     const { calls } = useClient();
+    const id = useTakeFocus();
     const words = (
-        <Words detail={useCallStatus(call)} title={t("calls.ongoing")} />
+        <Words
+            detail={useCallStatus(call)}
+            title={t(onOpen ? "calls.return" : "calls.ongoing")}
+        />
     );
     return (
         <>
             {onOpen ? (
-                <Touchable
-                    aria-label={t("calls.return")}
-                    onPress={onOpen}
-                    style={styles.fill}
-                >
+                <Touchable id={id} onPress={onOpen} style={styles.fill}>
                     {words}
                 </Touchable>
             ) : (

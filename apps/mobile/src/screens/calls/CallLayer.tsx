@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useEffect, useState } from "react";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { Keyboard, Platform, StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 
 import { useClient, useMessenger } from "../../app/hooks";
@@ -42,7 +42,8 @@ export function CallLayer({ children }: { children: ReactNode }): ReactElement {
     }
     const isCovered = screen !== undefined;
     useEffect(() => {
-        if (isCovered) Keyboard.dismiss();
+        // In a browser the call's screen takes the focus, and gives it back afterwards.
+        if (isCovered && Platform.OS !== "web") Keyboard.dismiss();
     }, [isCovered]);
 
     return (
@@ -54,6 +55,7 @@ export function CallLayer({ children }: { children: ReactNode }): ReactElement {
                 style={styles.fill}
             >
                 <CallBar
+                    isHidden={isCovered}
                     onOpen={() => {
                         setMinimized(false);
                     }}

@@ -1,13 +1,13 @@
 import type { CallView } from "@ems/client";
+import type { ReactElement } from "react";
 
-import { type ReactElement, useEffect, useEffectEvent } from "react";
-import { BackHandler, Platform, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Icon, IconButton, Text } from "../../components";
 import { useT } from "../../i18n";
 import { palette, size, space } from "../../theme";
 import { Controls } from "./Controls";
-import { Grid } from "./Grid";
+import { Grid, hasTiles } from "./Grid";
 import { Portrait, Stage } from "./Stage";
 import { Trouble } from "./Trouble";
 import { useCallee } from "./useCallee";
@@ -22,26 +22,14 @@ export function CallScreen({
 }): ReactElement {
     const t = useT();
     const callee = useCallee(call.conversationId);
-    const status = useCallStatus(call);
-    const isTiming = call.phase === "connected";
-
-    const goBack = useEffectEvent(() => {
-        onMinimize();
-        return true;
-    });
-    useEffect(() => {
-        if (Platform.OS !== "android") return;
-        const listener = BackHandler.addEventListener(
-            "hardwareBackPress",
-            goBack,
-        );
-        return () => {
-            listener.remove();
-        };
-    }, []);
-
+    const isTiled = hasTiles(call);
+    const [other] = call.participants;
     return (
-        <Stage controls={<Controls call={call} />} label={t("calls.screen")}>
+        <Stage
+            controls={<Controls call={call} />}
+            label={t("calls.screen")}
+            onLeave={onMinimize}
+        >
             <View style={styles.header}>
                 <IconButton
                     icon="chevron-down"
@@ -49,27 +37,27 @@ export function CallScreen({
                     onPress={onMinimize}
                 />
                 <View style={styles.title}>
-                    <Text numberOfLines={1} role="heading" variant="heading">
-                        {callee.name}
-                    </Text>
-                    <Text
-                        aria-live={isTiming ? "off" : "polite"}
-                        role={isTiming ? "timer" : "status"}
-                        style={styles.status}
-                        tone={
-                            call.phase === "reconnecting"
-                                ? "danger"
-                                : "secondary"
-                        }
-                        variant="preview"
-                    >
-                        {status}
-                    </Text>
+                    {isTiled && (
+                        <>
+                            <Text
+                                numberOfLines={1}
+                                role="heading"
+                                variant="heading"
+                            >
+                                {callee.name}
+                            </Text>
+                            <Status call={call} variant="preview" />
+                        </>
+                    )}
                 </View>
                 {call.isEncrypted && (
                     <View style={styles.badge}>
                         <Icon name="lock-closed" size={12} tone="success" />
-                        <Text tone="success" variant="detail">
+                        <Text
+                            maxFontSizeMultiplier={1.3}
+                            tone="success"
+                            variant="detail"
+                        >
                             {t("calls.encrypted")}
                         </Text>
                     </View>
@@ -77,9 +65,43 @@ export function CallScreen({
             </View>
             {call.cameraTrouble && <Trouble code={call.cameraTrouble} />}
             <Grid call={call}>
-                <Portrait avatar={callee} />
+                <Portrait avatar={callee}>
+                    <Status call={call} variant="message" />
+                    <View style={styles.muted}>
+                        {other?.muted && (
+                            <>
+                                <Icon name="mic-off" size={14} tone="accent" />
+                                <Text variant="preview">
+                                    {t("calls.muted")}
+                                </Text>
+                            </>
+                        )}
+                    </View>
+                </Portrait>
             </Grid>
         </Stage>
+    );
+}
+
+function Status({
+    call,
+    variant,
+}: {
+    call: CallView;
+    variant: "message" | "preview";
+}): ReactElement {
+    const status = useCallStatus(call);
+    const isTiming = call.phase === "connected";
+    return (
+        <Text
+            aria-live={isTiming ? "off" : "polite"}
+            role={isTiming ? "timer" : "status"}
+            style={styles.status}
+            tone={call.phase === "reconnecting" ? "danger" : "secondary"}
+            variant={variant}
+        >
+            {status}
+        </Text>
     );
 }
 
@@ -100,6 +122,12 @@ const styles = StyleSheet.create({
         minHeight: size.header,
         paddingLeft: space.xs,
         paddingRight: space.sm,
+    },
+    muted: {
+        alignItems: "center",
+        flexDirection: "row",
+        gap: space.xs,
+        minHeight: 20,
     },
     status: { fontVariant: ["tabular-nums"] },
     title: { flex: 1 },

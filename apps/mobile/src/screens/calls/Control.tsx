@@ -26,7 +26,7 @@ export function Control({
     label,
     onPress,
 }: Props): ReactElement {
-    const plainTone = isOn ? "accent" : "title";
+    const plainTone = isOn ? "inverse" : "title";
     return (
         <Touchable
             aria-label={label}
@@ -85,8 +85,5 @@ const styles = StyleSheet.create({
         justifyContent: "center",
         width: DISC,
     },
-    on: {
-        backgroundColor: palette.accentTint,
-        borderColor: palette.accentEdge,
-    },
+    on: { backgroundColor: palette.title, borderColor: palette.title },
 });

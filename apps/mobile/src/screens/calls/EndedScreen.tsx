@@ -20,6 +20,9 @@ export function EndedScreen({ call }: { call: CallView }): ReactElement {
     const { camera, conversationId, ending } = call;
     const callee = useCallee(conversationId);
     const status = useCallStatus(call);
+    const close = () => {
+        calls.hangUp();
+    };
 
     useEffect(() => {
         if (ending !== "finished") return;
@@ -39,9 +42,7 @@ export function EndedScreen({ call }: { call: CallView }): ReactElement {
                         <Control
                             icon="close"
                             label={t("common.close")}
-                            onPress={() => {
-                                calls.hangUp();
-                            }}
+                            onPress={close}
                         />
                         <Control
                             fill="accept"
@@ -57,6 +58,7 @@ export function EndedScreen({ call }: { call: CallView }): ReactElement {
                 )
             }
             label={t("calls.screen")}
+            onLeave={close}
         >
             <Portrait avatar={callee}>
                 {typeof ending === "object" ? (

@@ -14,11 +14,11 @@ import { Tile } from "./Tile";
 
 interface Props {
     call: CallView;
-    /** Fills the stage while there is nobody to show. */
+    /** Fills the stage while there are no tiles. */
     children: ReactNode;
 }
 
-/** One other person fills the stage, with your own picture inset. More share it with you, two to a row. */
+/** One or two other people fill the stage, with your own picture inset. More share it with you, two to a row. */
 export function Grid({ call, children }: Props): ReactElement {
     const t = useT();
     const { ofPerson } = useAvatars();
@@ -50,10 +50,10 @@ export function Grid({ call, children }: Props): ReactElement {
         },
     );
 
-    if (others.length <= 1) {
+    if (others.length <= 2) {
         return (
             <View style={styles.stage}>
-                {others[0] ?? children}
+                {hasTiles(call) ? others : children}
                 {own.video && (
                     <View style={styles.inset}>
                         <Tile {...own} isInset />
@@ -72,6 +72,14 @@ export function Grid({ call, children }: Props): ReactElement {
                 ),
             )}
         </View>
+    );
+}
+
+/** In a group, a tile is needed to say who is there. */
+export function hasTiles({ conversationId, participants }: CallView): boolean {
+    return participants.some(
+        ({ profile, video }) =>
+            video !== undefined || profile?.id !== conversationId,
     );
 }
 

@@ -1,6 +1,8 @@
 import type { LiveCall } from "@ems/client";
 import type { ReactElement } from "react";
 
+import { noop } from "es-toolkit";
+
 import { useClient } from "../../app/hooks";
 import { Text } from "../../components";
 import { useT } from "../../i18n";
@@ -53,6 +55,8 @@ export function RingScreen({
                 </>
             }
             label={t("calls.incoming.any")}
+            // A stray key must not turn a caller away.
+            onLeave={noop}
         >
             <Portrait avatar={callee}>
                 <Text centered role="alert" tone="secondary" variant="message">

@@ -1,5 +1,4 @@
-import type { ReactElement, ReactNode } from "react";
-
+import { type ReactElement, type ReactNode, useId } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -8,8 +7,10 @@ import {
     type AvatarProps,
     Backdrop,
     Column,
+    CornerMarks,
     Text,
 } from "../../components";
+import { useModalFocus } from "../../components/overlays/useModalFocus";
 import { palette, space } from "../../theme";
 
 /** Who the call is with, in the middle of the screen. */
@@ -22,8 +23,11 @@ export function Portrait({
 }): ReactElement {
     return (
         <View style={styles.portrait}>
-            <Avatar {...avatar} size={104} />
-            <Text centered numberOfLines={2} variant="title">
+            <View style={styles.frame}>
+                <Avatar {...avatar} size={112} />
+                <CornerMarks />
+            </View>
+            <Text centered numberOfLines={2} role="heading" variant="display">
                 {avatar.name}
             </Text>
             {children}
@@ -36,11 +40,16 @@ export function Stage({
     children,
     controls,
     label,
+    onLeave,
 }: {
     children: ReactNode;
     controls: ReactNode;
     label: string;
+    /** For Escape and the back button. */
+    onLeave: () => void;
 }): ReactElement {
+    const id = useId();
+    useModalFocus(id, onLeave);
     const { bottom, left, right, top } = useSafeAreaInsets();
     const safeArea = {
         paddingBottom: bottom,
@@ -52,8 +61,11 @@ export function Stage({
         <View
             aria-label={label}
             aria-modal
+            id={id}
+            onAccessibilityEscape={onLeave}
             role="dialog"
             style={[StyleSheet.absoluteFill, styles.page, safeArea]}
+            tabIndex={-1}
         >
             <Backdrop />
             <Column style={styles.fill}>
@@ -68,16 +80,21 @@ const styles = StyleSheet.create({
     controls: {
         flexDirection: "row",
         justifyContent: "space-evenly",
-        paddingBottom: space.lg,
+        paddingBottom: space.xl,
         paddingHorizontal: space.sm,
         paddingTop: space.sm,
     },
-    fill: { flex: 1 },
-    page: { backgroundColor: palette.page },
+    fill: { borderLeftWidth: 0, borderRightWidth: 0, flex: 1 },
+    frame: { marginBottom: space.sm, padding: space.lg },
+    page: {
+        backgroundColor: palette.page,
+        outlineStyle: "solid",
+        outlineWidth: 0,
+    },
     portrait: {
         alignItems: "center",
         flex: 1,
-        gap: space.md,
+        gap: space.sm,
         justifyContent: "center",
         paddingHorizontal: space.xl,
     },
