@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 
 import { StyleSheet, View } from "react-native";
 
+import { useIsShort } from "../lib/useIsShort";
 import { space } from "../theme";
 import { CornerMarks } from "./CornerMarks";
 import { Icon, type IconName } from "./Icon";
@@ -22,10 +23,11 @@ export function Hero({
     modest = false,
     title,
 }: Props): ReactElement {
+    const isShort = useIsShort();
     return (
         <View style={styles.hero}>
-            <View style={styles.emblem}>
-                <Icon name={icon} size={30} tone="accent" />
+            <View style={[styles.emblem, isShort && styles.smallEmblem]}>
+                <Icon name={icon} size={isShort ? 22 : 30} tone="accent" />
                 <CornerMarks />
             </View>
             <Text
@@ -54,4 +56,5 @@ const styles = StyleSheet.create({
         width: 62,
     },
     hero: { gap: space.xs + 2 },
+    smallEmblem: { height: 44, marginBottom: 0, width: 44 },
 });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import type { IconName } from "./Icon";
 
-import { palette, radius, space } from "../theme";
+import { palette, radius, size, space } from "../theme";
 import { Sheet } from "./overlays/Sheet";
 import { SettingsRow } from "./SettingsRow";
 import { Text } from "./Text";
@@ -33,10 +33,18 @@ export function OptionList<Value>({
     label,
     onChange,
     options,
+    paired = false,
     value,
-}: Choice<Value>): ReactElement {
+}: Choice<Value> & {
+    /** Two to a row where they fit, for many short options. */
+    paired?: boolean | undefined;
+}): ReactElement {
     return (
-        <View aria-label={label} role="radiogroup" style={styles.list}>
+        <View
+            aria-label={label}
+            role="radiogroup"
+            style={[styles.list, paired && styles.pairs]}
+        >
             {options.map((option) => {
                 const chosen = option.value === value;
                 return (
@@ -47,10 +55,16 @@ export function OptionList<Value>({
                             onChange(option.value);
                         }}
                         role="radio"
-                        style={[styles.option, chosen && styles.chosen]}
+                        style={[
+                            styles.option,
+                            paired && styles.half,
+                            chosen && styles.chosen,
+                        ]}
                     >
                         <View style={styles.text}>
-                            <Text variant="label">{option.label}</Text>
+                            <Text variant={paired ? "small" : "label"}>
+                                {option.label}
+                            </Text>
                             {option.help !== undefined && (
                                 <Text variant="detail">{option.help}</Text>
                             )}
@@ -122,6 +136,13 @@ const styles = StyleSheet.create({
         borderColor: palette.accentEdge,
     },
     chosenRing: { borderColor: palette.accentText, borderWidth: 6 },
+    half: {
+        flexGrow: 1,
+        gap: space.xs,
+        minHeight: size.target,
+        minWidth: "48%",
+        paddingHorizontal: space.md,
+    },
     list: { gap: space.sm },
     option: {
         alignItems: "center",
@@ -134,6 +155,7 @@ const styles = StyleSheet.create({
         paddingHorizontal: space.gutter,
         paddingVertical: 10,
     },
+    pairs: { flexDirection: "row", flexWrap: "wrap" },
     ring: {
         borderColor: palette.secondary,
         borderRadius: radius.round,
@@ -141,5 +163,5 @@ const styles = StyleSheet.create({
         height: 20,
         width: 20,
     },
-    text: { flex: 1 },
+    text: { alignItems: "flex-start", flexGrow: 1, flexShrink: 1 },
 });

@@ -42,7 +42,12 @@ export function SettingsRow({
         <>
             <RowLabel {...label} />
             {value !== undefined && (
-                <Text numberOfLines={2} style={styles.value} variant="preview">
+                <Text
+                    maxFontSizeMultiplier={1.3}
+                    numberOfLines={2}
+                    style={styles.value}
+                    variant="preview"
+                >
                     {value}
                 </Text>
             )}

@@ -33,3 +33,4 @@ export { SettingsRow, SwitchRow } from "./SettingsRow";
 export { EmptyState, ErrorState, Loaded, LoadingState } from "./States";
 export { Text } from "./Text";
 export { Touchable } from "./Touchable";
+export { WordGap } from "./WordGap";

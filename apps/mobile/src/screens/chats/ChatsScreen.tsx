@@ -18,6 +18,7 @@ import {
 import { type StringKey, useT } from "../../i18n";
 import { useStack } from "../../navigation/useStack";
 import { space } from "../../theme";
+import { useLock } from "../lock/useLock";
 import { NotificationInvite } from "../notifications/NotificationInvite";
 import { ChatMenu } from "./ChatMenu";
 import { ChatRow, HitRow } from "./ChatRow";
@@ -28,6 +29,7 @@ type Line = { chat: ChatSummary; hit?: Message } | { label: StringKey };
 export function ChatsScreen(): ReactElement {
     const t = useT();
     const stack = useStack();
+    const { lock, phase } = useLock();
     const isEmpty = useStore(
         useMessenger().timeline.list,
         ({ chats }) => chats.length === 0,
@@ -39,11 +41,22 @@ export function ChatsScreen(): ReactElement {
     return (
         <Screen
             actions={
-                <IconButton
-                    icon="create-outline"
-                    label={t("chats.new")}
-                    onPress={startChat}
-                />
+                <>
+                    {phase !== "off" && (
+                        <IconButton
+                            icon="lock-closed-outline"
+                            label={t("lock.lockNow")}
+                            onPress={() => {
+                                lock.lockNow();
+                            }}
+                        />
+                    )}
+                    <IconButton
+                        icon="create-outline"
+                        label={t("chats.new")}
+                        onPress={startChat}
+                    />
+                </>
             }
             banner={
                 <>

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { Icon, type IconName, Text, Touchable } from "../../components";
 import { useT } from "../../i18n";
 import { feel } from "../../lib/haptics";
+import { useIsShort } from "../../lib/useIsShort";
 import { palette, space } from "../../theme";
 
 export interface CornerKey {
@@ -31,6 +32,7 @@ export function Keypad({
     shuffled,
 }: Props): ReactElement {
     const t = useT();
+    const minHeight = useIsShort() ? 48 : 64;
     const [mixed] = useState(() => shuffle(DIGITS));
 
     const key = (
@@ -47,7 +49,7 @@ export function Keypad({
                 feel("key");
                 onPress();
             }}
-            style={[styles.key, boxed && styles.boxed]}
+            style={[styles.key, { minHeight }, boxed && styles.boxed]}
         >
             {face}
         </Touchable>
@@ -103,7 +105,6 @@ const styles = StyleSheet.create({
         borderWidth: 1,
         flex: 1,
         justifyContent: "center",
-        minHeight: 64,
     },
     keypad: {
         alignSelf: "center",

@@ -23,6 +23,7 @@ export function LanguageList(): ReactElement {
             label={t("me.language")}
             onChange={choose.run}
             options={OPTIONS}
+            paired
             value={useLanguage()}
         />
     );

@@ -59,14 +59,6 @@ export function MeScreen(): ReactElement {
                         stack.navigate("Premium");
                     }}
                 />
-                <SettingsRow
-                    help={t("miniApps.developer.help")}
-                    icon="code-slash-outline"
-                    label={t("miniApps.developer.title")}
-                    onPress={() => {
-                        stack.navigate("Developer");
-                    }}
-                />
             </Section>
             <Section label={t("me.security")}>
                 <SettingsRow
@@ -103,9 +95,19 @@ export function MeScreen(): ReactElement {
             <Section label={t("me.tools")}>
                 <AssistantRow />
                 <BusinessRow />
+                <SettingsRow
+                    help={t("miniApps.developer.help")}
+                    icon="code-slash-outline"
+                    label={t("miniApps.developer.title")}
+                    onPress={() => {
+                        stack.navigate("Developer");
+                    }}
+                />
             </Section>
             <Section label={t("me.leave")}>
                 <SignOutRows />
+            </Section>
+            <Section>
                 <SettingsRow
                     danger
                     help={t("me.deletion.help")}

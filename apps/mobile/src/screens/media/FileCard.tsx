@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { type Attachment, fileNameOf } from "@ems/client";
 import { StyleSheet, View } from "react-native";
 
-import { Icon, Text, Touchable } from "../../components";
+import { Icon, Text, Touchable, WordGap } from "../../components";
 import { useFormat, useT } from "../../i18n";
 import { palette, space } from "../../theme";
 import { MEDIA_WIDTH } from "./Tile";
@@ -20,10 +20,11 @@ export function FileCard({ attachment, onMenu }: Props): ReactElement {
     const format = useFormat();
     const save = useSave(attachment);
     const name = fileNameOf(attachment);
+    const size = format.size(attachment.size);
     return (
         <Touchable
             aria-busy={save.pending}
-            aria-label={t("media.saveFile", { name })}
+            aria-label={t("media.saveFile", { name: `${name}, ${size}` })}
             onMenu={onMenu}
             onPress={save.pending ? undefined : save.run}
             style={styles.card}
@@ -32,7 +33,8 @@ export function FileCard({ attachment, onMenu }: Props): ReactElement {
             <View style={styles.text}>
                 {/* Never cut short, so that the extension always shows. */}
                 <Text variant="label">{name}</Text>
-                <Text variant="detail">{format.size(attachment.size)}</Text>
+                <WordGap />
+                <Text variant="detail">{size}</Text>
             </View>
             <Icon
                 name={save.pending ? "hourglass-outline" : "download-outline"}

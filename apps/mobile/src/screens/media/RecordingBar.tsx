@@ -3,6 +3,7 @@ import { AppState, StyleSheet, View } from "react-native";
 
 import { Icon, IconButton, Text } from "../../components";
 import { useFormat, useT } from "../../i18n";
+import { useTakeFocus } from "../../lib/useTakeFocus";
 import { palette, space } from "../../theme";
 
 const TICK_MS = 200;
@@ -24,6 +25,7 @@ export function RecordingBar({
 }: Props): ReactElement {
     const t = useT();
     const format = useFormat();
+    const id = useTakeFocus();
     const [shownMs, setShownMs] = useState(0);
     const tick = useEffectEvent(() => {
         setShownMs(elapsedMs());
@@ -49,7 +51,7 @@ export function RecordingBar({
                 onPress={onDiscard}
                 tone="secondary"
             />
-            <View style={styles.status}>
+            <View id={id} style={styles.status} tabIndex={-1}>
                 <Icon name="ellipse" size={10} tone="accent" />
                 <Text
                     numberOfLines={1}

@@ -11,7 +11,7 @@ import { Picture } from "./Picture";
 import { useViewing } from "./useViewing";
 import { Viewer } from "./Viewer";
 
-export const MEDIA_WIDTH = 280;
+export const MEDIA_WIDTH = 324;
 
 /** A larger picture waits for a tap. */
 const SHOWN_AT_ONCE_BYTES = 10 * 2 ** 20;
@@ -34,6 +34,7 @@ export function Tile({ attachment, canSave, onMenu }: Props): ReactElement {
     );
     const [isViewing, setViewing] = useState(false);
     const aspectRatio = Math.min(2.2, Math.max(0.6, width / height));
+    const name = describeAttachment(t, attachment);
     const tag = [
         type === "gif" && t("media.type.gif"),
         durationMs !== undefined && format.clock(durationMs),
@@ -43,11 +44,11 @@ export function Tile({ attachment, canSave, onMenu }: Props): ReactElement {
     return (
         <>
             <Touchable
-                aria-label={describeAttachment(t, attachment)}
+                aria-label={uri ? name : `${name} · ${format.size(bytes)}`}
                 onMenu={onMenu}
                 onPress={() => {
                     open();
-                    setViewing(isVideo || uri !== undefined);
+                    setViewing(isVideo || isOpening || uri !== undefined);
                 }}
                 style={[
                     styles.tile,
