@@ -1,5 +1,6 @@
 import type { Page } from "@playwright/test";
 
+import { expectAccessible } from "./support/axe.ts";
 import { test as base, expect } from "./support/fixtures.ts";
 import {
     expectChats,
@@ -35,6 +36,7 @@ test("a second device is refused, approved by its code, then removed", async ({
     await expect(
         added.getByText("Waiting for your other device"),
     ).toBeVisible();
+    await expectAccessible(first);
     await press(first, /^Review Chrome/);
     await expect(shownCode).toBeVisible();
     await press(first, "Refuse");

@@ -1,5 +1,6 @@
 import type { Page } from "@playwright/test";
 
+import { expectAccessible } from "./support/axe.ts";
 import { expect, test } from "./support/fixtures.ts";
 import { field, openTab, press } from "./support/onboarding.ts";
 
@@ -42,6 +43,7 @@ test("a profile is edited, and its picture is uploaded square and without its lo
     ).toBeVisible();
     await field(page, "Name").fill("Ann Lee");
     await press(page, "Back");
+    await expectAccessible(page);
     await press(page, "Cancel");
 
     const served = page.waitForResponse(/\/avatars\/./);
@@ -69,6 +71,7 @@ test("settings and the list of devices are still there with the API out of reach
     await press(page, /^Privacy/);
     await receipts.click();
     await expect(receipts).not.toBeChecked();
+    await expectAccessible(page);
     await press(page, "Back");
     await press(page, /^Devices/);
     // An empty cache is about 150 characters.

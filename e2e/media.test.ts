@@ -2,6 +2,7 @@ import type { Locator, Page } from "@playwright/test";
 
 import { readFile } from "node:fs/promises";
 
+import { expectAccessible } from "./support/axe.ts";
 import { chatRow, message, startChat, test } from "./support/chats.ts";
 import { launchOptions } from "./support/chromium.ts";
 import { expect } from "./support/fixtures.ts";
@@ -67,6 +68,7 @@ test("a photo, a file, a GIF, a video, a voice note and a sticker reach the othe
         await inFeed(bob, "Photo").click();
         const viewer = bob.getByRole("dialog", { name: "Photo" });
         await expect(opened(viewer)).toBeInViewport({ ratio: 0.99 });
+        await expectAccessible(bob);
         const { bytes } = await saved(
             bob,
             viewer.getByRole("button", { name: "Save or share" }),
@@ -130,6 +132,8 @@ test("a photo, a file, a GIF, a video, a voice note and a sticker reach the othe
             name: "sea.webm",
         });
         await press(ann, "Send");
+        await expect(inFeed(bob, /^Video/)).toBeVisible();
+        await expectAccessible(bob);
         await inFeed(bob, /^Video/).click();
         await expect
             .poll(() =>
@@ -157,6 +161,7 @@ test("a photo, a file, a GIF, a video, a voice note and a sticker reach the othe
         await field(ann, "Message").fill("Still typing");
         await press(ann, "Attach");
         await press(ann, "Sticker");
+        await expectAccessible(ann);
         await press(ann, "Hello");
         const motions = (page: Page) =>
             page
@@ -167,6 +172,7 @@ test("a photo, a file, a GIF, a video, a voice note and a sticker reach the othe
                 );
         await expect.poll(() => motions(bob)).toBe(2);
         expect(await motions(ann)).toBe(0);
+        await expectAccessible(bob);
         await expect(field(ann, "Message")).toHaveValue("Still typing");
     });
 

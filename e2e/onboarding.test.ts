@@ -1,3 +1,4 @@
+import { expectAccessible } from "./support/axe.ts";
 import { expect, test } from "./support/fixtures.ts";
 import {
     expectChats,
@@ -30,11 +31,13 @@ test("messy input is taken as meant, and bad input is explained beside its field
     const page = await openDevice();
     const problem = page.getByRole("main").getByRole("alert");
     await expect(page.getByRole("radio", { name: "English" })).toBeChecked();
+    await expectAccessible(page);
     await press(page, "Continue");
 
     await field(page, "E-mail address").fill("ann@example");
     await press(page, "Send code");
     await expect(problem).toHaveText(/Enter an e-mail address/);
+    await expectAccessible(page);
     await field(page, "E-mail address").fill(" Ann@Example.COM ");
     await press(page, "Send code");
 
@@ -51,10 +54,12 @@ test("messy input is taken as meant, and bad input is explained beside its field
     await expect(page.getByText("@ann is free.")).toBeVisible();
     await press(page, "Create account");
     await expect(problem).toHaveText("Enter a name.");
+    await expectAccessible(page);
     await field(page, "Name").fill("  Ann   Lee ");
     await press(page, "Create account");
 
     await openTab(page, "Me");
+    await expectAccessible(page);
     await press(page, /^Profile/);
     await expect(field(page, "Name")).toHaveValue("Ann Lee");
     await expect(field(page, "Handle")).toHaveValue("ann");

@@ -1,3 +1,4 @@
+import { expectAccessible } from "../support/axe.ts";
 import { agree, back, pressRow } from "../support/channels.ts";
 import {
     chatRow,
@@ -88,6 +89,7 @@ test("Chat info sets a theme and the burn default, and a sticker that burns wait
     await page.getByRole("textbox", { name: "Custom accent" }).fill("blue");
     await press(page, "Use this colour");
     await expect(page.getByText("Use six hex digits")).toBeVisible();
+    await expectAccessible(page);
     await page.getByRole("textbox", { name: "Custom accent" }).fill("66CCFF");
     await press(page, "Use this colour");
     await pressRow(page, "Burn default");

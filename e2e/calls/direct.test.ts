@@ -1,6 +1,7 @@
 import { callRoutes } from "@ems/protocol";
 import { signUp } from "@ems/server/testing";
 
+import { expectAccessible } from "../support/axe.ts";
 import {
     badge,
     callLaunchOptions,
@@ -47,6 +48,7 @@ test("a locked app rings with no name, answers after unlock, and the call outliv
 
     await typePin(bob, PIN);
     await expect(bob.getByRole("button", { name: "Answer" })).toBeVisible();
+    await expectAccessible(bob);
     await press(bob, "Answer");
     for (const page of pages) {
         await expect(badge(page)).toBeVisible();
@@ -58,10 +60,12 @@ test("a locked app rings with no name, answers after unlock, and the call outliv
             .getByRole("group", { name: "Ann" })
             .getByRole("img", { name: "Muted" }),
     ).toBeVisible();
+    await expectAccessible(bob);
     await press(ann, "Flip");
     await expectMedia(bob, 1);
 
-    await press(bob, "Back to chats");
+    await bob.keyboard.press("Escape");
+    await expectAccessible(bob);
     await press(bob, "Lock now");
     await expect(bob.getByText("Call in progress")).toBeVisible();
     await server.stop();

@@ -1,3 +1,4 @@
+import { expectAccessible } from "../support/axe.ts";
 import { back } from "../support/channels.ts";
 import { chatRow, say, test } from "../support/chats.ts";
 import { expect } from "../support/fixtures.ts";
@@ -14,6 +15,7 @@ test('a person is added by the link in their QR code, and is a "Deleted account"
     await field(page, "Their link").fill("https://example.com");
     await expect(page.getByText("That isn't a contact code")).toBeVisible();
 
+    await expectAccessible(page);
     await field(page, "Their link").fill(bob.messenger.finder.ownCode());
     await expect(page.getByText("Their key matches this code.")).toBeVisible();
     await press(page, "Add and message");

@@ -1,3 +1,4 @@
+import { expectAccessible } from "../support/axe.ts";
 import { agree, back, pressRow } from "../support/channels.ts";
 import { test } from "../support/chats.ts";
 import { expect } from "../support/fixtures.ts";
@@ -25,6 +26,7 @@ test("deleting an account takes giving up its channel, and the PIN", async ({
     await expect(
         ann.getByRole("button", { name: "Delete my account" }),
     ).toBeDisabled();
+    await expectAccessible(ann);
     await pressRow(ann, "Ferries");
     await press(ann, "Delete for everyone");
     await agree(ann, "Delete for everyone");
