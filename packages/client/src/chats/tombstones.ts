@@ -5,6 +5,8 @@ import type { Schema } from "../storage/schema.ts";
 import type { Reader, Transaction } from "../storage/storage.ts";
 import type { MessageKey } from "../timeline/messages.ts";
 
+import { plainQuery } from "../storage/plain-query.ts";
+
 /** For each person in each conversation, so that nobody can push out another's. */
 export const MOST_TOMBSTONES = 1000;
 
@@ -47,12 +49,12 @@ export function findTombstones(
     reader: Reader,
     { conversationId, id }: MessageKey,
 ): Promise<Tombstone[]> {
-    return reader.sql
-        .selectFrom("tombstones")
-        .select(["at", "fate", "user_id as userId"])
-        .where("conversation_id", "=", conversationId)
-        .where("message_id", "=", id)
-        .execute();
+    return plainQuery(
+        reader.sql,
+        "SELECT at, fate, user_id AS userId FROM tombstones WHERE conversation_id = ? AND message_id = ?",
+        conversationId,
+        id,
+    );
 }
 
 export async function removeOldTombstones(

@@ -7,6 +7,7 @@ import type { Transfers } from "./transfers.ts";
 import type { Viewings } from "./viewings.ts";
 
 import { failureCode, retryAfterMs } from "../errors.ts";
+import { plainQuery } from "../storage/plain-query.ts";
 import { backoffMs } from "../support/backoff.ts";
 import { parseBlobName } from "./attachment.ts";
 import { findBlob, updateBlob } from "./blobs.ts";
@@ -29,11 +30,16 @@ export function startChores(
 
     const due = (chore?: BlobRow["chore"]): Promise<BlobRow[]> =>
         storage.read(({ sql }) =>
-            sql
-                .selectFrom("blobs")
-                .selectAll()
-                .where("chore", chore ? "=" : "is not", chore ?? null)
-                .execute(),
+            chore
+                ? plainQuery<BlobRow>(
+                      sql,
+                      "SELECT * FROM blobs WHERE chore = ?",
+                      chore,
+                  )
+                : plainQuery<BlobRow>(
+                      sql,
+                      "SELECT * FROM blobs WHERE chore IS NOT NULL",
+                  ),
         );
 
     /** Folders with no row: a crash or a lock cut their sealing short, or the device was erased. */

@@ -1,10 +1,14 @@
+import type { Selectable } from "kysely";
+
 import { context } from "@ems/crypto";
 
 import type { FailureCode } from "../errors.ts";
 import type { Sql } from "../storage/database.ts";
+import type { Schema } from "../storage/schema.ts";
 import type { Reader, Transaction } from "../storage/storage.ts";
 import type { MessageKey } from "../timeline/messages.ts";
 
+import { marksFor, plainInsert, plainQuery } from "../storage/plain-query.ts";
 import { updateMessages } from "../timeline/messages.ts";
 
 export interface Job<Payload = unknown> extends NewJob<Payload> {
@@ -33,17 +37,16 @@ export async function addJob(
     job: Omit<Job, "number">,
 ): Promise<void> {
     const { conversationId, courier, payload } = job;
-    await tx.sql
-        .insertInto("outbox")
-        .values({
+    await plainInsert(tx.sql, (values) => `INSERT INTO outbox ${values}`, [
+        {
             conversation_id: conversationId,
             copy_of: job.copyOf ? nameOf(job.copyOf) : null,
             courier,
             message_id: job.messageId ?? null,
             queued_at: job.queuedAt,
             sealed: tx.seal(context("job", conversationId, courier), payload),
-        })
-        .execute();
+        },
+    ]);
 }
 
 export async function completeJobs(
@@ -95,34 +98,24 @@ export async function readJobs(
 ): Promise<Job[]> {
     const { conversationId, failed, limit, messageId, messagesQueuedBy } =
         filter;
-    let query = reader.sql
-        .selectFrom("outbox")
-        .selectAll()
-        .select((job) =>
-            job
-                .selectFrom("messages")
-                .select("blob")
-                .whereRef(
-                    "messages.conversation_id",
-                    "=",
-                    "outbox.conversation_id",
-                )
-                .whereRef("messages.id", "=", "outbox.message_id")
-                .where("state", "=", "sending")
-                .as("blob"),
-        )
-        .orderBy("number");
-    if (conversationId)
-        query = query.where("conversation_id", "=", conversationId);
-    if (failed !== undefined)
-        query = query.where("failed", "=", Number(failed));
-    if (messageId) query = query.where("message_id", "=", messageId);
-    if (messagesQueuedBy !== undefined) {
-        query = query
-            .where("message_id", "is not", null)
-            .where("queued_at", "<=", messagesQueuedBy);
-    }
-    const rows = await (limit ? query.limit(limit) : query).execute();
+    const terms = Object.entries({
+        "conversation_id = ?": conversationId,
+        "failed = ?": failed === undefined ? undefined : Number(failed),
+        "message_id = ?": messageId,
+        "message_id IS NOT NULL AND queued_at <= ?": messagesQueuedBy,
+    }).flatMap(([term, value]) => (value === undefined ? [] : { term, value }));
+    const rows = await plainQuery<
+        Selectable<Schema["outbox"]> & { blob: null | string }
+    >(
+        reader.sql,
+        `SELECT *, (
+            SELECT blob FROM messages m
+            WHERE m.conversation_id = outbox.conversation_id AND m.id = outbox.message_id AND state = 'sending'
+        ) AS blob
+        FROM outbox WHERE ${["true", ...terms.map(({ term }) => term)].join(" AND ")}
+        ORDER BY number LIMIT ${limit ?? -1}`,
+        ...terms.map(({ value }) => value),
+    );
     return rows.map((row) => ({
         blob: row.blob ?? undefined,
         conversationId: row.conversation_id,
@@ -170,7 +163,11 @@ export async function removeJobs(
     jobs: readonly Job[],
 ): Promise<void> {
     const numbers = jobs.map(({ number }) => number);
-    await sql.deleteFrom("outbox").where("number", "in", numbers).execute();
+    await plainQuery(
+        sql,
+        `DELETE FROM outbox WHERE number IN ${marksFor(numbers)}`,
+        ...numbers,
+    );
 }
 
 function nameOf({ conversationId, id }: MessageKey): string {

@@ -3,7 +3,7 @@ import { chunk } from "es-toolkit";
 
 import type { Reader, Transaction } from "./storage.ts";
 
-import { plainQuery } from "./plain-query.ts";
+import { plainInsert, plainQuery } from "./plain-query.ts";
 
 const ROWS_PER_QUERY = 250;
 
@@ -44,7 +44,11 @@ export function defineRecords<T>(kind: string): Records<T> {
                 kind,
                 sealed: tx.seal(context("record", kind, id), value),
             }));
-            await tx.sql.replaceInto("records").values(rows).execute();
+            await plainInsert(
+                tx.sql,
+                (values) => `REPLACE INTO records ${values}`,
+                rows,
+            );
         }
     };
 

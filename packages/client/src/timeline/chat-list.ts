@@ -1,13 +1,14 @@
-import { sql } from "kysely";
 import { createStore } from "zustand/vanilla";
 
+import type { Schema } from "../storage/schema.ts";
 import type { Reader, Storage } from "../storage/storage.ts";
 import type { Lifetime } from "../support/lifetime.ts";
 import type { ReadonlyStore } from "../support/store.ts";
 import type { Conversation } from "./conversations.ts";
-import type { Message } from "./messages.ts";
+import type { Message, MessageRow } from "./messages.ts";
 
 import { concealed } from "../burn/timers.ts";
+import { marksFor, plainQuery } from "../storage/plain-query.ts";
 import { openConversation } from "./conversations.ts";
 import { openMessage } from "./messages.ts";
 
@@ -67,30 +68,22 @@ async function readSummaries(
     reader: Reader,
     ids?: string[],
 ): Promise<ChatSummary[]> {
-    const chosen = reader.sql
-        .selectFrom("conversations as c")
-        .$if(ids !== undefined, (query) =>
-            query.where("c.id", "in", ids ?? []),
-        );
+    const chosen = ids ? `WHERE c.id IN ${marksFor(ids)}` : "";
     // `unread = 1` is written out because a bound value would not match the partial index.
-    const conversations = await chosen
-        .selectAll("c")
-        .select(
-            sql<number>`(SELECT count(*) FROM messages WHERE conversation_id = c.id AND unread = 1)`.as(
-                "unread_count",
-            ),
-        )
-        .execute();
-    const lastMessages = await chosen
-        .innerJoin("messages as m", (join) =>
-            join.on(
-                "m.number",
-                "=",
-                sql<number>`(SELECT number FROM messages WHERE conversation_id = c.id ORDER BY position DESC LIMIT 1)`,
-            ),
-        )
-        .selectAll("m")
-        .execute();
+    const conversations = await plainQuery<
+        Schema["conversations"] & { unread_count: number }
+    >(
+        reader.sql,
+        `SELECT c.*, (SELECT count(*) FROM messages WHERE conversation_id = c.id AND unread = 1) AS unread_count
+        FROM conversations c ${chosen}`,
+        ...(ids ?? []),
+    );
+    const lastMessages = await plainQuery<MessageRow>(
+        reader.sql,
+        `SELECT m.* FROM conversations c JOIN messages m
+        ON m.number = (SELECT number FROM messages WHERE conversation_id = c.id ORDER BY position DESC LIMIT 1) ${chosen}`,
+        ...(ids ?? []),
+    );
     const lastOf = new Map(
         lastMessages.map((row) => [
             row.conversation_id,

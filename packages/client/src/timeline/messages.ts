@@ -11,9 +11,13 @@ import type { Reader, Sealer, Transaction } from "../storage/storage.ts";
 import type { MessageContent } from "./content.ts";
 
 import { blobNameOf } from "../media/attachment.ts";
-import { plainQuery } from "../storage/plain-query.ts";
+import { marksFor, plainInsert, plainQuery } from "../storage/plain-query.ts";
 
 const IDS_PER_QUERY = 500;
+const OR_OVERWRITE = `ON CONFLICT (conversation_id, id) DO UPDATE SET
+    author_id = excluded.author_id, blob = excluded.blob, burn_at = excluded.burn_at,
+    position = excluded.position, sealed = excluded.sealed, sent_at = excluded.sent_at,
+    state = excluded.state, unread = excluded.unread`;
 
 /** What a locked app can store for a burned message. Not empty, which a browser binds as NULL. */
 export const BURNED_BODY = Uint8Array.of(0);
@@ -92,12 +96,12 @@ export async function findMessages(
 ): Promise<Message[]> {
     const messages: Message[] = [];
     for (const some of chunk(ids, IDS_PER_QUERY)) {
-        const rows = await reader.sql
-            .selectFrom("messages")
-            .selectAll()
-            .where("conversation_id", "=", conversationId)
-            .where("id", "in", some)
-            .execute();
+        const rows = await plainQuery<MessageRow>(
+            reader.sql,
+            `SELECT * FROM messages WHERE conversation_id = ? AND id IN ${marksFor(some)}`,
+            conversationId,
+            ...some,
+        );
         messages.push(...rows.map((row) => openMessage(reader, row)));
     }
     return messages;
@@ -161,24 +165,11 @@ export async function saveMessages(
     messages: readonly Message[],
 ): Promise<void> {
     for (const some of chunk(messages, IDS_PER_QUERY)) {
-        await tx.sql
-            .insertInto("messages")
-            .values(some.map((message) => toRow(tx, message)))
-            .onConflict((conflict) =>
-                conflict
-                    .columns(["conversation_id", "id"])
-                    .doUpdateSet((row) => ({
-                        author_id: row.ref("excluded.author_id"),
-                        blob: row.ref("excluded.blob"),
-                        burn_at: row.ref("excluded.burn_at"),
-                        position: row.ref("excluded.position"),
-                        sealed: row.ref("excluded.sealed"),
-                        sent_at: row.ref("excluded.sent_at"),
-                        state: row.ref("excluded.state"),
-                        unread: row.ref("excluded.unread"),
-                    })),
-            )
-            .execute();
+        await plainInsert(
+            tx.sql,
+            (values) => `INSERT INTO messages ${values} ${OR_OVERWRITE}`,
+            some.map((message) => toRow(tx, message)),
+        );
     }
     for (const { conversationId, id } of messages) tx.touch(conversationId, id);
 }
