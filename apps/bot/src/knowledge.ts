@@ -52,52 +52,39 @@ export interface Passage {
     title: string;
 }
 
-type Search = (question: string) => Passage[];
-
-/** Searches one bot's documents. Each call looks for changes first, so an edit counts at once. */
-export function followKnowledge(
-    business: Messenger["business"],
-): (question: string) => Promise<Passage[]> {
-    let latest: undefined | { search: Promise<Search>; version: string };
-
-    async function load(ids: string[]): Promise<Search> {
-        const documents = [];
-        for (const id of ids) documents.push(await business.document(id));
-        return indexDocuments(documents);
-    }
-
-    return async (question) => {
-        const listed = await business.documents();
-        const version = JSON.stringify(listed);
-        if (latest?.version !== version)
-            latest = { search: load(listed.map(({ id }) => id)), version };
-        try {
-            return (await latest.search)(question);
-        } catch (error) {
-            latest = undefined;
-            throw error;
-        }
-    };
+interface Index {
+    /** Adds a document, in place of any with its id. */
+    put: (document: KnowledgeDocument) => void;
+    remove: (documentId: string) => void;
+    /** The best passages first, and none if nothing is about the question. */
+    search: (question: string) => Passage[];
 }
 
-/** The search gives the best passages first, and none if nothing is about the question. */
-export async function indexDocuments(
-    documents: Omit<KnowledgeDocument, "id">[],
-): Promise<Search> {
-    const passages: Passage[] = [];
-    const index = new MiniSearch<Passage & { id: number }>({
+export function createIndex(): Index {
+    const passages = new Map<string, Passage[]>();
+    const index = new MiniSearch<Passage>({
         fields: ["title", "text"],
+        storeFields: ["title", "text"],
         tokenize: termsOf,
     });
-    for (const { text: whole, title } of documents) {
-        for (const text of passagesOf(whole)) {
-            index.add({ id: passages.length, text, title });
-            passages.push({ text, title });
-        }
-        // Other bots share this process.
-        await nextTurn();
+
+    function remove(documentId: string): void {
+        index.removeAll(passages.get(documentId) ?? []);
+        passages.delete(documentId);
     }
-    return (question) => {
+
+    function put({ id, text: whole, title }: KnowledgeDocument): void {
+        remove(id);
+        const pieces = passagesOf(whole).map((text, place) => ({
+            id: `${id}/${place}`,
+            text,
+            title,
+        }));
+        passages.set(id, pieces);
+        index.addAll(pieces);
+    }
+
+    function search(question: string): Passage[] {
         const terms = [...new Set(termsOf(question))]
             .filter((term) => !FILLER.has(term))
             .slice(0, MOST_TERMS);
@@ -110,7 +97,45 @@ export async function indexDocuments(
                 tokenize: (text) => text.split(" "),
             })
             .slice(0, BEST_PASSAGES)
-            .flatMap(({ id }) => passages[id as number] ?? []);
+            .map(({ text, title }) => ({
+                text: String(text),
+                title: String(title),
+            }));
+    }
+
+    return { put, remove, search };
+}
+
+/** Searches one bot's documents. Each call reads those that changed first, so an edit counts at once. */
+export function followKnowledge(
+    business: Messenger["business"],
+): (question: string) => Promise<Passage[]> {
+    const index = createIndex();
+    const versions = new Map<string, string>();
+    let lastUpdate = Promise.resolve();
+
+    async function update(): Promise<void> {
+        const listed = await business.documents();
+        const kept = new Set(listed.map(({ id }) => id));
+        for (const id of versions.keys()) {
+            if (kept.has(id)) continue;
+            index.remove(id);
+            versions.delete(id);
+            // Other bots share this process.
+            await nextTurn();
+        }
+        for (const document of listed) {
+            const version = JSON.stringify(document);
+            if (versions.get(document.id) === version) continue;
+            index.put(await business.document(document.id));
+            versions.set(document.id, version);
+        }
+    }
+
+    return async (question) => {
+        lastUpdate = lastUpdate.then(update, update);
+        await lastUpdate;
+        return index.search(question);
     };
 }
 

@@ -1,8 +1,15 @@
 import * as fc from "fast-check";
 import { expect, test } from "vitest";
 
-import { indexDocuments } from "../src/knowledge.ts";
+import { createIndex, followKnowledge } from "../src/knowledge.ts";
 import { keywordTest } from "../src/words.ts";
+
+function searchOf(documents) {
+    const index = createIndex();
+    for (const [id, document] of documents.entries())
+        index.put({ ...document, id });
+    return index.search;
+}
 
 test.each([
     ["hours", "hours?"],
@@ -121,7 +128,7 @@ const TOPICS = [
 ];
 
 test.each(TOPICS)("%s finds its passage", async (question, answer, other) => {
-    const search = await indexDocuments([
+    const search = searchOf([
         { text: other, title: "A" },
         { text: answer, title: "B" },
     ]);
@@ -130,10 +137,39 @@ test.each(TOPICS)("%s finds its passage", async (question, answer, other) => {
 
 test("a passage keeps its heading, and filler words alone find nothing", async () => {
     const text = `# Parking\n\nIt is behind the shop.\n\n${"We deliver daily. ".repeat(200)}`;
-    const search = await indexDocuments([{ text, title: "FAQ" }]);
+    const search = searchOf([{ text, title: "FAQ" }]);
     expect(search("Where is the parking?")[0].text).toBe(
         "Parking\nIt is behind the shop.",
     );
     expect(search("deliver")[0].text).toMatch(/^We.{200,700}\.$/);
     expect(search("What is the weather?")).toEqual([]);
+});
+
+test("only documents that changed are read again, and what they said before is forgotten", async () => {
+    const documents = new Map([
+        ["a", "Parking is behind the shop."],
+        ["b", "Parcels ship on Fridays."],
+    ]);
+    const read = [];
+    const search = followKnowledge({
+        async document(id) {
+            read.push(id);
+            return { id, text: documents.get(id), title: "FAQ" };
+        },
+        documents: async () =>
+            [...documents].map(([id, text]) => ({ bytes: text.length, id })),
+    });
+    const answers = async (question) =>
+        (await search(question)).map(({ text }) => text);
+    expect(await Promise.all([answers("Fridays"), answers("Parking")])).toEqual(
+        [["Parcels ship on Fridays."], ["Parking is behind the shop."]],
+    );
+
+    documents.set("b", "Parcels ship daily.");
+    expect(await answers("Fridays")).toEqual([]);
+    documents.delete("a");
+    expect(await answers("Parking or parcels")).toEqual([
+        "Parcels ship daily.",
+    ]);
+    expect(read).toEqual(["a", "b", "b"]);
 });
