@@ -1,6 +1,7 @@
 import type { Offer, Point } from "@ems/protocol";
 
 import { demand, distanceKm, MINI_APP_LIMITS } from "@ems/protocol";
+import { sql as raw } from "kysely";
 
 import type { Sql } from "../database/database.ts";
 
@@ -30,6 +31,13 @@ export async function offersAround(
     centre: Point,
 ): Promise<(Offer & { miniAppName: string })[]> {
     const degrees = (MINI_APP_LIMITS.radiusKm + CELL_REACH_KM) / KM_PER_DEGREE;
+    // A flat map, on which nothing in the band is further than it really is, picks whom to measure.
+    const poleward = Math.min(90, Math.abs(centre.latitude) + degrees);
+    const squeeze = Math.cos((poleward * Math.PI) / 180);
+    const north = raw`(latitude - ${centre.latitude})`;
+    const east = raw`((180 - abs(180 - abs(longitude - ${centre.longitude}))) * ${squeeze})`;
+    const squared = raw<number>`(${north} * ${north} + ${east} * ${east}) * ${KM_PER_DEGREE ** 2}`;
+    const reach = raw`("radiusKm" + ${CELL_REACH_KM})`;
     const band = await sql
         .selectFrom("offers")
         .innerJoin("miniApps", "miniApps.id", "offers.miniAppId")
@@ -38,12 +46,14 @@ export async function offersAround(
         .where("status", "=", "live")
         .where("latitude", ">=", centre.latitude - degrees)
         .where("latitude", "<=", centre.latitude + degrees)
+        .where(squared, "<=", raw<number>`${reach} * ${reach}`)
+        .orderBy(squared)
+        .limit(OFFERS_PER_ANSWER)
         .execute();
     return band
         .map((offer) => ({ ...offer, km: distanceKm(centre, offer) }))
         .filter(({ km, radiusKm }) => km <= radiusKm + CELL_REACH_KM)
-        .sort((a, b) => a.km - b.km)
-        .slice(0, OFFERS_PER_ANSWER);
+        .sort((a, b) => a.km - b.km);
 }
 
 export async function removeOffer(

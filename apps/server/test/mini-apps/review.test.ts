@@ -87,6 +87,31 @@ test("one that is not live is not listed, opened, framed, paid or offered", asyn
     }
 });
 
+test("offers are found by their reach, the nearest first, across the date line and the pole", async () => {
+    const server = await ownServer(NO_SAMPLES);
+    const { miniAppId } = await openShop(server);
+    const places = {
+        east: [0, -179.9],
+        far: [0, 179.5],
+        pole: [89.9, 0],
+        west: [0.05, 179.95],
+    };
+    for (const [title, [latitude, longitude]] of Object.entries(places)) {
+        await server.query(
+            `insert into offers values ('${miniAppId}', '${title.padEnd(22, "_")}', '${title}', 'Shop', ${latitude}, ${longitude}, 20)`,
+        );
+    }
+    const near = async (latitudeCell, longitudeCell) =>
+        (
+            await caller(server.url)(miniAppRoutes.nearbyOffers, {
+                latitudeCell,
+                longitudeCell,
+            })
+        ).offers.map(({ title }) => title);
+    expect(await near(0, 1800)).toEqual(["west", "east"]);
+    expect(await near(899, 1800)).toEqual(["pole"]);
+});
+
 test("the server itself refuses what was not declared, and other people's changes", async () => {
     const server = await ownServer();
     const ann = await customer(server.url, 500);
