@@ -1,3 +1,5 @@
+import type { Profile } from "@ems/protocol";
+
 import { fromBase64 } from "@ems/crypto";
 
 import type { Conversation, Message } from "../../src/index.ts";
@@ -5,6 +7,7 @@ import type { Conversation, Message } from "../../src/index.ts";
 import { nodePrimitives } from "../../src/node/index.ts";
 import { nodeSqliteFile } from "../../src/node/sqlite.ts";
 import { openDatabase } from "../../src/storage/database.ts";
+import { defineRecords } from "../../src/storage/records.ts";
 import { createStorage } from "../../src/storage/storage.ts";
 import { saveConversation } from "../../src/timeline/conversations.ts";
 import { saveMessages } from "../../src/timeline/messages.ts";
@@ -15,6 +18,7 @@ export async function addHistory(
     dataKey: string,
     conversations: Conversation[],
     messages: Message[],
+    contacts: Profile[],
 ): Promise<void> {
     const database = await openDatabase(nodeSqliteFile(file));
     await createStorage(database, nodePrimitives, fromBase64(dataKey)).write(
@@ -22,6 +26,10 @@ export async function addHistory(
             for (const conversation of conversations)
                 await saveConversation(tx, conversation);
             await saveMessages(tx, messages);
+            await defineRecords<Profile>("contact").putMany(
+                tx,
+                contacts.map((profile) => [profile.id, profile]),
+            );
         },
     );
     await database.close();
