@@ -8,14 +8,14 @@ import { promisify } from "node:util";
 
 export const CHECKOUT = path.resolve(import.meta.dirname, "../..");
 
+const ADDED_BY_NPM =
+    /^NODE(_PATH)?$|^npm_(config_(\w*prefix|globalconfig|loglevel|user_agent)$|package_|lifecycle_)/;
+
 /** A user's shell: the machine's own Node, and nothing that `npm run` has added. */
 const SHELL = {
     ...Object.fromEntries(
         Object.entries(process.env).filter(
-            ([name]) =>
-                !/^npm_(config_(local_prefix|loglevel|user_agent)|package|lifecycle)|^NODE/.test(
-                    name,
-                ),
+            ([name]) => !ADDED_BY_NPM.test(name),
         ),
     ),
     PATH: process.env.PATH?.split(path.delimiter)
