@@ -8,3 +8,4 @@ export * from "./model.ts";
 export * from "./programs.ts";
 export * from "./socket.ts";
 export * from "./spawned.ts";
+export * from "./subscribers.ts";
