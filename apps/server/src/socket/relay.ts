@@ -19,8 +19,10 @@ import { refuseRaw } from "../http/errors.ts";
 import { createDispatch } from "./dispatch.ts";
 import { createLobby } from "./lobby.ts";
 import { startSession } from "./session.ts";
+import { createTurnstile } from "./turnstile.ts";
 
 const HEARTBEAT_MS = 15 * SECOND_MS;
+const HELLOS_AT_ONCE = 100;
 const SOCKETS_PER_TURN = 200;
 const GOING_AWAY = 1001;
 const GOODBYE_MS = 500;
@@ -43,6 +45,7 @@ export function createRelay(
         features,
         services,
         tokens,
+        turnstile: createTurnstile(HELLOS_AT_ONCE),
     };
     const sessions = new Map<WebSocket, Session>();
     const sockets = new WebSocketServer({

@@ -14,6 +14,7 @@ import type { Services } from "../services.ts";
 import type { Connection, SocketFeature } from "./connection.ts";
 import type { Dispatch } from "./dispatch.ts";
 import type { AccountSignal } from "./signals.ts";
+import type { Turnstile } from "./turnstile.ts";
 
 import { findLogin, requireDevice } from "../auth/logins.ts";
 import { toRefusal } from "../refusal.ts";
@@ -46,13 +47,15 @@ export interface SessionParts {
     features: SocketFeature[];
     services: Services;
     tokens: TokenService;
+    /** Hellos take turns, so that a crowd of them cannot fill the database's queues. */
+    turnstile: Turnstile;
 }
 
 /** One socket's life: hello, events, signals from the bus, and the end. */
 export function startSession(
     socket: WebSocket,
     stream: Duplex,
-    { dispatch, features, services, tokens }: SessionParts,
+    { dispatch, features, services, tokens, turnstile }: SessionParts,
     onSignedIn: () => void,
 ): Session {
     const { bus, crypto, database, log } = services;
@@ -158,7 +161,10 @@ export function startSession(
         async onEvents(events) {
             if (!connection && !isShut && events.length > 0) {
                 const first = events.shift();
-                await sayHello(first).catch((error: unknown) => {
+                await turnstile(async () => {
+                    if (socket.readyState === socket.OPEN)
+                        await sayHello(first);
+                }).catch((error: unknown) => {
                     refuseAndShut(error, first);
                 });
             }

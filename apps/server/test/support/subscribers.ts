@@ -32,7 +32,9 @@ export async function seedSubscribers(
             userId: randomId(crypto),
         }));
         for (const some of chunk(everyone, ROWS_PER_INSERT))
-            await services.database.write((sql) => insert(sql, channelId, some));
+            await services.database.write((sql) =>
+                insert(sql, channelId, some),
+            );
         const { issue } = await createTokens(services);
         return await Promise.all(everyone.map((login) => issue(login, 0)));
     } finally {
@@ -40,24 +42,70 @@ export async function seedSubscribers(
     }
 }
 
-async function insert(sql: Sql, conversationId: string, people: Ids[]): Promise<void> {
+async function insert(
+    sql: Sql,
+    conversationId: string,
+    people: Ids[],
+): Promise<void> {
     const now = Date.now();
     const filler = randomKey(crypto);
     await sql
         .insertInto("users")
-        .values(people.map(({ userId }) => ({ createdAt: now, id: userId, locale: "en", readReceipts: 1 })))
+        .values(
+            people.map(({ userId }) => ({
+                createdAt: now,
+                id: userId,
+                locale: "en",
+                readReceipts: 1,
+            })),
+        )
         .execute();
     await sql
         .insertInto("devices")
-        .values(people.map(({ deviceId, userId }) => ({ createdAt: now, id: deviceId, lastSeenAt: now, lastSeq: 0, name: "Seeded", preKey: filler, preKeyId: 1, preKeySignature: filler, signingKey: filler, userId })))
+        .values(
+            people.map(({ deviceId, userId }) => ({
+                createdAt: now,
+                id: deviceId,
+                lastSeenAt: now,
+                lastSeq: 0,
+                name: "Seeded",
+                preKey: filler,
+                preKeyId: 1,
+                preKeySignature: filler,
+                signingKey: filler,
+                userId,
+            })),
+        )
         .execute();
     await sql
         .insertInto("logins")
-        .values(people.map(({ deviceId, loginId, userId }) => ({ deviceId, generation: 0, id: loginId, refreshedAt: now, userId })))
+        .values(
+            people.map(({ deviceId, loginId, userId }) => ({
+                deviceId,
+                generation: 0,
+                id: loginId,
+                refreshedAt: now,
+                userId,
+            })),
+        )
         .execute();
     await sql
         .insertInto("members")
-        .values(people.map(({ userId }) => ({ accountKey: filler, card: filler, cardHash: userId, conversationId, joinedSeq: 0, memberKey: toBase64(randomKey(crypto)), readSeq: 0, revision: 0, since: now, standing: "member" as const, userId })))
+        .values(
+            people.map(({ userId }) => ({
+                accountKey: filler,
+                card: filler,
+                cardHash: userId,
+                conversationId,
+                joinedSeq: 0,
+                memberKey: toBase64(randomKey(crypto)),
+                readSeq: 0,
+                revision: 0,
+                since: now,
+                standing: "member" as const,
+                userId,
+            })),
+        )
         .execute();
     await sql
         .updateTable("conversations")
