@@ -1,5 +1,6 @@
 import { startScriptedModel } from "@ems/server/testing";
 
+import { expectAccessible } from "./support/axe.ts";
 import {
     test as base,
     chatRow,
@@ -77,6 +78,7 @@ test("the assistant streams a reply shaped by a note, and adds a task that can b
     await expect(
         page.getByRole("button", { name: /I commute by ferry/ }),
     ).toBeVisible();
+    await expectAccessible(page);
     await press(page, "Back");
 
     const [rest, end] = [Promise.withResolvers(), Promise.withResolvers()];
@@ -106,15 +108,18 @@ test("the assistant streams a reply shaped by a note, and adds a task that can b
     expect(model.requests[0].messages[0].content).toContain(
         "I commute by ferry.",
     );
-    model.script = "You're welcome.";
+    model.script = "You're **welcome**.";
     await say(page, "Thanks");
     await expect(message(page, "You're welcome.")).toBeVisible();
+    await expectAccessible(page);
 
     await press(page, "Tasks");
     await press(page, "Renew the ferry pass May 9, 2031");
     await field(page, "Due date").fill("2031/6/1");
+    await expectAccessible(page);
     await press(page, "Save");
     await page.getByRole("checkbox", { name: "Renew the ferry pass" }).click();
     await expect(page.getByRole("checkbox", { checked: true })).toBeVisible();
     await expect(page.getByText("Jun 1, 2031")).toBeVisible();
+    await expectAccessible(page);
 });

@@ -1,5 +1,6 @@
 import { readSettings, startBots } from "@ems/bot";
 
+import { expectAccessible } from "./support/axe.ts";
 import { message, say, startChat, test } from "./support/chats.ts";
 import { expect } from "./support/fixtures.ts";
 import { field, openTab, press } from "./support/onboarding.ts";
@@ -21,6 +22,7 @@ test("check 11: a rule answers “hours?” while the operator is offline, who l
     );
     try {
         const { page: ann } = await signUp("Ann");
+        await subscribe(ann);
         await setUpShop(ann);
         await ann.context().setOffline(true);
         await expect(
@@ -44,6 +46,7 @@ test("check 11: a rule answers “hours?” while the operator is offline, who l
         await press(ann, "Take over");
         await say(ann, "Hello, this is Ann.");
         await expect(message(bob, "Hello, this is Ann.")).toBeVisible();
+        await expectAccessible(ann);
         await press(ann, "Hand back");
         await ann
             .getByRole("alertdialog")
@@ -64,6 +67,7 @@ async function setUpShop(page) {
     await press(page, "Create a bot");
     await field(page, "Bot name").fill("Harbour Café");
     await field(page, "Bot handle").fill("harbour_cafe");
+    await expectAccessible(page);
     await press(page, "Save");
 
     await press(page, /^Automation rules/);
@@ -72,6 +76,7 @@ async function setUpShop(page) {
     await field(page, "Reply").fill("We're open from 9 to 5.");
     await press(page, "Save");
     await expect(page.getByRole("button", { name: /^hours/ })).toBeVisible();
+    await expectAccessible(page);
     await press(page, "Back");
 
     await press(page, /^Knowledge base/);
@@ -82,8 +87,21 @@ async function setUpShop(page) {
     ).toBeVisible();
     await upload(page, Buffer.from("A refund takes five days."));
     await expect(field(page, "Text")).toHaveValue("A refund takes five days.");
+    await expectAccessible(page);
     await press(page, "Save");
     await expect(page.getByRole("button", { name: /^Policies/ })).toBeVisible();
+    await expectAccessible(page);
+    await press(page, "Back");
+    await expectAccessible(page);
+}
+
+async function subscribe(page) {
+    await openTab(page, "Me");
+    await press(page, /^Premium/);
+    await page.getByRole("radio", { name: "Quarterly" }).click();
+    await press(page, "Get Premium");
+    await expect(page.getByText(/^Renews on/)).toBeVisible();
+    await expectAccessible(page);
     await press(page, "Back");
 }
 

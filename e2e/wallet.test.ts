@@ -2,6 +2,7 @@ import { CLI_PATH } from "@ems/server/testing";
 import { execFileSync } from "node:child_process";
 import { readFileSync } from "node:fs";
 
+import { expectAccessible, expectSampleAccessible } from "./support/axe.ts";
 import { expect, test } from "./support/fixtures.ts";
 import { field, openTab, press } from "./support/onboarding.ts";
 import {
@@ -26,6 +27,8 @@ test("check 9: a payment of 8 from a balance of 5 is refused", async ({
     await prepareWallet(page, "５");
     await expect(page.getByText("Test money")).toBeVisible();
     await openGallery(page);
+    await expect(page.getByText("Nearby offers")).toBeVisible();
+    await expectAccessible(page);
     await press(page, /Mobile credit/);
     await miniApp(page).getByLabel("Phone number").fill("012 345 678");
     await tap(page, "See packs");
@@ -34,6 +37,7 @@ test("check 9: a payment of 8 from a balance of 5 is refused", async ({
 
     const sheet = page.getByRole("dialog", { name: "Pay Mobile credit" });
     await expect(sheet.getByText("Insufficient funds")).toBeVisible();
+    await expectAccessible(page);
     await press(page, "Close");
     await expect(miniApp(page).getByRole("alert")).toHaveText(
         "Insufficient funds",
@@ -44,12 +48,15 @@ test("check 9: a payment of 8 from a balance of 5 is refused", async ({
     await expect(
         page.getByRole("button", { name: /Mobile credit.*Insufficient funds/ }),
     ).toBeVisible();
+    await expectAccessible(page);
     expect(
         server.query("select status from transfers where kind = 'payment'"),
     ).toEqual([{ status: "failed" }]);
 });
 
-test("each sample reaches a receipt or a saved result", async ({ signUp }) => {
+test("each sample reaches a receipt or a saved result, and follows the app's language", async ({
+    signUp,
+}) => {
     const { page } = await signUp("Ann");
     const app = miniApp(page);
     async function pay() {
@@ -62,11 +69,14 @@ test("each sample reaches a receipt or a saved result", async ({ signUp }) => {
     await openGallery(page);
 
     await press(page, /Hotels/);
+    await expectSampleAccessible(page);
     await tap(page, "Search");
+    await expectSampleAccessible(page);
     await tap(page, "Lantern Court");
     await tap(page, "Use my profile name");
     await press(page, "Share");
     await expect(app.getByLabel("Guest")).toHaveValue("Ann");
+    await expectSampleAccessible(page);
     await pay();
 
     await press(page, /Flights/);
@@ -90,12 +100,25 @@ test("each sample reaches a receipt or a saved result", async ({ signUp }) => {
     await app.getByLabel("Quantity held").fill("0,5");
     await tap(page, "Save");
     await expect(app.getByText("Saved on this device")).toBeVisible();
+    await expectSampleAccessible(page);
     await press(page, "Back");
     await press(page, /Crypto holdings/);
     await expect(app.getByRole("button", { name: /Bitcoin/ })).toContainText(
         "$30,000.00",
     );
     expect(await app.locator("body").evaluate(() => origin)).toBe("null");
+
+    await press(page, "Back");
+    await openTab(page, "Me");
+    await press(page, /^Language/);
+    await page.getByRole("radio", { name: "Deutsch" }).click();
+    await press(page, "Zurück");
+    await openTab(page, "Entdecken");
+    await press(page, /Krypto-Bestand/);
+    await expect(app.getByRole("heading")).toHaveText("Dein Bestand");
+    await expect(app.getByRole("button", { name: /Bitcoin/ })).toContainText(
+        "30.000,00",
+    );
 });
 
 test("a third party goes from registering to a paid order, held to its origin", async ({
@@ -128,12 +151,14 @@ test("a third party goes from registering to a paid order, held to its origin", 
     await field(page, "Name").fill("Tea shop");
     await field(page, "URL").fill("https://tea.example");
     await page.getByRole("switch", { name: /Payments/ }).click();
+    await expectAccessible(page);
     await press(page, "Send for review");
     await press(page, /Tea shop.*In review/);
     await press(page, /Add an offer/);
     await field(page, "Offer").fill("Two for one");
     await field(page, "Place").fill("Night market");
     await field(page, "Latitude and longitude").fill("11.574, 104.927");
+    await expectAccessible(page);
     await press(page, "Add offer");
     await expect(page.getByText("Night market · 5 km")).toBeVisible();
     ems("approve", ems().split(" ")[0]);
@@ -218,6 +243,7 @@ test("a third party goes from registering to a paid order, held to its origin", 
     await openTab(page, "Wallet");
     await press(page, /Tea shop.*Received/);
     await press(page, "Refund");
+    await expectAccessible(page);
     await enterWalletPin(page, "to give back $3.50");
     await expect(page.getByText("Refunded $3.50")).toBeVisible();
 });

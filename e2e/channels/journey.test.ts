@@ -1,3 +1,4 @@
+import { expectAccessible } from "../support/axe.ts";
 import {
     agree,
     back,
@@ -42,6 +43,7 @@ test("an owner, an admin and two subscribers run a private channel", async ({
         await expect(owner.getByRole("alert")).toHaveText(
             "Choose which posts new subscribers see.",
         );
+        await expectAccessible(owner);
         await owner.getByRole("radio", { name: "The last 30 days" }).click();
         await press(owner, "Create channel");
         await press(owner, "Save recovery code");
@@ -56,6 +58,7 @@ test("an owner, an admin and two subscribers run a private channel", async ({
         links.single = await makeLink(owner, "For Dara", { limit: "１" });
         links.open = await makeLink(owner, "Noticeboard");
         links.approval = await makeLink(owner, "Temps", { approval: true });
+        await expectAccessible(owner);
         await back(owner);
         await post(owner, "**Pier 3** is closed until _noon_.", NOTICE);
         await expect(
@@ -95,7 +98,10 @@ test("an owner, an admin and two subscribers run a private channel", async ({
         await expect(
             owner.getByRole("button", { name: "Invite links 2 active" }),
         ).toBeVisible();
+        await expectAccessible(owner);
         await pressRow(owner, "Join requests");
+        await expect(shown(owner, "@minh")).toBeVisible();
+        await expectAccessible(owner);
         await press(owner, "Approve Minh");
         await expect(message(minh, NOTICE)).toBeVisible();
         await expect(shown(owner, "No requests")).toBeVisible();
@@ -109,10 +115,12 @@ test("an owner, an admin and two subscribers run a private channel", async ({
         await press(owner, "Add an admin");
         await pressRow(owner, "Dara");
         await owner.getByRole("radio", { name: "Editor" }).click();
+        await expectAccessible(owner);
         await press(owner, "Make admin");
         await expect(
             owner.getByRole("button", { name: /^Dara, .*Editor$/ }),
         ).toBeVisible();
+        await expectAccessible(owner);
         await back(owner);
 
         await press(admin, "Post silently");
@@ -141,6 +149,7 @@ test("an owner, an admin and two subscribers run a private channel", async ({
         await expect(
             yui.getByRole("button", { name: `Pinned post 2 of 2 ${NOTICE}` }),
         ).toBeVisible();
+        await expectAccessible(yui);
     });
 
     await test.step("a photo goes out with its caption", async () => {
@@ -181,11 +190,13 @@ test("an owner, an admin and two subscribers run a private channel", async ({
         await pressRow(owner, "Reactions");
         await owner.getByRole("radio", { name: "A chosen set" }).click();
         for (const emoji of ["🎉", "🙏"]) await press(owner, emoji);
+        await expectAccessible(owner);
         await press(owner, "Save");
         await pill(minh, ROTA, "Add a reaction").click();
         await expect(
             minh.getByRole("button", { name: /^React with|More emoji/ }),
         ).toHaveText(["🎉", "🙏"]);
+        await expectAccessible(minh);
         await press(minh, "React with 🎉");
         await expect(pill(yui, ROTA, "🎉, 1 reaction")).toBeVisible();
     });
@@ -214,6 +225,7 @@ test("an owner, an admin and two subscribers run a private channel", async ({
             .getByRole("searchbox", { name: "Name or @handle" })
             .fill("MIN");
         await expect(owner.getByRole("button", { name: /^Yui/ })).toBeHidden();
+        await expectAccessible(owner);
         await pressRow(owner, "Minh");
         await pressRow(owner, "Ban");
         await expect(
@@ -221,6 +233,7 @@ test("an owner, an admin and two subscribers run a private channel", async ({
                 name: "Make open links need approval",
             }),
         ).toBeChecked();
+        await expectAccessible(owner);
         await press(owner, "Ban");
         await expect(shown(minh, "An admin banned you")).toBeVisible();
         await back(owner, 2);
@@ -250,6 +263,7 @@ test("an owner, an admin and two subscribers run a private channel", async ({
     await test.step("a link revoked while it is open says so", async () => {
         await pressRow(owner, "Invite links");
         await pressRow(owner, "Noticeboard");
+        await expectAccessible(owner);
         await press(owner, "Revoke link");
         await agree(owner, "Revoke");
         await expect(shown(owner, /^Revoked$/)).toBeVisible();
@@ -266,8 +280,11 @@ test("an owner, an admin and two subscribers run a private channel", async ({
             "Sophea banned Minh",
             "Dara deleted a post",
             "Sophea dismissed Dara as an admin",
+            "Reactions: 🎉 🙏",
+            "Show who posted: On",
         ])
             await expect(shown(owner, line)).toBeVisible();
+        await expectAccessible(owner);
         await back(owner);
     });
 

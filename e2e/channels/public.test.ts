@@ -2,6 +2,7 @@ import { CLI_PATH } from "@ems/server/testing";
 import { execFile } from "node:child_process";
 import { promisify } from "node:util";
 
+import { expectAccessible } from "../support/axe.ts";
 import {
     agree,
     back,
@@ -42,7 +43,14 @@ test("check 10: a subscriber has no composer, and can only react", async ({
     await field(owner, "Handle").fill("harbour");
     await owner.getByRole("radio", { name: "Only new posts" }).click();
     await press(owner, "Create channel");
+    await expect(shown(owner, "Keep it yours")).toBeVisible();
+    await expectAccessible(owner);
     await press(owner, "Not now");
+    await press(owner, "Invite subscribers");
+    await expect(
+        owner.getByRole("img", { name: "QR code of the link" }),
+    ).toBeVisible();
+    await press(owner, "Close");
 
     await seek(page, "HARB");
     await pressRow(page, "Harbour Ferries");
@@ -106,6 +114,11 @@ test("a public channel is found, previewed, shared, left, reported and taken dow
     await openTab(page, "Discover");
     await press(page, "Join Rain alerts");
     await expect(page.getByRole("img", { name: "Joined" })).toBeVisible();
+    await expectAccessible(page);
+    await page.context().setOffline(true);
+    await seek(page, "rain");
+    await expect(shown(page, "That didn't load")).toBeVisible();
+    await page.context().setOffline(false);
     await seek(page, "屋台");
     await expect(
         page.getByRole("button", { name: "Rain alerts" }),
@@ -114,6 +127,7 @@ test("a public channel is found, previewed, shared, left, reported and taken dow
     await expect(
         page.getByRole("link", { name: "the map (market.example)" }),
     ).toHaveAttribute("href", "https://market.example/map");
+    await expectAccessible(page);
     await press(page, "Join channel");
 
     await openInfo(page, "Share channel");
@@ -135,6 +149,7 @@ test("a public channel is found, previewed, shared, left, reported and taken dow
 
     await openInfo(page, "Report channel");
     await page.getByRole("radio", { name: "Spam or scam" }).click();
+    await expectAccessible(page);
     await press(page, "Send report");
     await expect(shown(page, "Report sent")).toBeVisible();
     const ems = (...args: string[]) =>
@@ -176,6 +191,8 @@ test("a long feed opens at the first unread post, jumps, searches and mutes", as
 
     await press(page, "Search this channel");
     await page.getByRole("searchbox").fill("tide 77");
+    await expect(page.getByRole("button", { name: /^Tide 77/ })).toBeVisible();
+    await expectAccessible(page);
     await pressRow(page, "Tide 77");
     await expect(message(page, "Tide 77")).toBeInViewport();
     await choose(page, "Tide 77", "React with 👍");

@@ -1,5 +1,6 @@
 import { textsOf, until } from "@ems/client/testing";
 
+import { expectAccessible } from "../support/axe.ts";
 import {
     agree,
     back,
@@ -30,6 +31,7 @@ test("an owner adds, invites, moderates and removes", async ({
         (state) => state.byId.size,
     );
     const [id = ""] = byId.keys();
+    await expectAccessible(ann);
     await press(ann, "Done");
     await say(ann, "Saturday at eight?");
     await expect.poll(() => textsOf(bob, id)).toEqual(["Saturday at eight?"]);
@@ -38,9 +40,12 @@ test("an owner adds, invites, moderates and removes", async ({
     );
 
     await press(ann, "Chat info");
+    await expectAccessible(ann);
     await pressRow(ann, "Invite links");
     await seek(cat, await makeLink(ann, "Friends"));
     await back(ann, 2);
+    await expect(shown(cat, "Join group")).toBeVisible();
+    await expectAccessible(cat);
     await press(cat, "Join group");
     await say(cat, "Count me in");
     await bob.messenger.chats.sendText(id, "Buy my boots");
@@ -51,10 +56,12 @@ test("an owner adds, invites, moderates and removes", async ({
     await choose(ann, "Buy my boots", "Delete for everyone");
     await agree(ann, "Delete for everyone");
     await expect(shown(cat, "Message deleted")).toBeVisible();
+    await expectAccessible(cat);
 
     await press(ann, "Chat info");
     await pressRow(ann, "Members");
     await press(ann, /^Bob,/);
+    await expectAccessible(ann);
     await pressRow(ann, "Make admin");
     await press(ann, "Make admin");
     await until(
@@ -69,6 +76,9 @@ test("an owner adds, invites, moderates and removes", async ({
     ).toBeVisible();
     await expect(field(cat, "Message")).toBeHidden();
 
+    await back(ann);
+    await pressRow(ann, "Admin log");
+    await expect(shown(ann, "Ann removed Cat")).toBeVisible();
     await back(ann, 3);
     await bob.messenger.chats.sendText(id, "Just us now");
     await expect(chatRow(ann, "Weekend hike")).toContainText(
