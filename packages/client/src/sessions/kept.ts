@@ -4,6 +4,8 @@ import { LIMITS } from "@ems/protocol";
 import type { Reader, Transaction } from "../storage/storage.ts";
 import type { PayloadKind } from "./payloads.ts";
 
+import { plainQuery } from "../storage/plain-query.ts";
+
 /** A sent payload that the timeline alone could not rebuild, in case a device fails to open it. */
 export interface Kept {
     at: number;
@@ -50,10 +52,13 @@ export async function keep<Body>(
         name: kind.name,
         to,
     } satisfies Sealed);
-    await tx.sql
-        .replaceInto("kept")
-        .values({ id, sealed, sent_at: at })
-        .execute();
+    await plainQuery(
+        tx.sql,
+        "REPLACE INTO kept (id, sealed, sent_at) VALUES (?, ?, ?)",
+        id,
+        sealed,
+        at,
+    );
 }
 
 /** It may have waited in the outbox, and is for whoever was there when it left. */
@@ -62,11 +67,12 @@ export async function noteKeptSent(
     id: string,
     at: number,
 ): Promise<void> {
-    await tx.sql
-        .updateTable("kept")
-        .set({ sent_at: at })
-        .where("id", "=", id)
-        .execute();
+    await plainQuery(
+        tx.sql,
+        "UPDATE kept SET sent_at = ? WHERE id = ?",
+        at,
+        id,
+    );
 }
 
 export async function removeOldKept(
