@@ -1,7 +1,13 @@
 import { existsSync } from "node:fs";
 import path from "node:path";
 
-const NAMES = ["chromium", "chromium-browser", "google-chrome"];
+// Best first: the headless shell has no windows or services to start, and so opens a page for half the work.
+const NAMES = [
+    "chromium-headless-shell",
+    "chromium",
+    "chromium-browser",
+    "google-chrome",
+];
 
 export const launchOptions = {
     args: [
@@ -16,10 +22,10 @@ export const launchOptions = {
 };
 
 function findOnPath(): string {
-    const found = (process.env["PATH"] ?? "")
-        .split(path.delimiter)
-        .flatMap((folder) => NAMES.map((name) => path.join(folder, name)))
-        .find((file) => existsSync(file));
+    const folders = (process.env["PATH"] ?? "").split(path.delimiter);
+    const found = NAMES.flatMap((name) =>
+        folders.map((folder) => path.join(folder, name)),
+    ).find((file) => existsSync(file));
     if (found) return found;
     throw new Error(
         "No Chromium on PATH. Install it, or set EMS_CHROMIUM to its path.",

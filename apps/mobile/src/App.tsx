@@ -1,8 +1,6 @@
 import { StatusBar } from "expo-status-bar";
 import { type ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { createAppClient } from "./app/client";
@@ -11,6 +9,10 @@ import { ErrorBoundary } from "./app/ErrorBoundary";
 import { ClientContext } from "./app/hooks";
 import { StorageGate } from "./app/StorageGate";
 import { useRestoredLanguage } from "./app/useRestoredLanguage";
+import {
+    GestureHandlerRootView,
+    KeyboardProvider,
+} from "./platform/containers";
 import { palette, useAppFonts } from "./theme";
 
 // Android can mount the app again in a runtime that is still alive, so the client lives outside it.

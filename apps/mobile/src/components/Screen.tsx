@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from "react";
 
 import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
 import {
     KeyboardAvoidingView,
     KeyboardAwareScrollView,
-} from "react-native-keyboard-controller";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
-
+} from "../platform/containers";
 import { palette, space } from "../theme";
 import { Backdrop } from "./Backdrop";
 import { Column } from "./Column";

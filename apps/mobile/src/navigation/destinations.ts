@@ -3,7 +3,7 @@ import {
     type NavigationContainerRef,
     StackActions,
 } from "@react-navigation/native";
-import { isMatch } from "es-toolkit/compat";
+import isMatch from "es-toolkit/compat/isMatch";
 import { useEffect } from "react";
 import { Linking } from "react-native";
 import { createStore, useStore } from "zustand";

@@ -1,4 +1,4 @@
-import { uniqueId } from "es-toolkit/compat";
+import uniqueId from "es-toolkit/compat/uniqueId";
 import { type ReactElement, type ReactNode, useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 

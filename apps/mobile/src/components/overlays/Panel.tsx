@@ -1,8 +1,8 @@
 import { type ReactElement, type ReactNode, useId } from "react";
 import { Animated, Pressable, StyleSheet } from "react-native";
-import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { KeyboardAvoidingView } from "../../platform/containers";
 import { palette, radius, space } from "../../theme";
 import { useEntrance } from "./useEntrance";
 import { useModalFocus } from "./useModalFocus";

@@ -1,7 +1,7 @@
 import { useEffect, useState } from "react";
 import { Animated, Platform } from "react-native";
-import { useReducedMotion } from "react-native-reanimated";
 
+import { useReducedMotion } from "../../platform/motion";
 import { MOTION_MS } from "../../theme";
 
 /** A style that slides a view in from this far below, unless the user has asked for less motion. */

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 
-import { StyleSheet, View } from "react-native";
-import Animated, { useReducedMotion } from "react-native-reanimated";
+import { View } from "react-native";
 import { SvgXml } from "react-native-svg";
 
+import { Loop, useReducedMotion } from "../../../platform/motion";
 import { MOTIONS } from "./motions";
 import { type Layer, PACK, type StickerName } from "./pack";
 
@@ -18,26 +18,18 @@ export function Sticker({ name, size }: Props): ReactElement {
     const layers: Layer[] = PACK[name];
     return (
         <View aria-hidden style={{ height: size, width: size }}>
-            {layers.map(([svg, motion, transformOrigin = "50% 80%"]) => (
-                <Animated.View
+            {layers.map(([svg, motion, origin = "50% 80%"]) => (
+                <Loop
                     key={svg}
-                    style={[
-                        StyleSheet.absoluteFill,
-                        !still && {
-                            animationDuration: MOTIONS[motion].ms,
-                            animationIterationCount: "infinite",
-                            animationName: MOTIONS[motion].frames,
-                            animationTimingFunction: "ease-in-out",
-                            transformOrigin,
-                        },
-                    ]}
+                    motion={still ? undefined : MOTIONS[motion]}
+                    origin={origin}
                 >
                     <SvgXml
                         height={size}
                         width={size}
                         xml={`<svg viewBox="0 0 100 100">${svg}</svg>`}
                     />
-                </Animated.View>
+                </Loop>
             ))}
         </View>
     );

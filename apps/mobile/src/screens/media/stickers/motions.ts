@@ -1,9 +1,4 @@
-import type { CSSAnimationKeyframes } from "react-native-reanimated";
-
-export interface Motion {
-    frames: CSSAnimationKeyframes;
-    ms: number;
-}
+import type { Motion, Pose } from "../../../platform/motion-types";
 
 const turn = (degrees: number) => ({
     transform: [{ rotate: `${degrees}deg` }],
@@ -30,7 +25,7 @@ function drift(ms: number, down: number): Motion {
 }
 
 /** Goes from one pose to the other and back. */
-function swing(ms: number, from: object, to: object): Motion {
+function swing(ms: number, from: Pose, to: Pose): Motion {
     return { frames: { "0%": from, "50%": to, "100%": from }, ms };
 }
 
