@@ -3,9 +3,13 @@ import type { Page } from "@playwright/test";
 import { signUp as signUpHeadless } from "@ems/client/testing";
 
 import { expectAccessible } from "./support/axe.ts";
+import { launchOptions } from "./support/chromium.ts";
 import { expect, test } from "./support/fixtures.ts";
 import { expectHeading, PIN, setPin, typePin } from "./support/lock.ts";
 import { expectChats, field, openTab, press } from "./support/onboarding.ts";
+
+// For its notifications.
+test.use({ launchOptions });
 
 const WRONG = "000001";
 
