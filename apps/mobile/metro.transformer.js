@@ -1,5 +1,9 @@
 const upstream = require(require("expo/metro-config").unstable_transformerPath);
 
+const { onceForBothPhones } = require("./metro.phones.js");
+
+const compile = onceForBothPhones(upstream.transform);
+
 const EMOJI_DATA = /emojibase-data[\\/][\w-]+[\\/]data\.json$/;
 /** Later emoji would be empty boxes on phones that are a few years old. */
 const NEWEST_VERSION = 15;
@@ -33,7 +37,7 @@ module.exports = {
         const kept = EMOJI_DATA.test(filename)
             ? Buffer.from(JSON.stringify(trimEmoji(JSON.parse(source))))
             : source;
-        return upstream.transform(config, projectRoot, filename, kept, options);
+        return compile(config, projectRoot, filename, kept, options);
     },
     trimEmoji,
 };

@@ -24,7 +24,7 @@ export function flattenAssets(web) {
         renameSync(path.join(parentPath, name), path.join(web, "assets", name));
     rmSync(nested, { recursive: true });
 
-    const folder = new RegExp(`${NESTED}/[^"]*/`, "g");
+    const folder = new RegExp(`${NESTED}/[^"\`]*/`, "g");
     for (const name of globSync("**/*.js", { cwd: web })) {
         const script = path.join(web, name);
         writeFileSync(

@@ -173,6 +173,8 @@ test("the app compiles to Hermes bytecode for iOS and Android", (context) => {
         "export",
         "--platform=ios",
         "--platform=android",
+        // One worker, so that it can share what it compiles between the two.
+        "--max-workers=1",
         "--no-bytecode",
         "--no-minify",
         `--output-dir=${output}`,
