@@ -50,5 +50,8 @@ const projects = hasProgram(
     : [embedded];
 
 export default defineConfig({
-    test: { projects: projects.map((test) => ({ test })) },
+    test: {
+        globalSetup: "scripts/test-folder.js",
+        projects: projects.map((test) => ({ test })),
+    },
 });

@@ -1,11 +1,12 @@
 import { defineConfig } from "@playwright/test";
 
-import { launchOptions } from "./support/chromium.ts";
+import { shellLaunchOptions } from "./support/chromium.ts";
 
 export default defineConfig({
     expect: { timeout: 20_000 },
     forbidOnly: true,
     fullyParallel: true,
+    globalSetup: "../scripts/test-folder.js",
     outputDir: "results",
     reporter: "list",
     retries: 0,
@@ -15,7 +16,7 @@ export default defineConfig({
     use: {
         actionTimeout: 30_000,
         contextOptions: { reducedMotion: "reduce" },
-        launchOptions,
+        launchOptions: shellLaunchOptions,
         locale: "en-US",
         screenshot: "only-on-failure",
         timezoneId: "UTC",

@@ -11,4 +11,6 @@ module.exports = {
         "/node_modules/(?!\\.pnpm|@?react-native|@?expo|@react-navigation|standard-navigation|@noble|@notifee|@scure|@sentry|@shopify|kysely|make-plural|msgpackr)",
         "/node_modules/@react-native/babel-preset/",
     ],
+    // The query cache's last save waits up to a second, on a timer that cannot be cancelled.
+    workerGracefulExitTimeout: 10_000,
 };

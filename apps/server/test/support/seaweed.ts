@@ -1,6 +1,6 @@
 import { AwsClient } from "aws4fetch";
 import { retry } from "es-toolkit";
-import { writeFile } from "node:fs/promises";
+import { rm, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 
 import type { Environment } from "../../src/index.ts";
@@ -8,6 +8,7 @@ import type { Environment } from "../../src/index.ts";
 import { makeDataFolder, removeDataFolder } from "./data-folder.ts";
 import { sparePort, startProgram } from "./programs.ts";
 
+const PARTS = ["master", "volume", "filer", "s3"];
 const S3_KEYS = { accessKeyId: "ems", secretAccessKey: "a-test-key" };
 
 export interface TestBucket {
@@ -29,7 +30,7 @@ export async function startSeaweed(): Promise<TestBucket> {
         }),
     );
     const ports: Record<string, number> = {};
-    for (const part of ["master", "volume", "filer", "s3"]) {
+    for (const part of PARTS) {
         ports[`${part}.port`] = await sparePort();
         ports[`${part}.port.grpc`] = await sparePort();
     }
@@ -61,6 +62,13 @@ export async function startSeaweed(): Promise<TestBucket> {
     const client = new AwsClient({ ...S3_KEYS, service: "s3" });
     async function stop(): Promise<void> {
         await stopWeed();
+        // No flag moves these.
+        for (const part of PARTS) {
+            const port = String(ports[`${part}.port`]);
+            await rm(`/tmp/seaweedfs-${part}-grpc-${port}.sock`, {
+                force: true,
+            });
+        }
         await removeDataFolder(folder);
     }
     // It answers some seconds before it has a volume to write to.
