@@ -19,6 +19,7 @@ import { endpoint } from "../http/endpoint.ts";
 import { RATES } from "../limits/rates.ts";
 import { findOrCreateUser } from "../profiles/users.ts";
 import { createCouriers } from "./couriers.ts";
+import { addLogin } from "./logins.ts";
 import { codeMessage } from "./strings.ts";
 
 const CODE_LIFETIME_MS = 10 * MINUTE_MS;
@@ -153,15 +154,7 @@ export function codeEndpoints(
                     locale: redeemed.locale,
                 });
                 const loginId = randomId(crypto);
-                await sql
-                    .insertInto("logins")
-                    .values({
-                        generation: 0,
-                        id: loginId,
-                        refreshedAt: now(),
-                        userId,
-                    })
-                    .execute();
+                await addLogin(sql, { loginId, userId }, now());
                 return { loginId, userId };
             });
             if (outcome instanceof ProtocolError) throw outcome;

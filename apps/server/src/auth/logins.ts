@@ -24,6 +24,17 @@ const selectLogin = prepared((sql, { id }: { id: string }) =>
         .where("id", "=", id),
 );
 
+export async function addLogin(
+    sql: Sql,
+    { loginId, userId }: Omit<Login, "deviceId">,
+    at: number,
+): Promise<void> {
+    await sql
+        .insertInto("logins")
+        .values({ generation: 0, id: loginId, refreshedAt: at, userId })
+        .execute();
+}
+
 export async function findLogin(
     sql: Sql,
     id: string,

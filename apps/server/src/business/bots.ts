@@ -13,6 +13,7 @@ import type { Sql } from "../database/database.ts";
 import type { Endpoint } from "../http/endpoint.ts";
 import type { Services } from "../services.ts";
 
+import { addLogin } from "../auth/logins.ts";
 import { findHold } from "../holds/tables.ts";
 import { endpoint } from "../http/endpoint.ts";
 import { setHandle } from "../profiles/handles.ts";
@@ -108,15 +109,7 @@ export function botEndpoints(
             const loginId = randomId(crypto);
             await database.write(async (sql) => {
                 await requireBot(sql, userId);
-                await sql
-                    .insertInto("logins")
-                    .values({
-                        generation: 0,
-                        id: loginId,
-                        refreshedAt: now(),
-                        userId,
-                    })
-                    .execute();
+                await addLogin(sql, { loginId, userId }, now());
             });
             return tokens.issue({ loginId, userId }, 0);
         }),

@@ -12,6 +12,7 @@ import { useCopy } from "../../lib/useCopy";
 import { useTranslateActions } from "../ai/useTranslate";
 import { previewOf } from "./preview";
 import { MessageMenu } from "./timeline";
+import { useDiscard } from "./useDiscard";
 
 interface Props {
     message: Message;
@@ -31,22 +32,14 @@ export function ChatMessageMenu({
     const translating = useTranslateActions(message);
     const copy = useCopy();
     const confirm = useConfirm();
-    const { chats, timeline } = useMessenger();
+    const { chats } = useMessenger();
     const { conversationId, id, state } = message;
     const text = textOf(concealed(message).content);
     const hasFailed = state === "failed";
     const react = useAction(async (emoji: null | string) =>
         thread.react?.(id, emoji),
     );
-    const discard = useAction(async () => {
-        const sure = await confirm({
-            action: t("common.discard.action"),
-            body: t("chats.discard.body"),
-            danger: true,
-            title: t("chats.discard.title"),
-        });
-        if (sure) await timeline.discard(conversationId, id);
-    });
+    const discard = useDiscard(message, t("chats.discard.title"));
     const remove = useAction(async (scope: "forEveryone" | "forMe") => {
         const sure = await confirm({
             action: t(`chats.delete.${scope}.action`),
@@ -89,12 +82,7 @@ export function ChatMessageMenu({
                 },
                 !hasFailed && deletion("forMe"),
                 !hasFailed && mayDeleteForAll && deletion("forEveryone"),
-                hasFailed && {
-                    danger: true,
-                    icon: "trash-outline",
-                    label: t("common.discard.action"),
-                    onPress: discard.run,
-                },
+                hasFailed && discard,
             ]}
             onClose={onClose}
             preview={previewOf(t, message)}

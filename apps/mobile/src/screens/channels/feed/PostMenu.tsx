@@ -16,6 +16,7 @@ import { useCopy } from "../../../lib/useCopy";
 import { useTranslateActions } from "../../ai/useTranslate";
 import { previewOf } from "../../chats/preview";
 import { MessageMenu } from "../../chats/timeline";
+import { useDiscard } from "../../chats/useDiscard";
 import { allowedNow } from "./Post";
 
 interface Props {
@@ -37,7 +38,6 @@ export function PostMenu({
     const confirm = useConfirm();
     const {
         channels: { posts },
-        timeline,
     } = useMessenger();
     const { id, settings } = channel;
     const allowed = allowedNow(channel, message);
@@ -58,15 +58,7 @@ export function PostMenu({
         });
         if (sure) await posts.delete(id, message.id);
     });
-    const discard = useAction(async () => {
-        const sure = await confirm({
-            action: t("common.discard.action"),
-            body: t("chats.discard.body"),
-            danger: true,
-            title: t("channels.post.discard"),
-        });
-        if (sure) await timeline.discard(id, message.id);
-    });
+    const discard = useDiscard(message, t("channels.post.discard"));
 
     return (
         <MessageMenu
@@ -98,12 +90,7 @@ export function PostMenu({
                     label: t("channels.post.delete.label"),
                     onPress: remove.run,
                 },
-                hasFailed && {
-                    danger: true,
-                    icon: "trash-outline",
-                    label: t("common.discard.action"),
-                    onPress: discard.run,
-                },
+                hasFailed && discard,
             ]}
             onClose={onClose}
             preview={previewOf(t, message)}
