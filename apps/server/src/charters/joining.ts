@@ -7,6 +7,7 @@ import {
     equalBytes,
     foldEntry,
     fromBase64,
+    may,
     openCard,
     openVoucher,
     ProtocolError,
@@ -22,6 +23,7 @@ import type { Credentials } from "./roster.ts";
 
 import { findDeviceList } from "../devices/lists.ts";
 import { admitFounder } from "../groups/joins.ts";
+import { findHold } from "../holds/tables.ts";
 import { endpoint } from "../http/endpoint.ts";
 import { RATES } from "../limits/rates.ts";
 import { lockUser } from "../profiles/users.ts";
@@ -67,6 +69,18 @@ export async function credentialsOf(
         grant: grant ?? null,
         memberKey,
     };
+}
+
+/** A manager who has taken their account back needs nobody to vouch for them, and may have nobody. */
+export async function isReturningManager(
+    { charter, sql, standing, userId }: Edit,
+    memberKey: string,
+): Promise<boolean> {
+    return (
+        isInside(standing) &&
+        may(charter, memberKey, { type: "manage" }) &&
+        !(await findHold(sql, userId))
+    );
 }
 
 /** The ways in: founding a conversation, reading its charter, and joining it. */
@@ -246,13 +260,15 @@ async function admit(
     edit: Edit,
     crypto: Primitives,
     request: Join,
-    cardHash: string,
+    { cardHash, memberKey }: Credentials,
 ): Promise<"member" | "requested"> {
     const { admission, charterHead, conversationId, grant } = request;
     if (!admission) {
         // Someone already inside has started fresh, and a manager must vouch for the new key.
         requireVisible(edit);
-        return "requested";
+        return (await isReturningManager(edit, memberKey))
+            ? "member"
+            : "requested";
     }
     const key = openVoucher(
         crypto,
@@ -295,15 +311,14 @@ async function join(
         );
         return "member";
     }
-    const standing = await admit(edit, crypto, request, credentials.cardHash);
+    const standing = await admit(edit, crypto, request, credentials);
     demand(
         earlier?.cardHash !== credentials.cardHash,
         "Each join needs a new card",
     );
-    await enter(
-        edit,
-        standing === "member" ? credentials : { ...credentials, grant: null },
-        standing,
-    );
+    const given = standing === "member" ? credentials.grant : null;
+    // Only the earlier key opens its grant, and needs it if it takes the account back.
+    const grant = request.admission ? given : (earlier?.grant ?? null);
+    await enter(edit, { ...credentials, grant }, standing);
     return standing;
 }

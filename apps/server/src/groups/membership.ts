@@ -27,6 +27,7 @@ import { editConversation } from "../charters/editing.ts";
 import { appendEntry, newEntryOf } from "../charters/entries.ts";
 import {
     credentialsOf,
+    isReturningManager,
     requireNotBanned,
     requireRoom,
     spendLink,
@@ -228,10 +229,12 @@ async function join(
             credentials.accountKey,
             admission,
         );
-        if (
+        const isLetIn =
             charter.visibility === "public" ||
-            !(await spendLink(edit, signer)).approval
-        ) {
+            (signer === credentials.memberKey && isInside(edit.standing)
+                ? await isReturningManager(edit, signer)
+                : !(await spendLink(edit, signer)).approval);
+        if (isLetIn) {
             await takePlace(edit, services, { ...credentials, admission });
             return "member";
         }

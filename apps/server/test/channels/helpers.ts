@@ -60,8 +60,8 @@ export async function refreshToken(member) {
 }
 
 /** The same account with a new account key, which has not joined again. */
-export async function startFresh(channel, member) {
-    return withCard(await startAfresh(member), channel.id);
+export async function startFresh(channel, member, key) {
+    return withCard(await startAfresh(member, key), channel.id);
 }
 
 /** Someone who has not joined. */

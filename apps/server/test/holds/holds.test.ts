@@ -14,6 +14,8 @@ import {
 } from "@ems/protocol";
 import { expect, onTestFinished, test } from "vitest";
 
+import { startFresh } from "../channels/helpers.ts";
+import { privateChannel } from "../channels/private.ts";
 import {
     addDevice,
     caller,
@@ -178,4 +180,22 @@ test("waiting it out gives the balance, but no history and no documents", async 
     expect((await device.call(walletRoutes.history, {})).txns).toMatchObject([
         { amountMinor: 100 },
     ]);
+});
+
+test("once the hold is lifted, an owner's stolen key cannot let itself back into their channel", async () => {
+    const { server } = await takenOver();
+    const { channel, owner } = await privateChannel(server.url, 0);
+    const rejoin = ({ call, card }) =>
+        call(charterRoutes.join, {
+            card,
+            charterHead: channel.charter.head,
+            conversationId: channel.id,
+        });
+    const fresh = await startFresh(channel, owner);
+    await rejoin(fresh);
+    await liftByKey(fresh, owner);
+
+    const thief = await startFresh(channel, fresh, owner.account.key);
+
+    expect(await rejoin(thief)).toEqual({ standing: "requested" });
 });

@@ -109,7 +109,7 @@ export function createFeed(
             const { more, records, seq } = answer.page;
             const replica = await takePageCharter(channelId, answer);
             const { accountKey, charter } = replica;
-            if (!isMember(replica)) {
+            if (!isMember(replica) && accountKey) {
                 if (!more) return;
             } else if (accountKey) {
                 waiting.push(

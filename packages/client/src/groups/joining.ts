@@ -7,6 +7,7 @@ import {
     conversationProfileSchema,
     foldEntry,
     groupRoutes,
+    may,
     parseInput,
     signAdmission,
     signEntry,
@@ -58,16 +59,17 @@ export async function joinGroup(
     };
 }
 
-/** A public group takes anyone's word for themself. With no link, a private one gets a request. */
+/** A public group takes anyone's word for themself. With no link, a private one takes only a manager's. */
 export async function presentCard(
     core: Core,
     charter: Charter,
     link?: KeyPair,
 ): Promise<"member" | "requested"> {
-    const signer =
-        charter.visibility === "public"
-            ? ownMember(core, charter).signing
-            : link;
+    const { memberKey, signing } = ownMember(core, charter);
+    const vouchesForSelf =
+        charter.visibility === "public" ||
+        (!link && may(charter, memberKey, { type: "manage" }));
+    const signer = vouchesForSelf ? signing : link;
     const { standing } = await core.http.call(groupRoutes.join, {
         admission: signer && admitSelf(core, charter, signer),
         card: newCard(core, charter),

@@ -3,10 +3,16 @@ import { newAccount, startAfresh } from "@ems/server/testing";
 import { expect, test } from "vitest";
 
 import { startRelayProxy } from "../channels/relay-proxy.ts";
-import { appoint, channelWith } from "../channels/support.ts";
-import { startGroup } from "../groups/support.ts";
+import { appoint, channelWith, post, viewOf } from "../channels/support.ts";
+import { groupOf, say, startGroup } from "../groups/support.ts";
 import { deliver } from "../support/chatting.ts";
-import { reachStage, signIn, signUp, whenReady } from "../support/index.ts";
+import {
+    reachStage,
+    signIn,
+    signUp,
+    textsOf,
+    whenReady,
+} from "../support/index.ts";
 import { createWorld } from "../support/world.ts";
 
 test("a device that comes back under the new key writes to none of the old key's devices", async () => {
@@ -117,4 +123,51 @@ test("a new key cannot list a private group's members", async () => {
     await expect(
         fresh.call(groupRoutes.members, { conversationId: id }),
     ).rejects.toMatchObject({ code: "forbidden" });
+});
+
+const requestsIn = ({ server }) =>
+    server.query("select 1 from members where standing = 'requested'");
+
+/** Signs the owner in again after a thief's "Start fresh", on their own device or with the code on a new one. */
+async function takeBack(world, owner, code) {
+    const device = code ? await world.device() : owner;
+    await signIn(device, owner.handle);
+    await reachStage(device, "needs-key");
+    await device.messenger.account.takeBack(code);
+    await expect.poll(() => requestsIn(world)).toEqual([]);
+    return whenReady(device, owner.handle);
+}
+
+test("an owner who takes the account back has their private group again", async () => {
+    const { ann, bob, id, world } = await startGroup();
+    const thief = await world.startFresh(ann);
+    await expect.poll(() => requestsIn(world)).toHaveLength(1);
+    await groupOf(thief, id);
+
+    const back = await takeBack(world, ann);
+
+    await back.messenger.groups.refresh(id);
+    expect(await groupOf(back, id)).toMatchObject({
+        memberCount: 3,
+        role: "owner",
+    });
+    await say(back, id, "it's me again", [bob]);
+    await say(bob, id, "welcome back", [back]);
+});
+
+test("and their private channel, even on a new device", async () => {
+    const { ann, bob, id, world } = await channelWith(["bob"], {
+        visibility: "private",
+    });
+    const code = ann.messenger.devices.recoveryCode();
+    await world.startFresh(ann);
+    await expect.poll(() => requestsIn(world)).toHaveLength(1);
+
+    const back = await takeBack(world, ann, code);
+
+    await expect
+        .poll(() => viewOf(back, id))
+        .toMatchObject({ role: "owner", standing: "member" });
+    await post(back, id, "it's me again");
+    await expect.poll(() => textsOf(bob, id)).toContain("it's me again");
 });
