@@ -17,7 +17,7 @@ const shared = {
 
 const embedded = {
     ...shared,
-    exclude: [...configDefaults.exclude, `${SERVER}/cluster/**`],
+    exclude: [...configDefaults.exclude, "**/test/cluster/**"],
     include: ["{packages/*,apps/bot,apps/server,bench}/test/**/*.test.ts"],
     name: "embedded",
 };
@@ -28,17 +28,20 @@ const postgres = {
     exclude: [
         ...configDefaults.exclude,
         `${SERVER}/**/*sqlite.test.ts`,
-        // These have nothing to do with the database.
-        `${SERVER}/**/{broadcast,extraction,multicast,turn,writer}.test.ts`,
+        // These are not about the database.
+        `${SERVER}/**/{broadcast,extraction,multicast,serve,turn,writer}.test.ts`,
         ...(hasProgram("nats-server", "the tests of several nodes")
             ? []
-            : [`${SERVER}/cluster/{nodes,s3}.test.ts`]),
+            : ["**/test/cluster/{groups,nodes,s3}.test.ts"]),
         ...(hasProgram("weed", "the tests on an S3 store")
             ? []
             : [`${SERVER}/cluster/s3.test.ts`]),
     ],
     globalSetup: `${SERVER}/cluster/setup.ts`,
-    include: [`${SERVER}/**/*.test.ts`],
+    include: [
+        `${SERVER}/**/*.test.ts`,
+        "packages/client/test/cluster/*.test.ts",
+    ],
     name: "postgres",
 };
 
