@@ -22,6 +22,9 @@ const args = process.argv.slice(2);
 const [command = "help"] = args;
 const node = findNode();
 
+// A reader that has gone, such as `head`, is no reason to crash.
+process.stdout.on("error", () => undefined);
+
 if (command === "bots") follow(start(BOTS, []));
 else if (command === "serve" && args.includes("--demo")) startDemo();
 else if (["--help", "-h", "help"].includes(command)) printHelp();
