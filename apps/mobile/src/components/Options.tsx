@@ -36,7 +36,7 @@ export function OptionList<Value>({
     paired = false,
     value,
 }: Choice<Value> & {
-    /** Two to a row where they fit, for many short options. */
+    /** Two to a row, for many short options. */
     paired?: boolean | undefined;
 }): ReactElement {
     return (
@@ -137,10 +137,10 @@ const styles = StyleSheet.create({
     },
     chosenRing: { borderColor: palette.accentText, borderWidth: 6 },
     half: {
+        flexBasis: "40%",
         flexGrow: 1,
         gap: space.xs,
         minHeight: size.target,
-        minWidth: "48%",
         paddingHorizontal: space.md,
     },
     list: { gap: space.sm },

@@ -1,5 +1,7 @@
 import type { ReactElement } from "react";
 
+import { useWindowDimensions } from "react-native";
+
 import { OptionList } from "../../components";
 import {
     type Language,
@@ -10,6 +12,8 @@ import {
 } from "../../i18n";
 import { useAction } from "../../lib/useAction";
 
+const LARGE_TEXT = 1.3;
+
 const OPTIONS = Object.entries(LANGUAGES).map(([tag, { name }]) => ({
     label: name,
     value: tag as Language,
@@ -18,12 +22,13 @@ const OPTIONS = Object.entries(LANGUAGES).map(([tag, { name }]) => ({
 export function LanguageList(): ReactElement {
     const t = useT();
     const choose = useAction(setLanguage);
+    const { fontScale } = useWindowDimensions();
     return (
         <OptionList
             label={t("me.language")}
             onChange={choose.run}
             options={OPTIONS}
-            paired
+            paired={fontScale < LARGE_TEXT}
             value={useLanguage()}
         />
     );
