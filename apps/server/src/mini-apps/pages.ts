@@ -9,6 +9,8 @@ import {
 } from "@ems/protocol";
 import serveStatic from "@fastify/static";
 import { escape } from "es-toolkit";
+import { globSync } from "node:fs";
+import { basename } from "node:path";
 import { fileURLToPath } from "node:url";
 
 import type { Services } from "../services.ts";
@@ -20,7 +22,7 @@ const PUBLIC = fileURLToPath(new URL("../../mini-apps", import.meta.url));
 
 /** `sandbox` gives the page an origin of its own, which matches no other, wherever it is opened. */
 const SAMPLE_POLICY =
-    "sandbox allow-scripts allow-forms; default-src 'none'; script-src 'self'; style-src 'self'; connect-src 'self'; form-action 'none'; base-uri 'none'";
+    "sandbox allow-scripts allow-forms; default-src 'none'; script-src 'self'; style-src 'self'; font-src 'self'; connect-src 'self'; form-action 'none'; base-uri 'none'";
 
 export function mountPages(
     app: FastifyInstance,
@@ -63,6 +65,14 @@ export function mountPages(
     );
 
     if (liveSamples(settings).length === 0) return;
+    // Many systems lack these scripts. The web app has them, under names that change with their contents.
+    for (const font of ["NotoSansKhmer", "NotoSansThai"])
+        app.get(`${SAMPLES_PATH}${font}.ttf`, (_, reply) => {
+            const cwd = settings.EMS_WEB_DIR;
+            const file = globSync(`assets/${font}_*.ttf`, { cwd }).at(0);
+            demand(file, "The web app is not built", "not_found");
+            return reply.redirect(`/assets/${basename(file)}`);
+        });
     app.register(serveStatic, {
         decorateReply: false,
         prefix: SAMPLES_PATH,
