@@ -29,14 +29,15 @@ import {
 // Two devices that can never read each other would otherwise trade new sessions for ever.
 const RESET_INTERVAL_MS = MINUTE_MS;
 
+/** What someone did with a message. Like the message, it is only for the devices of its time. */
+const PRIVATE_KINDS: PayloadKind<unknown>[] = [reaction, receipt, screenshot];
+
 const KEPT_KINDS: PayloadKind<unknown>[] = [
     burnDefault,
     burnStarted,
     deletedHere,
     deletion,
-    reaction,
-    receipt,
-    screenshot,
+    ...PRIVATE_KINDS,
 ];
 
 interface Breakage {
@@ -132,8 +133,16 @@ export function repairBrokenSessions(core: Core, pairwise: Pairwise): void {
         id: string,
         { envelope, sender }: Origin,
     ): Promise<void> {
+        const knownSince = sender.knownSince[envelope.fromDevice] ?? Infinity;
         const [kept] = await findKept(tx, chatId, [id]);
         const kind = KEPT_KINDS.find(({ name }) => name === kept?.name);
+        if (
+            kept &&
+            kind &&
+            PRIVATE_KINDS.includes(kind) &&
+            kept.at < knownSince
+        )
+            return;
         const keptBody = kept && (await keptBodyOf(core, tx, kept));
         if (kind && keptBody)
             return pairwise.queue(tx, kind, chatId, keptBody, {
@@ -141,7 +150,6 @@ export function repairBrokenSessions(core: Core, pairwise: Pairwise): void {
                 onlyDevice: envelope.fromDevice,
             });
         const message = await findMessage(tx, chatId, id);
-        const knownSince = sender.knownSince[envelope.fromDevice] ?? Infinity;
         const body = message && bodyToResend(core, message, knownSince);
         if (!body) return;
         await pairwise.queue(tx, chatMessage, chatId, body, {

@@ -11,6 +11,7 @@ import type { Transaction } from "../storage/storage.ts";
 import type { Handling } from "./payloads.ts";
 
 import { ClientError, failureCode } from "../errors.ts";
+import { noteKeptSent } from "./kept.ts";
 import { envelopeContext } from "./payloads.ts";
 import { cacheSessions, findSessions } from "./session-cache.ts";
 import { startSessions } from "./starting.ts";
@@ -38,7 +39,7 @@ export function createSessionCourier(
     core: Core,
     directory: Directory,
 ): Courier<Parcel> {
-    const { connection, crypto, identity, storage } = core;
+    const { clock, connection, crypto, identity, storage } = core;
 
     async function encrypt(
         tx: Transaction,
@@ -63,6 +64,8 @@ export function createSessionCourier(
                 copies.push({ ciphertext: message, deviceId: device.id });
                 bytes += message.length;
             }
+            if (parcel.hint === "silent" && !parcel.onlyDevice)
+                await noteKeptSent(tx, parcel.id, clock.now());
             envelopes.push({ copies, hint: parcel.hint, id: parcel.id });
         }
         await cache.flush();

@@ -39,3 +39,39 @@ test("a receipt, a reaction and a screenshot notice that did not open are sent a
     await expectTexts(ann, bob.id, ["hello", "[screenshot]"]);
     expect(spoiled()).toBe(1);
 });
+
+test("a device added later cannot fetch a receipt or a reaction by claiming that it did not open", async () => {
+    const world = await createWorld();
+    const { ann, bob } = await world.pair();
+    const captured = [];
+    ann.onIncoming = (event) => {
+        if (event.from === bob.id && event.ciphertext) captured.push(event);
+        return [event];
+    };
+    const id = await deliver(ann, bob, "hello");
+    await bob.messenger.chats.react(ann.id, id, "👍");
+    await expect.poll(find(ann, bob.id, id)).toMatchObject({
+        reactions: { [bob.id]: { emoji: "👍" } },
+        state: "delivered",
+    });
+    const earlier = [...captured];
+    expect(earlier).toHaveLength(2);
+
+    const tablet = await world.addDevice(ann);
+    const received = [];
+    tablet.onIncoming = (event) => {
+        if (event.from !== bob.id || !event.ciphertext) return [event];
+        received.push(event.id);
+        if (received.length > 1) return [event];
+        const replayed = earlier.map((envelope, index) => ({
+            ...envelope,
+            seq: event.seq - earlier.length + index,
+        }));
+        return [...replayed, event];
+    };
+    await deliver(bob, tablet, "after");
+    await deliver(tablet, bob, "asked by now");
+    await deliver(bob, tablet, "answered by now");
+
+    for (const envelope of earlier) expect(received).not.toContain(envelope.id);
+});
