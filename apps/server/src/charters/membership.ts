@@ -2,7 +2,9 @@ import { charterRoutes, demand } from "@ems/protocol";
 
 import type { Endpoint } from "../http/endpoint.ts";
 import type { Services } from "../services.ts";
+import type { Access } from "./access.ts";
 
+import { holdOver, onHold } from "../holds/holds.ts";
 import { endpoint } from "../http/endpoint.ts";
 import { approach, isInside, requireMember, requireVisible } from "./access.ts";
 import { announceMembership, editConversation, recordDeed } from "./editing.ts";
@@ -18,12 +20,12 @@ import {
 export function membershipEndpoints(services: Services): Endpoint[] {
     const { bus, database } = services;
     return [
-        endpoint(charterRoutes.leave, ({ conversationId, proof }, { userId }) =>
+        endpoint(charterRoutes.leave, ({ conversationId, proof }, login) =>
             editConversation(
                 services,
-                { conversationId, userId },
+                { conversationId, userId: login.userId },
                 async (edit) => {
-                    const { actor, charter, conversation } = edit;
+                    const { actor, charter, conversation, userId } = edit;
                     const member = await findMember(edit, userId);
                     if (!member) requireVisible(edit);
                     if (!isInside(member?.standing)) return;
@@ -37,6 +39,12 @@ export function membershipEndpoints(services: Services): Endpoint[] {
                         "Resign as an admin first",
                         "forbidden",
                     );
+                    // The former key's role needs this place, if it takes the account back.
+                    if (
+                        (await hasAdminKey(edit)) &&
+                        (await holdOver(edit.sql, login))
+                    )
+                        throw onHold();
                     await setStanding(edit, member, "left");
                     await updateMember(edit, userId, {
                         endProof: proof ?? null,
@@ -111,4 +119,17 @@ export function membershipEndpoints(services: Services): Endpoint[] {
             },
         ),
     ];
+}
+
+/** Whether the charter gives a role to any key that the account has had. */
+async function hasAdminKey({ charter, sql, userId }: Access): Promise<boolean> {
+    const keys = await sql
+        .selectFrom("admins")
+        .select("memberKey")
+        .where("conversationId", "=", charter.id)
+        .where("userId", "=", userId)
+        .execute();
+    return keys.some(({ memberKey }) =>
+        Object.hasOwn(charter.admins, memberKey),
+    );
 }

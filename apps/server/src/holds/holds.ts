@@ -1,9 +1,11 @@
-import { DAY_MS, demand, equalBytes, HOLD_DAYS } from "@ems/protocol";
+import { DAY_MS, equalBytes, HOLD_DAYS, ProtocolError } from "@ems/protocol";
 
+import type { Login } from "../auth/logins.ts";
 import type { Sql } from "../database/database.ts";
 import type { Services } from "../services.ts";
 import type { Hold } from "./tables.ts";
 
+import { findLogin, signedOut } from "../auth/logins.ts";
 import { eraseKnowledge } from "../business/tables.ts";
 import { lockUser } from "../profiles/users.ts";
 import { handWalletOver } from "../wallet/wallets.ts";
@@ -21,6 +23,16 @@ export async function activeHold(
 
 export async function deleteHold(sql: Sql, userId: string): Promise<void> {
     await sql.deleteFrom("holds").where("userId", "=", userId).execute();
+}
+
+/** The hold on this login's account, if there is one. */
+export async function holdOver(
+    sql: Sql,
+    login: Login,
+): Promise<Hold | undefined> {
+    const hold = await findHold(sql, login.userId);
+    await requireLogin(sql, login);
+    return hold;
 }
 
 /**
@@ -44,18 +56,22 @@ export async function noteNewKey(
         .execute();
 }
 
-export async function refuseIfHeld(
-    services: Services,
-    userId: string,
-): Promise<void> {
-    demand(
-        !(await activeHold(services, userId)),
-        "This is on hold, since the account started fresh",
+export function onHold(): ProtocolError {
+    return new ProtocolError(
         "account_held",
+        "This is on hold, since the account started fresh",
     );
 }
 
-/** Waiting proves less than a PIN or a key: the money passes to the new key, and nothing private does. */
+export async function refuseIfHeld(
+    services: Services,
+    login: Login,
+): Promise<void> {
+    if (await activeHold(services, login.userId)) throw onHold();
+    await requireLogin(services.database.read, login);
+}
+
+/** Waiting proves less than a PIN or a key: the money passes to the new key, but not its history or the bot's documents. */
 async function endIfDue(
     sql: Sql,
     userId: string,
@@ -68,4 +84,12 @@ async function endIfDue(
     await handWalletOver(sql, userId, hold.since);
     await deleteHold(sql, userId);
     return undefined;
+}
+
+/**
+ * Taking the account back ends the hold and the other person's logins at once, perhaps while one of
+ * their requests is under way. So "no hold" counts only for a login that is still there afterwards.
+ */
+async function requireLogin(sql: Sql, { loginId }: Login): Promise<void> {
+    if (!(await findLogin(sql, loginId))) throw signedOut();
 }

@@ -77,7 +77,7 @@ export function serveEndpoints(
         await limiter.take(RATES.requests, login.userId);
         if (access === "login") return login;
         const device = requireDevice(login);
-        if (access === "owner") await refuseIfHeld(services, login.userId);
+        if (access === "owner") await refuseIfHeld(services, login);
         return device;
     }
 

@@ -1,11 +1,12 @@
 import { LIMITS, profileRoutes, ProtocolError } from "@ems/protocol";
 
+import type { Login } from "../auth/logins.ts";
 import type { Sql } from "../database/database.ts";
 import type { Endpoint } from "../http/endpoint.ts";
 import type { Services } from "../services.ts";
 
 import { prepared } from "../database/prepared.ts";
-import { findHold } from "../holds/tables.ts";
+import { holdOver } from "../holds/holds.ts";
 import { endpoint } from "../http/endpoint.ts";
 import { announceAccountChange } from "../socket/signals.ts";
 import { lockUser, noSuchPerson, selectProfiles } from "./users.ts";
@@ -38,25 +39,19 @@ export function blockEndpoints({ bus, database, now }: Services): Endpoint[] {
 
         endpoint(
             profileRoutes.unblock,
-            async ({ userId: blockedId }, { userId }) => {
-                await database.write((sql) =>
-                    sql
-                        .deleteFrom("blocks")
-                        .where("userId", "=", userId)
-                        .where("blockedId", "=", blockedId)
-                        .execute(),
-                );
-                announceAccountChange(bus, userId);
+            async ({ userId: blockedId }, login) => {
+                await database.write((sql) => unblock(sql, login, blockedId));
+                announceAccountChange(bus, login.userId);
             },
         ),
 
-        endpoint(profileRoutes.blocked, async (_, { userId }) => {
+        endpoint(profileRoutes.blocked, async (_, login) => {
             // Earlier blocks still work during a hold, but whom they name is private.
-            const { since = 0 } = (await findHold(database.read, userId)) ?? {};
+            const { since = 0 } = (await holdOver(database.read, login)) ?? {};
             const profiles = await selectProfiles(database.read)
                 .innerJoin("blocks", "blockedId", "profiles.id")
-                .where("blocks.userId", "=", userId)
-                .where("blocks.createdAt", ">=", since)
+                .where("blocks.userId", "=", login.userId)
+                .where("blocks.renewedAt", ">=", since)
                 .orderBy("handle")
                 .execute();
             return { profiles };
@@ -86,11 +81,11 @@ async function block(
         .executeTakeFirstOrThrow(noSuchPerson);
     await sql
         .insertInto("blocks")
-        .values({ blockedId, createdAt, userId })
+        .values({ blockedId, createdAt, renewedAt: createdAt, userId })
         .onConflict((conflict) =>
             conflict
                 .columns(["userId", "blockedId"])
-                .doUpdateSet({ createdAt }),
+                .doUpdateSet({ renewedAt: createdAt }),
         )
         .execute();
     const { count } = await sql
@@ -104,4 +99,25 @@ async function block(
             `At most ${LIMITS.blockedAccounts} people can be blocked`,
         );
     }
+}
+
+/** A block from before a hold stays, hidden again. To refuse would say whom the owner had blocked. */
+async function unblock(
+    sql: Sql,
+    login: Login,
+    blockedId: string,
+): Promise<void> {
+    const { userId } = login;
+    await lockUser(sql, userId);
+    const { since = 0 } = (await holdOver(sql, login)) ?? {};
+    await sql
+        .deleteFrom("blocks")
+        .where((row) => row.and({ blockedId, userId }))
+        .where("createdAt", ">=", since)
+        .execute();
+    await sql
+        .updateTable("blocks")
+        .set((row) => ({ renewedAt: row.ref("createdAt") }))
+        .where((row) => row.and({ blockedId, userId }))
+        .execute();
 }

@@ -71,7 +71,7 @@ export function createProfiles(services: Services): Feature {
                     login.userId,
                 );
                 if ((change.handle ?? handle) !== handle)
-                    await refuseIfHeld(services, login.userId);
+                    await refuseIfHeld(services, login);
                 const account = await database.write((sql) =>
                     changeProfile(sql, login, change),
                 );

@@ -16,7 +16,13 @@ export interface ProfileTables {
         mediaType: string;
     };
     avatarUses: { avatarId: string; ownerId: string };
-    blocks: { blockedId: string; createdAt: number; userId: string };
+    blocks: {
+        blockedId: string;
+        createdAt: number;
+        /** When it was last asked for. A hold hides a block until it is asked for again. */
+        renewedAt: number;
+        userId: string;
+    };
     handles: { handle: string; ownerId: string };
     users: {
         createdAt: number;
@@ -72,6 +78,7 @@ export async function createProfileTables({ schema }: Sql): Promise<void> {
         .addColumn("userId", "text", belongsTo("users.id"))
         .addColumn("blockedId", "text", belongsTo("users.id"))
         .addColumn("createdAt", "bigint", required)
+        .addColumn("renewedAt", "bigint", required)
         .addPrimaryKeyConstraint("blocksKey", ["userId", "blockedId"])
         .execute();
     await schema

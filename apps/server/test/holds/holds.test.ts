@@ -12,14 +12,17 @@ import {
     signSuccession,
     walletRoutes,
 } from "@ems/protocol";
+import { once } from "node:events";
+import { request } from "node:http";
 import { expect, onTestFinished, test } from "vitest";
 
-import { startFresh } from "../channels/helpers.ts";
+import { publicChannel, startFresh } from "../channels/helpers.ts";
 import { privateChannel } from "../channels/private.ts";
 import {
     addDevice,
     caller,
     outcomeOf,
+    setRole,
     signUp,
     startAfresh,
     startTestServer,
@@ -76,7 +79,7 @@ async function takenOver() {
     const pest = await signUp(server.url);
     await owner.call(profileRoutes.block, { userId: pest.userId });
     clock.now += 1;
-    return { clock, fresh: await startAfresh(owner), owner, server };
+    return { clock, fresh: await startAfresh(owner), owner, pest, server };
 }
 
 test("a sign-in code alone reaches no money, documents, mini-apps, blocks or handle, and deletes nothing", async () => {
@@ -198,4 +201,65 @@ test("once the hold is lifted, an owner's stolen key cannot let itself back into
     const thief = await startFresh(channel, fresh, owner.account.key);
 
     expect(await rejoin(thief)).toEqual({ standing: "requested" });
+});
+
+test("a sign-in code ends no earlier block, even by blocking again first", async () => {
+    const { fresh, owner, pest, server } = await takenOver();
+    const other = await signUp(server.url);
+    const blockedBy = async (device) =>
+        (await device.call(profileRoutes.blocked)).profiles.map(({ id }) => id);
+    await fresh.call(profileRoutes.unblock, { userId: pest.userId });
+    for (const { userId } of [pest, other]) {
+        await fresh.call(profileRoutes.block, { userId });
+        expect(await blockedBy(fresh)).toEqual([userId]);
+        await fresh.call(profileRoutes.unblock, { userId });
+        expect(await blockedBy(fresh)).toEqual([]);
+    }
+
+    const back = await startAfresh(fresh, owner.account.key);
+
+    expect(await blockedBy(back)).toEqual([pest.userId]);
+    await back.call(profileRoutes.unblock, { userId: pest.userId });
+    expect(await blockedBy(back)).toEqual([]);
+});
+
+test("a request that was begun during the hold gains nothing when the owner takes the account back", async () => {
+    const { fresh, owner, server } = await takenOver();
+    const { method, path } = profileRoutes.changeProfile;
+    const slow = request(server.url + path, {
+        headers: {
+            authorization: `Bearer ${fresh.accessToken}`,
+            "content-type": "application/json",
+            expect: "100-continue",
+        },
+        method,
+    });
+    const answered = once(slow, "response");
+    await once(slow, "continue");
+    // By the time that a later request is answered, this one has been let in.
+    await holdOn(fresh);
+
+    const back = await startAfresh(fresh, owner.account.key);
+    slow.end(JSON.stringify({ handle: "gone_away" }));
+
+    const [response] = await answered;
+    expect(response.resume().statusCode).toBe(401);
+    expect((await back.call(profileRoutes.me)).handle).not.toBe("gone_away");
+});
+
+test("a sign-in code gives up no admin's place, but may leave as a subscriber", async () => {
+    const { server } = await takenOver();
+    const { channel, owner, subscribers } = await publicChannel(server.url, 2);
+    await setRole(channel, owner, subscribers[0], ["manage"]);
+    const [admin, subscriber] = await Promise.all(
+        subscribers.map((member) => startAfresh(member)),
+    );
+    const leave = ({ call }) =>
+        call(charterRoutes.leave, { conversationId: channel.id });
+
+    await leave(subscriber);
+    expect(await outcomeOf(leave(admin))).toBe("account_held");
+
+    await liftByKey(admin, subscribers[0]);
+    await leave(admin);
 });

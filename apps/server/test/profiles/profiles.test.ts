@@ -131,7 +131,7 @@ test("the list of blocks has a limit", async () => {
         LIMITS.blockedAccounts,
     );
     await server.query(
-        "insert into blocks select ?, id, 0 from users where id like 'filler%'",
+        "insert into blocks select ?, id, 0, 0 from users where id like 'filler%'",
         ann.userId,
     );
     expect(await outcomeOf(ann.call(block, { userId: bob.userId }))).toBe(

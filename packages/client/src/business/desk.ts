@@ -100,7 +100,7 @@ export function createDesk(
         if (customer.safetyNumberChanged) {
             const changed = await chats.safetyNumber(chatId);
             const { isOwnerHeld, ownerId } = await orders();
-            // But its owner gets other people's chats, so that key must have been proved.
+            // But its owner gets other people's chats, so that key must wait for the hold to end.
             demand(
                 chatId !== ownerId || !isOwnerHeld,
                 "The owner's account is on hold",
