@@ -1,6 +1,7 @@
 import type { ListedDevice, RouteInput } from "@ems/protocol";
 
 import {
+    demand,
     deviceRoutes,
     LIMITS,
     ProtocolError,
@@ -179,18 +180,14 @@ function noSuchDevice(): ProtocolError {
 
 async function signOthersOut(
     sql: Sql,
-    { loginId, userId }: Login,
+    { deviceId, loginId, userId }: Login,
 ): Promise<void> {
+    // Or a stolen device could replace the key with no sign-in code, and vouch for the new one itself.
+    demand(deviceId === null, "Sign in again to start fresh", "unauthorized");
     await sql
         .deleteFrom("logins")
         .where("userId", "=", userId)
         .where("id", "!=", loginId)
-        .execute();
-    // This login may belong to one of the old devices, and would be deleted with it.
-    await sql
-        .updateTable("logins")
-        .set({ deviceId: null })
-        .where("id", "=", loginId)
         .execute();
     await sql.deleteFrom("devices").where("userId", "=", userId).execute();
     await sql.deleteFrom("approvals").where("userId", "=", userId).execute();

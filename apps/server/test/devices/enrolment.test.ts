@@ -232,6 +232,18 @@ test("starting fresh signs every other login out", async () => {
     expect(await deviceIds(login)).toEqual([request.deviceId]);
 });
 
+test("a device cannot start fresh with its own token, in place of a sign-in code", async () => {
+    const stolen = await signUp(server.url);
+    const { request } = draftEnrolment(
+        stolen,
+        newAccount(stolen.account.list.version),
+    );
+    expect(
+        await outcomeOf(stolen.call(enrol, { ...request, startFresh: true })),
+    ).toBe("unauthorized");
+    expect(await deviceIds(stolen)).toEqual([stolen.deviceId]);
+});
+
 describe("removing a device", () => {
     test("ends its login, empties its mailbox, and can be repeated", async () => {
         const phone = await signUp(server.url);
