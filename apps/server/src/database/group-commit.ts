@@ -1,3 +1,4 @@
+import { ProtocolError } from "@ems/protocol";
 import { setImmediate as nextTurn } from "node:timers/promises";
 
 import type { Database, Sql } from "./database.ts";
@@ -41,9 +42,9 @@ export function createGroupCommit(
         const settle = await run().catch(async (error: unknown) => {
             try {
                 await control.rollbackToSavepoint();
-            } catch {
-                // A full disk ends the whole transaction, and its error is the one worth reporting.
-                throw error;
+            } catch (lost) {
+                // Every job is told this. A full disk's error is worth it, but a refusal is one caller's.
+                throw error instanceof ProtocolError ? lost : error;
             }
             return () => {
                 reject(error);

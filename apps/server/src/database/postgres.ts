@@ -98,7 +98,10 @@ function controlTransactions(
         },
         async commit() {
             await Promise.all(savepoints);
-            await query("commit");
+            // After a failed statement, PostgreSQL answers a commit with a rollback and no error.
+            const { command } = await query("commit");
+            if (command !== "COMMIT")
+                throw new Error("The transaction was rolled back");
             held = undefined;
         },
         query,

@@ -1,3 +1,4 @@
+import { ProtocolError } from "@ems/protocol";
 import { noop, range } from "es-toolkit";
 import { sql } from "kysely";
 import { expect, onTestFinished, test } from "vitest";
@@ -8,6 +9,8 @@ import { names, open, put, silent } from "../database/helpers.ts";
 import { envelopesOf, ownServer, textsOf } from "../fixtures.ts";
 import { connect, signUp, startPostgres } from "../support/index.ts";
 import { createDatabase } from "./own-database.ts";
+
+const LOSE_CONNECTION = sql`select pg_terminate_backend(pg_backend_pid())`;
 
 const statusesOf = async (writes) =>
     (await Promise.allSettled(writes)).map(({ status }) => status);
@@ -36,10 +39,7 @@ test("nodes that start together migrate once, and their jobs never overlap", asy
 });
 
 test.each([
-    [
-        "loses the connection",
-        sql`select pg_terminate_backend(pg_backend_pid())`,
-    ],
+    ["loses the connection", LOSE_CONNECTION],
     ["swallows an error", sql`select 1 / 0`],
 ])(
     "when a job %s, nothing before or behind it is stored or answered as done",
@@ -55,6 +55,32 @@ test.each([
         expect(await names(read)).toEqual(["next"]);
     },
 );
+
+test("one job's refusal is not what the others are told when the connection is lost", async () => {
+    const { write } = await open();
+    const outcomes = await Promise.allSettled([
+        write((db) => put(db, "before")),
+        write(async (db) => {
+            await LOSE_CONNECTION.execute(db).catch(noop);
+            throw new ProtocolError("unauthorized", "For one person alone");
+        }),
+        write((db) => put(db, "behind")),
+    ]);
+    for (const { reason } of outcomes) {
+        expect(reason).toBeInstanceOf(Error);
+        expect(reason).not.toBeInstanceOf(ProtocolError);
+    }
+});
+
+test("a commit that PostgreSQL turns into a rollback is not answered as done", async () => {
+    const { read, write } = await open();
+    const statuses = await statusesOf([
+        write((db) => put(db, "before")),
+        write(async (db) => void sql`select 1 / 0`.execute(db).catch(noop)),
+    ]);
+    expect(statuses).toEqual(["rejected", "rejected"]);
+    expect(await names(read)).toEqual([]);
+});
 
 test("a node is not ready while its database is down, and carries on once it is back", async () => {
     const postgres = await startPostgres();
