@@ -17,6 +17,7 @@ const SUBJECT = "ems.v1";
  */
 export async function openNatsBus(urls: string[], log: Logger): Promise<Bus> {
     const local = createLocalBus();
+    const servers = urls.map((url) => new URL(url));
     const nats = await connect({
         ...credentialsOf(new URL(urls[0] ?? "")),
         ignoreAuthErrorAbort: true,
@@ -25,8 +26,8 @@ export async function openNatsBus(urls: string[], log: Logger): Promise<Bus> {
         noEcho: true,
         pingInterval: 10 * SECOND_MS,
         reconnectTimeWait: SECOND_MS / 2,
-        servers: urls.map((url) => new URL(url).host),
-        ...(urls.some((url) => url.startsWith("tls:")) && { tls: {} }),
+        servers: servers.map(({ host }) => host),
+        ...(servers.some(({ protocol }) => protocol === "tls:") && { tls: {} }),
     }).catch((cause: unknown) => {
         throw new Error(`EMS_NATS_URL: ${(cause as Error).message}`, { cause });
     });

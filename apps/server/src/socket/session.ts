@@ -58,7 +58,7 @@ export function startSession(
     { dispatch, features, services, tokens, turnstile }: SessionParts,
     onSignedIn: () => void,
 ): Session {
-    const { bus, crypto, database, log } = services;
+    const { bus, crypto, database, log, settings } = services;
     const writer = createWriter(socket, stream);
     let connection: Connection | undefined;
     let unsubscribe: (() => void) | undefined;
@@ -167,6 +167,9 @@ export function startSession(
                 }).catch((error: unknown) => {
                     refuseAndShut(error, first);
                 });
+            } else if (connection && !isShut && settings.EMS_NATS_URL) {
+                // Another node may have ended the login, and its hint may have been lost.
+                await checkLogin(connection).catch(refuseAndShut);
             }
             if (connection && !isShut) await dispatch(connection, events);
         },

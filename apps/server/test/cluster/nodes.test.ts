@@ -7,10 +7,12 @@ import {
     walletRoutes,
 } from "@ems/protocol";
 import { countBy, range } from "es-toolkit";
-import { describe, expect, test } from "vitest";
+import { describe, expect, onTestFinished, test } from "vitest";
 
+import { openNatsBus } from "../../src/bus/nats.ts";
 import { joinOf, seated } from "../calls/support.ts";
 import { liveBodies, react, totals } from "../channels/helpers.ts";
+import { silent } from "../database/helpers.ts";
 import { envelopesOf, ownServer, settle, textsOf } from "../fixtures.ts";
 import {
     caller,
@@ -20,6 +22,7 @@ import {
     outcomeOf,
     publish,
     signUp,
+    startNats,
     testCrypto,
 } from "../support/index.ts";
 import {
@@ -209,6 +212,30 @@ describe("what happens while the bus is down", () => {
         await expect.poll(heard).toEqual(["Late", "During", 1, true]);
     });
 });
+
+test("a device that was signed out can do nothing more on a node that did not hear of it", async () => {
+    const { east, nats, west } = await twoNodes();
+    const channel = await foundChannel(await signUp(west.url));
+    const { owner } = channel;
+    const socket = await owner.socket();
+    await publish(channel, owner, { body: "Before" });
+
+    await nats.stop();
+    await via(east, owner).call(authRoutes.signOut);
+    await expect(publish(channel, owner, { body: "After" })).rejects.toThrow();
+    expect(await socket.closed).toBe(SOCKET_CLOSE.unauthorized);
+    expect(await east.query("select seq from records")).toHaveLength(1);
+});
+
+test.each(["tls:", "TLS:"])(
+    "a node that asks for %s does not start on a bus without it",
+    async (scheme) => {
+        const nats = await startNats();
+        onTestFinished(nats.close);
+        const url = nats.url.replace("nats:", scheme);
+        await expect(openNatsBus([url], silent)).rejects.toThrow(/tls/i);
+    },
+);
 
 test("a node that the bus does not let in says so, and does not start", async () => {
     const { east, nats } = await twoNodes();
