@@ -2,14 +2,19 @@ import { PATH_PARAMETER } from "@ems/protocol";
 import { subscribe, unsubscribe } from "node:diagnostics_channel";
 import { afterAll, expect, test } from "vitest";
 
+import { SAMPLES_PATH } from "../../src/mini-apps/samples.ts";
 import { sharedServer } from "../fixtures.ts";
 
 const served: string[] = [];
 
 function noteRoutes({ fastify }) {
     fastify.addHook("onRoute", ({ method, url }) => {
-        // Wildcards are folders of files, and preflights.
-        if (method !== "HEAD" && !url.endsWith("*"))
+        // Wildcards are folders of files, and preflights. The samples' fonts belong to their folder.
+        if (
+            method !== "HEAD" &&
+            !url.endsWith("*") &&
+            !url.startsWith(SAMPLES_PATH)
+        )
             served.push(`${method} ${url.replace(PATH_PARAMETER, "{$1}")}`);
     });
 }
