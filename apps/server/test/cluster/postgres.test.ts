@@ -130,3 +130,17 @@ test("a database that sorts by language, or that answers before it flushes, is r
         "Turn synchronous_commit on",
     );
 });
+
+test("options in the address do not replace the timeout that frees a hung node's lock", async () => {
+    const { url } = await ownDatabase();
+    const { close, read } = await openPostgres(
+        `${url}?options=-c%20work_mem%3D9MB`,
+        silent,
+    );
+    onTestFinished(close);
+    const { rows } = await sql`select current_setting('work_mem') as theirs,
+        current_setting('idle_in_transaction_session_timeout') as ours`.execute(
+        read,
+    );
+    expect(rows).toEqual([{ ours: "30s", theirs: "9MB" }]);
+});
