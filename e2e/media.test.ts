@@ -211,6 +211,8 @@ test("an upload that cannot finish stays sending, and can be cancelled", async (
         page.getByRole("progressbar", { name: "Uploading" }),
     ).toHaveAttribute("aria-valuenow", "50");
     await expect(page.getByRole("img", { name: "Sending" })).toBeVisible();
+    // Hovering shows the row's menu button, which must not take the click.
+    await page.getByRole("article").hover();
     await press(page, "Cancel sending");
     await expect(page.getByRole("article")).toHaveCount(0);
     await expect.poll(() => server.query("SELECT id FROM blobs")).toEqual([]);

@@ -9,7 +9,7 @@ import {
 } from "../../../components";
 import { useFormat, useT } from "../../../i18n";
 import { feel } from "../../../lib/haptics";
-import { palette, space } from "../../../theme";
+import { palette, size, space } from "../../../theme";
 
 interface Props {
     /** Over the text: a quote, a picture, a player. */
@@ -167,11 +167,13 @@ const styles = StyleSheet.create({
         height: 21,
         justifyContent: "center",
     },
+    // Over the margin, the one place where it can cover no text and no control.
     menu: {
         bottom: 0,
         justifyContent: "center",
+        left: space.md - (size.target - AVATAR_SIZE) / 2,
+        maxHeight: AVATAR_SIZE + 2 * space.xs,
         position: "absolute",
-        right: space.sm,
         top: 0,
     },
     name: { flexShrink: 1 },
