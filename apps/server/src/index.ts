@@ -35,6 +35,9 @@ export type { ServerOptions } from "./services.ts";
 export type { Environment, Settings } from "./settings.ts";
 export { readSettings } from "./settings.ts";
 
+/** After a restart every app connects at once, and Node's 511 would leave most to TCP's slow retries. */
+const LISTEN_BACKLOG = 65_535;
+
 export interface Server {
     /** Finishes the requests and writes under way, stops listening and closes the database. */
     close: () => Promise<void>;
@@ -114,7 +117,7 @@ async function serve(services: Services): Promise<Server> {
     ): Promise<{ port: number; url: string }> {
         const wanted = settings[setting] ?? 0;
         await listener
-            .listen({ host, port: wanted })
+            .listen({ backlog: LISTEN_BACKLOG, host, port: wanted })
             .catch(async (error: unknown) => {
                 await stop();
                 const isTaken =
