@@ -15,7 +15,8 @@ import {
 
 /** For fewer sockets, waking other threads costs more than it saves. */
 const MIN_SOCKETS = 100;
-const MAX_HELPERS = 3;
+/** Each takes about 20 MB. */
+const MAX_HELPERS = 2;
 
 /**
  * Sends the same bytes to many sockets. The kernel's work for each write is nearly all of the cost,

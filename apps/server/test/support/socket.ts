@@ -1,4 +1,5 @@
 import type { ClientEvent, FrameEvent, ServerEvent } from "@ems/protocol";
+import type { ClientOptions } from "ws";
 
 import {
     decodeFrame,
@@ -30,8 +31,9 @@ export interface WireSocket {
 export async function connect(
     { accessToken, url }: Pick<WireLogin, "accessToken" | "url">,
     resumeAfter: "locked" | number = 0,
+    options: ClientOptions = {},
 ): Promise<WireSocket> {
-    const socket = await openSocket(url);
+    const socket = await openSocket(url, {}, options);
     await socket.request({
         accessToken,
         resumeAfter: resumeAfter === "locked" ? undefined : resumeAfter,
@@ -43,8 +45,10 @@ export async function connect(
 export async function openSocket(
     url: string,
     headers: Record<string, string> = {},
+    options: ClientOptions = {},
 ): Promise<WireSocket> {
     const raw = new WebSocket(url.replace(/^http/, "ws") + SOCKET_PATH, {
+        ...options,
         headers,
     });
     const events: ServerEvent[] = [];
